@@ -1,0 +1,6 @@
+module.exports = {
+  displayName: 'components',
+  rootDir: '../..',
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/src/**/*.test.tsx'],
+};
