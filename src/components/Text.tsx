@@ -1,0 +1,43 @@
+import type { JSX } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
+import type { ColorToken } from '../theme/tokens';
+
+/** Android resolves a font asset by its file name, so each weight is a family of its own. */
+export const FONT_FAMILIES = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+  mono: 'JetBrainsMono_400Regular',
+};
+
+const VARIANTS = {
+  display: { fontSize: 28, lineHeight: 34, fontFamily: FONT_FAMILIES.bold },
+  title: { fontSize: 17, lineHeight: 22, fontFamily: FONT_FAMILIES.semibold },
+  body: { fontSize: 15, lineHeight: 21, fontFamily: FONT_FAMILIES.regular },
+  caption: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILIES.regular },
+};
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  weight?: keyof typeof FONT_FAMILIES;
+  color?: ColorToken;
+}
+
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'text',
+  style,
+  ...props
+}: TextProps): JSX.Element {
+  const { colors } = useTheme();
+  const fontStyle = weight && { fontFamily: FONT_FAMILIES[weight] };
+  return (
+    <NativeText
+      style={[VARIANTS[variant], fontStyle, { color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}
