@@ -11,6 +11,6 @@ module.exports = {
   presets: [require('nativewind/preset')],
   theme: {
     colors: { ...colors, transparent: 'transparent' },
-    extend: { borderRadius: { card: '14px', control: '12px' } },
+    extend: { borderRadius: { card: '14px', control: '12px' }, maxWidth: { content: '720px' } },
   },
 };

@@ -9,6 +9,7 @@ const VARIANTS = {
   primary: { className: 'bg-primary', color: 'on-primary' },
   soft: { className: 'bg-primary-soft', color: 'link' },
   neutral: { className: 'bg-field', color: 'text' },
+  card: { className: 'bg-card', color: 'text' },
   danger: { className: 'bg-field', color: 'danger' },
   plain: { className: '', color: 'link' },
 } satisfies Record<string, { className: string; color: ColorToken }>;
@@ -17,7 +18,11 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
+  /** `compact` fits into a row; its touch target stays 48 dp. */
+  size?: 'regular' | 'compact';
   icon?: IconName;
+  /** Replaces label for TalkBack, where several buttons have the same label. */
+  accessibilityLabel?: string;
   isDisabled?: boolean;
   isBusy?: boolean;
   className?: string;
@@ -27,7 +32,9 @@ export function Button({
   label,
   onPress,
   variant = 'primary',
+  size = 'regular',
   icon,
+  accessibilityLabel = label,
   isDisabled = false,
   isBusy = false,
   className = '',
@@ -37,11 +44,12 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-control px-4 py-2 active:opacity-70 ${variantClassName} ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      hitSlop={size === 'compact' ? 4 : 0}
+      className={`flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70 ${size === 'compact' ? 'min-h-10' : 'min-h-12'} ${variant === 'plain' ? 'px-3' : 'px-4'} ${variantClassName} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       {isBusy ? (
         <ActivityIndicator color={colors[color]} />

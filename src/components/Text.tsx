@@ -13,10 +13,17 @@ export const FONT_FAMILIES = {
 };
 
 const VARIANTS = {
-  display: { fontSize: 28, lineHeight: 34, fontFamily: FONT_FAMILIES.bold },
+  display: { fontSize: 28, lineHeight: 34, letterSpacing: -0.5, fontFamily: FONT_FAMILIES.bold },
+  headline: {
+    fontSize: 21,
+    lineHeight: 27,
+    letterSpacing: -0.2,
+    fontFamily: FONT_FAMILIES.semibold,
+  },
   title: { fontSize: 17, lineHeight: 22, fontFamily: FONT_FAMILIES.semibold },
   body: { fontSize: 15, lineHeight: 21, fontFamily: FONT_FAMILIES.regular },
   caption: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILIES.regular },
+  label: { fontSize: 12, lineHeight: 16, fontFamily: FONT_FAMILIES.semibold },
 };
 
 export interface TextProps extends NativeTextProps {

@@ -34,13 +34,26 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): JSX
     () => ({ colorScheme, colors: PALETTES[colorScheme] }),
     [colorScheme],
   );
-  const cssVariables = useMemo(() => createCssVariables(theme.colors), [theme]);
   return (
     <ThemeContext value={theme}>
-      <View style={cssVariables} className="flex-1 bg-background">
-        {children}
-      </View>
+      <ThemeScope className="flex-1 bg-background">{children}</ThemeScope>
     </ThemeContext>
+  );
+}
+
+export interface ThemeScopeProps {
+  className: string;
+  children: ReactNode;
+}
+
+/** Defines the colour variables for one window. Each modal is a window of its own. */
+export function ThemeScope({ className, children }: ThemeScopeProps): JSX.Element {
+  const { colors } = useTheme();
+  const cssVariables = useMemo(() => createCssVariables(colors), [colors]);
+  return (
+    <View style={cssVariables} className={className}>
+      {children}
+    </View>
   );
 }
 

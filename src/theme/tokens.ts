@@ -12,3 +12,6 @@ export const PALETTES: Record<ColorScheme, Record<ColorToken, string>> = {
   light: tokens.light,
 };
 export const TILE_COLORS: Record<TileColor, string> = tokens.tiles;
+
+/** Style of anything that floats above a screen. */
+export const FLOATING_SHADOW = { boxShadow: '0 4px 16px rgba(0, 0, 0, 0.24)' };

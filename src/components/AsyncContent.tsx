@@ -1,0 +1,17 @@
+import type { JSX, ReactNode } from 'react';
+import type { AsyncData } from '../hooks/useAsyncData';
+import { ErrorState } from './ErrorState';
+import { LoadingState } from './LoadingState';
+
+export interface AsyncContentProps<Data> {
+  state: AsyncData<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows the error, loading or loaded state of useAsyncData. Load null, not undefined, for "none". */
+export function AsyncContent<Data>({ state, children }: AsyncContentProps<Data>): JSX.Element {
+  if (state.error) {
+    return <ErrorState message={state.error.message} onRetry={state.reload} />;
+  }
+  return state.data === undefined ? <LoadingState /> : <>{children(state.data)}</>;
+}

@@ -1,0 +1,98 @@
+import type { JSX, ReactNode } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+import type { ColorToken, IconName, TileColor } from '../theme/tokens';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorToken;
+  /** Drawn on a tile when tileColor is set. */
+  icon?: IconName;
+  tileColor?: TileColor;
+  leading?: ReactNode;
+  /** Muted text at the end of the row. */
+  value?: string;
+  /** Part of the row's touch target: a badge or an icon. */
+  trailing?: ReactNode;
+  /** A control with its own touch target and TalkBack focus, beside the row. */
+  action?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+  /** Shown below the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor = 'text',
+  icon,
+  tileColor,
+  leading,
+  value,
+  trailing,
+  action,
+  hasChevron = false,
+  onPress,
+  onLongPress,
+  isDisabled = false,
+  accessibilityLabel,
+  role = 'button',
+  'aria-checked': isChecked,
+  children,
+}: ListRowProps): JSX.Element {
+  const className = `min-h-[52px] flex-1 flex-row items-center gap-3 px-3.5 py-2.5 ${isDisabled ? 'opacity-40' : ''}`;
+  const content = (
+    <>
+      {leading}
+      {icon && tileColor && <IconTile icon={icon} color={tileColor} />}
+      {icon && !tileColor && (
+        <Icon name={icon} color={titleColor === 'text' ? 'muted' : titleColor} />
+      )}
+      <View className="flex-1">
+        <Text weight="medium" color={titleColor}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {value ? (
+        <Text color="muted" numberOfLines={2} className="max-w-[50%] text-right">
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" color="faint" size={18} />}
+    </>
+  );
+  return (
+    <View className="flex-row items-center">
+      {onPress || onLongPress ? (
+        <Pressable
+          role={role}
+          aria-label={accessibilityLabel}
+          aria-checked={isChecked}
+          disabled={isDisabled}
+          onPress={onPress}
+          onLongPress={onLongPress}
+          className={`active:bg-muted/10 ${className}`}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View className={className}>{content}</View>
+      )}
+      {action ? <View className="max-w-[50%] flex-row items-center pr-3.5">{action}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { JSX } from 'react';
+import { Pressable, View } from 'react-native';
+import type { IconName } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TONES, type Tone } from './tones';
+
+export interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+  className?: string;
+}
+
+export function Notice({
+  message,
+  title,
+  tone = 'info',
+  icon,
+  action,
+  className = '',
+}: NoticeProps): JSX.Element {
+  const { color, tintClassName, icon: toneIcon } = TONES[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      className={`min-h-12 flex-row items-center rounded-control pl-3 ${tintClassName} ${className}`}
+    >
+      <Icon name={icon ?? toneIcon} color={color} size={18} />
+      <View className="flex-1 px-2.5 py-2.5">
+        {title ? <Text weight="semibold">{title}</Text> : null}
+        <Text variant="caption">{message}</Text>
+      </View>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={action.onPress}
+          className="min-h-12 min-w-12 max-w-[40%] justify-center pl-1 pr-3 active:opacity-70"
+        >
+          <Text variant="caption" weight="semibold" color="link" className="text-right">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../route-types';
+
+export type IntegrationsParamList = Record<never, never>;
+
+export const integrationsScreens: ScreenMap<IntegrationsParamList> = {};

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../route-types';
+
+export type LogsParamList = {
+  RunDetail: { runId: string };
+};
+
+export const logsScreens: ScreenMap<LogsParamList> = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../route-types';
+
+export type MacrosParamList = Record<never, never>;
+
+export const macrosScreens: ScreenMap<MacrosParamList> = {};

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../route-types';
+
+export type ServerParamList = {
+  Server: undefined;
+};
+
+export const serverScreens: ScreenMap<ServerParamList> = {};

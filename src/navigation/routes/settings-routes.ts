@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../route-types';
+
+export type SettingsParamList = {
+  Permissions: undefined;
+};
+
+export const settingsScreens: ScreenMap<SettingsParamList> = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../route-types';
+
+export type StepFormParamList = Record<never, never>;
+
+export const stepFormScreens: ScreenMap<StepFormParamList> = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../route-types';
+
+export type VariablesParamList = Record<never, never>;
+
+export const variablesScreens: ScreenMap<VariablesParamList> = {};

@@ -1,0 +1,9 @@
+import type { JSX } from 'react';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { useTranslate } from '../../hooks/useTranslate';
+
+export function MacrosScreen(): JSX.Element {
+  const translate = useTranslate();
+  return <Screen header={<Header variant="large" title={translate('tabs.macros')} />} />;
+}
