@@ -8,6 +8,8 @@ const colors = Object.fromEntries(
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: { relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}'] },
+  // No class uses `dark:`. With the default, 'media', NativeWind throws when its styles load late.
+  darkMode: 'class',
   presets: [require('nativewind/preset')],
   theme: {
     colors: { ...colors, transparent: 'transparent' },

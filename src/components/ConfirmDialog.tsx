@@ -67,7 +67,7 @@ function ConfirmDialog({
   const translate = useTranslate();
   const keyboardHeight = useKeyboardHeight();
   return (
-    <ModalLayer onClose={() => onAnswer(false)} className="justify-center px-6 pb-12">
+    <ModalLayer onClose={() => onAnswer(false)} className="justify-center px-6 pb-14">
       <View
         role="alertdialog"
         aria-label={title}

@@ -36,7 +36,7 @@ export function ModalLayer({ onClose, className, children }: ModalLayerProps): J
             pointerEvents="box-none"
             className={`flex-1 items-center ${className}`}
             style={{
-              marginTop: insets.top + 16,
+              marginTop: insets.top + 56,
               marginLeft: insets.left,
               marginRight: insets.right,
             }}

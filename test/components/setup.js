@@ -1,0 +1,16 @@
+const { configure } = require('@testing-library/react-native');
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The first render in a file loads React Native's lazy modules, which is slow on a cold cache.
+jest.setTimeout(120_000);
+configure({ asyncUtilTimeout: 5000 });
+
+// react-native-notifier mounts its default banner, whose deprecation warning would fill every log.
+jest.mock('react-native-notifier/src/components/Notification', () => ({
+  __esModule: true,
+  default: () => null,
+}));
