@@ -2,8 +2,8 @@ import react from '@vitejs/plugin-react';
 import { join } from 'node:path';
 import tailwindcss from 'tailwindcss';
 import { defineConfig } from 'vite';
-import { createHostBridgePlugin } from './bridge/host-bridge-plugin.mts';
-import { createWorkletsPlugin } from './worklets-plugin.mts';
+import { createHostBridgePlugin } from './bridge/host-bridge-plugin.mjs';
+import { createWorkletsPlugin } from './worklets-plugin.mjs';
 
 const PROJECT_DIRECTORY = join(import.meta.dirname, '../..');
 const CACHE_DIRECTORY = join(PROJECT_DIRECTORY, '.cache');
