@@ -1,0 +1,5 @@
+<resources>
+    <string name="alerts_channel">Problemas y avisos de macros</string>
+    <string name="service_channel">Macros en ejecución</string>
+    <string name="service_checking_triggers">Comprobando activadores</string>
+</resources>

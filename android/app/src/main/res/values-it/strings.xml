@@ -1,0 +1,5 @@
+<resources>
+    <string name="alerts_channel">Problemi e avvisi delle macro</string>
+    <string name="service_channel">Macro in esecuzione</string>
+    <string name="service_checking_triggers">Controllo degli attivatori</string>
+</resources>

@@ -1,0 +1,5 @@
+<resources>
+    <string name="alerts_channel">Помилки й повідомлення макросів</string>
+    <string name="service_channel">Запущені макроси</string>
+    <string name="service_checking_triggers">Перевірка тригерів</string>
+</resources>
