@@ -16,4 +16,6 @@
     <color name="success">#4CD771</color>
     <color name="warning">#FFB340</color>
     <color name="danger">#FF8078</color>
+    <color name="raised">#4C4C50</color>
+    <color name="scrim">#000000</color>
 </resources>

@@ -16,4 +16,6 @@
     <color name="success">#17722F</color>
     <color name="warning">#945200</color>
     <color name="danger">#C4231A</color>
+    <color name="raised">#FFFFFF</color>
+    <color name="scrim">#000000</color>
 </resources>
