@@ -46,7 +46,7 @@ export function generateModuleSpecs(): ModuleSpec[] {
     [path.join(PROJECT_DIRECTORY, 'src/native/specs')],
     'android',
   );
-  const javaSources: Map<string, string> = generate('TapwrenSpecs', schema, 'com.tapwren.specs');
+  const javaSources = generate('TapwrenSpecs', schema, 'com.tapwren.specs');
   return [...javaSources.values()].map(parseJavaSpec);
 }
 
