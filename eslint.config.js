@@ -5,7 +5,23 @@ const typescript = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 const USER_INTERFACE = ['screens', 'components', 'navigation', 'hooks'];
-const FEATURES = ['actions', 'automation', 'triggers', 'ai', 'integrations', 'server', 'billing'];
+const FEATURES = [
+  'actions',
+  'ai',
+  'automation',
+  'device',
+  'files',
+  'integrations',
+  'library',
+  'media',
+  'network',
+  'overlay',
+  'script',
+  'server',
+  'shell',
+  'triggers',
+  'vision',
+];
 const PHONE_ONLY_LIBRARIES = [
   '@dr.pogodin/*',
   '@react-native-async-storage/*',

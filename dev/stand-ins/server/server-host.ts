@@ -1,0 +1,7 @@
+import type { HostOptions } from '../create-host-stand-ins';
+
+export type ServerHost = object;
+
+export function createServerHost(_options: HostOptions): ServerHost {
+  return {};
+}

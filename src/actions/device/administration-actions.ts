@@ -1,0 +1,3 @@
+import type { ActionDefinition } from '../../engine/action-definition';
+
+export const administrationActions: ActionDefinition[] = [];

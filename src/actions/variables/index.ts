@@ -1,0 +1,3 @@
+import { variableActions } from './variable-actions';
+
+export const variablesActions = [...variableActions];

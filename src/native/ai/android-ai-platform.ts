@@ -1,0 +1,5 @@
+import type { AiPlatform } from '../../platform/ai';
+
+export function createAndroidAiPlatform(): AiPlatform {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AutomationPlatform } from '../../platform/automation';
+
+export function createAndroidAutomationPlatform(): AutomationPlatform {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DevicePlatform } from '../../platform/device';
+
+export function createAndroidDevicePlatform(): DevicePlatform {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FilesPlatform } from '../../platform/files';
+
+export function createAndroidFilesPlatform(): FilesPlatform {
+  return {};
+}

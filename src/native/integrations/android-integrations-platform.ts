@@ -1,0 +1,5 @@
+import type { IntegrationsPlatform } from '../../platform/integrations';
+
+export function createAndroidIntegrationsPlatform(): IntegrationsPlatform {
+  return {};
+}

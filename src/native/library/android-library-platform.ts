@@ -1,0 +1,5 @@
+import type { LibraryPlatform } from '../../platform/library';
+
+export function createAndroidLibraryPlatform(): LibraryPlatform {
+  return {};
+}

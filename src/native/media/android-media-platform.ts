@@ -1,0 +1,5 @@
+import type { MediaPlatform } from '../../platform/media';
+
+export function createAndroidMediaPlatform(): MediaPlatform {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NetworkPlatform } from '../../platform/network';
+
+export function createAndroidNetworkPlatform(): NetworkPlatform {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { OverlayPlatform } from '../../platform/overlay';
+
+export function createAndroidOverlayPlatform(): OverlayPlatform {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ScriptPlatform } from '../../platform/script';
+
+export function createAndroidScriptPlatform(): ScriptPlatform {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ServerPlatform } from '../../platform/server';
+
+export function createAndroidServerPlatform(): ServerPlatform {
+  return {};
+}

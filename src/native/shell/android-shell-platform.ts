@@ -1,0 +1,5 @@
+import type { ShellPlatform } from '../../platform/shell';
+
+export function createAndroidShellPlatform(): ShellPlatform {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TriggersPlatform } from '../../platform/triggers';
+
+export function createAndroidTriggersPlatform(): TriggersPlatform {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { VisionPlatform } from '../../platform/vision';
+
+export function createAndroidVisionPlatform(): VisionPlatform {
+  return {};
+}
