@@ -1,13 +1,34 @@
 import { createRoot } from 'react-dom/client';
-import { UiProviders } from '../../src/components/UiProviders';
-import { RootNavigator } from '../../src/navigation/RootNavigator';
-import '../../src/theme/global.css';
+import { App } from '../../App';
+import { navigationRef } from '../../src/navigation/navigation-ref';
+import { createRuntime } from '../../src/runtime/create-runtime';
+import { createStandInPlatform } from '../stand-ins/create-stand-in-platform';
+import { createBrowserEnvironment } from './create-browser-environment';
+import { exposeTestHooks } from './test-hooks';
+import { Workbench } from './Workbench';
 import './fonts.css';
 import './preview.css';
 
-createRoot(document.getElementById('app')!).render(
-  <UiProviders preference="system">
-    <RootNavigator isSetupDone />
-  </UiProviders>,
-);
-Object.assign(window, { tapwren: {} });
+// The options are removed from the address, which the app reads as a link.
+const options = new URLSearchParams(location.search);
+history.replaceState(null, '', location.pathname);
+const isAppOnly = options.get('appOnly') === 'true';
+document.documentElement.classList.toggle('app-only', isAppOnly);
+
+const environment = await createBrowserEnvironment();
+const platform = createStandInPlatform(environment);
+const runtime = await createRuntime(platform);
+if (options.get('skipSetup') === 'true') {
+  environment.conditions.setState({ defaultPermissionStatus: 'granted' });
+  await runtime.settings.updateSettings({ isSetupDone: true });
+}
+
+const previewProps = { runtime, platform, environment };
+navigationRef.addListener('ready', () => exposeTestHooks(previewProps));
+// The error boundary hides rendering errors from the page, and so from browser tests.
+createRoot(document.getElementById('app')!, {
+  onCaughtError: (error) => reportError(error),
+}).render(<App runtime={runtime} />);
+if (!isAppOnly) {
+  createRoot(document.getElementById('workbench')!).render(<Workbench {...previewProps} />);
+}

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type JSX } from 'react';
 import { StatusBar } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useRunBanners } from '../hooks/useRunBanners';
 import { useTheme } from '../theme/ThemeProvider';
 import { linking } from './linking';
 import { navigationRef } from './navigation-ref';
@@ -20,6 +21,7 @@ export interface RootNavigatorProps {
 export function RootNavigator({ isSetupDone }: RootNavigatorProps): JSX.Element {
   const { colorScheme, colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  useRunBanners();
   const navigationTheme = useMemo<Theme>(() => {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };

@@ -9,8 +9,10 @@ jest.mock(
 jest.setTimeout(120_000);
 configure({ asyncUtilTimeout: 5000 });
 
-// react-native-notifier mounts its default banner, whose deprecation warning would fill every log.
-jest.mock('react-native-notifier/src/components/Notification', () => ({
-  __esModule: true,
-  default: () => null,
-}));
+// react-native-notifier mounts a deprecated SafeAreaView, whose warning would fill every log.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('SafeAreaView has been deprecated')) {
+    printWarning(message, ...details);
+  }
+};
