@@ -92,7 +92,9 @@ export function ListRow({
       ) : (
         <View className={className}>{content}</View>
       )}
-      {action ? <View className="max-w-[50%] flex-row items-center pr-3.5">{action}</View> : null}
+      {action ? (
+        <View className="max-w-[50%] flex-row items-center py-1 pr-3.5">{action}</View>
+      ) : null}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 const { configure } = require('@testing-library/react-native');
+require('@shopify/flash-list/jestSetup');
 
 jest.mock(
   'react-native-safe-area-context',
