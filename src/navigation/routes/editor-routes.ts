@@ -1,7 +1,9 @@
 import type { ScreenMap } from '../route-types';
 
 export type EditorParamList = {
-  Editor: { macroId?: string } | undefined;
+  /** Without macroId, a new macro. stepId opens the form of that step. */
+  Editor: { macroId?: string; stepId?: string } | undefined;
+  Debugger: { macroId: string };
 };
 
 export const editorScreens: ScreenMap<EditorParamList> = {};
