@@ -1,5 +1,9 @@
 import type { ScreenMap } from '../route-types';
 
-export type StepFormParamList = Record<never, never>;
+export type StepFormParamList = {
+  ActionPicker: { sessionId: number };
+  StepForm: { sessionId: number; actionType: string };
+  Permissions: undefined;
+};
 
 export const stepFormScreens: ScreenMap<StepFormParamList> = {};

@@ -1,0 +1,3 @@
+import type { ParamControls } from './param-control';
+
+export const visionControls: ParamControls = {};
