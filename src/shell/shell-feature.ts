@@ -1,10 +1,99 @@
+import type { EffectProvider } from '../engine/action-definition';
+import { UserError } from '../i18n/user-error';
+import { getErrorCode } from '../platform/platform-error';
+import type { ShellRequest, ShellResult, ShellTarget } from '../platform/shell';
 import type { CoreServices } from '../runtime/core-services';
 import type { Feature } from '../runtime/feature';
+import { AdbConnection } from './adb-connection';
+import { createCommandRunner, type CommandRunner } from './command-runner';
+import { RootSession } from './root-session';
+import { createShellStatusStore, type ShellStatusStore } from './shell-status';
 
-export type ShellEffects = object;
+export interface ShellEffects {
+  /** With the app's own rights. */
+  appShell: CommandRunner;
+  /** ADB or root, whichever is available and comes first in the backend order. */
+  privilegedShell: CommandRunner;
+  adbShell: CommandRunner;
+  rootShell: CommandRunner;
+}
 
-export type ShellFeature = Feature<ShellEffects>;
+export interface ShellFeature extends Feature<ShellEffects> {
+  status: ShellStatusStore;
+  adb: AdbConnection;
+  root: RootSession;
+  /** For other features. In a step, pass its signal so that Stop ends the command. */
+  createRunner(name: keyof ShellEffects, signal?: AbortSignal): CommandRunner;
+}
 
-export function createShellFeature(_core: CoreServices, _features: object): ShellFeature {
-  return { effects: {} };
+export function createShellFeature(core: CoreServices, _features: object): ShellFeature {
+  const { platform, settings } = core;
+  const status = createShellStatusStore();
+  const adb = new AdbConnection(platform, status);
+  const root = new RootSession(platform.rootAccess, settings, status);
+
+  const listTargets: Record<keyof ShellEffects, () => ShellTarget[]> = {
+    appShell: () => ['app'],
+    privilegedShell: () =>
+      settings.getState().backendOrder.filter((name) => name !== 'accessibility'),
+    adbShell: () => ['adb'],
+    rootShell: () => ['root'],
+  };
+
+  async function isTargetAvailable(target: ShellTarget): Promise<boolean> {
+    return target === 'app' || (target === 'adb' ? adb.ensureConnected() : root.isGranted());
+  }
+
+  async function executeCommand(
+    target: ShellTarget,
+    request: ShellRequest,
+    signal?: AbortSignal,
+  ): Promise<ShellResult> {
+    try {
+      return await platform.shell.executeCommand(target, request, signal);
+    } catch (error) {
+      if (target === 'root' && getErrorCode(error) === 'SHELL_UNAVAILABLE') {
+        // The root manager has withdrawn its grant.
+        status.setState({ rootState: settings.getState().rootOptIn ? 'denied' : 'off' });
+      }
+      throw error;
+    }
+  }
+
+  function createRunner(name: keyof ShellEffects, signal?: AbortSignal): CommandRunner {
+    return createCommandRunner({
+      async findTarget() {
+        for (const target of listTargets[name]()) {
+          if (await isTargetAvailable(target)) {
+            return target;
+          }
+        }
+        return undefined;
+      },
+      createUnavailableError: () => new UserError(`shell.error.unavailable.${name}`),
+      executeCommand: (target, request) => executeCommand(target, request, signal),
+    });
+  }
+
+  function provideRunner(name: keyof ShellEffects): EffectProvider<CommandRunner> {
+    return { createService: ({ signal }) => createRunner(name, signal) };
+  }
+
+  return {
+    status,
+    adb,
+    root,
+    createRunner,
+    effects: {
+      appShell: provideRunner('appShell'),
+      privilegedShell: provideRunner('privilegedShell'),
+      adbShell: provideRunner('adbShell'),
+      rootShell: provideRunner('rootShell'),
+    },
+    async start() {
+      root.start();
+      await adb.start();
+      platform.appLifecycle.subscribeToResume(() => void adb.ensureConnected());
+    },
+  };
 }
