@@ -9,7 +9,9 @@ import type { ShellRequest, ShellResult } from '../../../src/platform/shell';
 import type { HostOptions } from '../create-host-stand-ins';
 
 export interface ShellHost {
-  systemShell: { executeCommand(request: ShellRequest, signal?: AbortSignal): Promise<ShellResult> };
+  systemShell: {
+    executeCommand(request: ShellRequest, signal?: AbortSignal): Promise<ShellResult>;
+  };
 }
 
 /** Android's shell is mksh. */
