@@ -1,0 +1,45 @@
+/** Builds the release bundle, compiles it with hermesc and fails if it holds development code. */
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+const OUTPUT_DIRECTORY = '.cache/bundle';
+const bundlePath = path.join(OUTPUT_DIRECTORY, 'index.android.bundle');
+const bytecodePath = `${bundlePath}.hbc`;
+const sourceMapPath = `${bundlePath}.map`;
+const hermescDirectory = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+execFileSync(
+  'npx',
+  [
+    'react-native',
+    'bundle',
+    '--platform=android',
+    '--dev=false',
+    '--minify=false',
+    '--entry-file=index.js',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+  ],
+  { stdio: 'inherit' },
+);
+
+const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
+const forbiddenPaths = sources
+  .map((source) => path.relative('.', source))
+  .filter((source) =>
+    /^(dev|test)\/|^src\/.*\.test\.|^node_modules\/react-native-web\//.test(source),
+  );
+if (forbiddenPaths.length > 0) {
+  throw new Error(`The release bundle holds development code: ${forbiddenPaths.join(', ')}`);
+}
+
+execFileSync(
+  `node_modules/hermes-compiler/hermesc/${hermescDirectory}/hermesc`,
+  ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+  { stdio: 'inherit' },
+);
+console.log(
+  `${sources.length} modules, ${(statSync(bytecodePath).size / 1e6).toFixed(1)} MB of bytecode`,
+);
