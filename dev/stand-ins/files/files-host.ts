@@ -1,7 +1,11 @@
+import type { FileSystem } from '../../../src/platform/files';
 import type { HostOptions } from '../create-host-stand-ins';
+import { createNodeFileSystem } from './node-file-system';
 
-export type FilesHost = object;
+export interface FilesHost {
+  fileSystem: FileSystem;
+}
 
-export function createFilesHost(_options: HostOptions): FilesHost {
-  return {};
+export function createFilesHost({ filesDirectory }: HostOptions): FilesHost {
+  return { fileSystem: createNodeFileSystem(filesDirectory) };
 }

@@ -3,9 +3,6 @@ import type { StandInEnvironment } from '../environment';
 
 export type FilesStandIns = FilesPlatform;
 
-export function createFilesStandIns(
-  _environment: StandInEnvironment,
-  _standIns: object,
-): FilesStandIns {
-  return {};
+export function createFilesStandIns({ host }: StandInEnvironment, _standIns: object): FilesStandIns {
+  return { fileSystem: host.fileSystem };
 }

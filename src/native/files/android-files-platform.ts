@@ -1,5 +1,6 @@
 import type { FilesPlatform } from '../../platform/files';
+import { androidFileSystem } from './android-file-system';
 
 export function createAndroidFilesPlatform(): FilesPlatform {
-  return {};
+  return { fileSystem: androidFileSystem };
 }
