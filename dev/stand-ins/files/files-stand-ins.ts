@@ -3,6 +3,9 @@ import type { StandInEnvironment } from '../environment';
 
 export type FilesStandIns = FilesPlatform;
 
-export function createFilesStandIns({ host }: StandInEnvironment, _standIns: object): FilesStandIns {
+export function createFilesStandIns(
+  { host }: StandInEnvironment,
+  _standIns: object,
+): FilesStandIns {
   return { fileSystem: host.fileSystem };
 }

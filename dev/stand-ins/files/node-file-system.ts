@@ -95,7 +95,9 @@ export function createNodeFileSystem(filesDirectory: string): FileSystem {
       return Promise.all(
         children
           .filter((child) => !child.isSymbolicLink())
-          .map(async ({ name }) => createEntry(name, await fs.stat(path.join(directoryPath, name)))),
+          .map(async ({ name }) =>
+            createEntry(name, await fs.stat(path.join(directoryPath, name))),
+          ),
       );
     },
     createDirectory: async (location) =>
