@@ -2,6 +2,7 @@ export * from './choice-params';
 export * from './condition-params';
 export * from './define-param';
 export * from './number-params';
+export * from './path-params';
 export * from './row-params';
 export * from './text-params';
 export * from './time-params';
