@@ -1,5 +1,8 @@
 import type { ScreenMap } from '../route-types';
 
-export type MacrosParamList = Record<never, never>;
+export type MacrosParamList = {
+  /** The review of a document at uri, or of a file's text that arrived another way. */
+  Import: { uri: string } | { text: string };
+};
 
 export const macrosScreens: ScreenMap<MacrosParamList> = {};

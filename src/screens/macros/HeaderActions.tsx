@@ -1,0 +1,40 @@
+import { useState, type JSX } from 'react';
+import { ActionMenu } from '../../components/ActionMenu';
+import { IconButton } from '../../components/IconButton';
+import { useTranslate } from '../../hooks/useTranslate';
+import { useFileTransfer } from '../import/useFileTransfer';
+
+export function HeaderActions({ hasMacros }: { hasMacros: boolean }): JSX.Element {
+  const translate = useTranslate();
+  const { importFile, saveBackup } = useFileTransfer();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-vertical"
+        label={translate('common.moreOptions')}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <ActionMenu
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={translate('tabs.macros')}
+        items={[
+          {
+            label: translate('macros.importFile'),
+            description: translate('macros.importFileHint'),
+            icon: 'download',
+            onPress: importFile,
+          },
+          {
+            label: translate('export.saveBackup'),
+            description: translate('export.saveBackupHint'),
+            icon: 'archive',
+            isDisabled: !hasMacros,
+            onPress: saveBackup,
+          },
+        ]}
+      />
+    </>
+  );
+}
