@@ -1,11 +1,10 @@
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns/format';
 import { isEqual } from 'es-toolkit';
 import { translate } from '../i18n/i18n';
 import { UserError } from '../i18n/user-error';
 import { buildFileName, MACRO_FILE_EXTENSION } from '../macro/file-format/file-name';
 import { MACRO_FILE_MIME_TYPE, type MacroWithTriggers } from '../macro/file-format/macro-file';
 import { serializeMacroFile } from '../macro/file-format/serialize-macro-file';
+import { formatDateTime } from '../macro/values/date-time';
 import type { Value, ValueObject } from '../macro/values/value';
 import type { TextFile } from '../platform/library';
 import type { CoreServices } from '../runtime/core-services';
@@ -67,10 +66,12 @@ export async function exportMacro(core: CoreServices, macroId: string): Promise<
 export async function exportBackup(core: CoreServices, hasGlobals = true): Promise<MacroExport> {
   const { clock } = core.platform;
   const macros = await listMacrosWithTriggers(core);
-  const globalValues = hasGlobals ? [...core.globals.store.listEntries()] : [];
+  const { store } = core.globals;
+  const globalNames = hasGlobals ? store.listNames() : [];
+  const globalValues = globalNames.map((name): [string, Value] => [name, store.findValue(name)!]);
   if (macros.length + globalValues.length === 0) {
     throw new UserError('export.error.nothingToBackUp');
   }
-  const date = format(new TZDate(clock.getEpochMs(), clock.getTimeZone()), 'yyyy-MM-dd');
+  const date = formatDateTime(clock.getEpochMs(), clock.getTimeZone()).split('T')[0]!;
   return buildExport(core, translate('export.backupTitle', { date }), macros, globalValues);
 }

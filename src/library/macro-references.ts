@@ -45,6 +45,8 @@ export function listCallers(registry: ActionRegistry, macroId: string, macros: M
   return macros.filter(
     (macro) =>
       macro.id !== macroId &&
-      listParamValues(registry, macro, 'macro').some((stored) => resolveReference(stored)?.id === macroId),
+      listParamValues(registry, macro, 'macro').some(
+        (stored) => resolveReference(stored)?.id === macroId,
+      ),
   );
 }

@@ -20,7 +20,9 @@ const TYPING_ACTION = /^(type|append|paste|set)\w*Text$/;
 
 /** A keystore alias would give the step the credentials of the phone that imports it. */
 export function removeAliases(object: StepParams): ValueObject {
-  return omitBy(object, (_value, name) => /^(credential|key|token|secret)Alias$/.test(String(name))) as ValueObject;
+  return omitBy(object, (_value, name) =>
+    /^(credential|key|token|secret)Alias$/.test(String(name)),
+  ) as ValueObject;
 }
 
 function removeSecretValue(stored: Value): Value {
@@ -94,7 +96,10 @@ export function removeSecretsFromMacro(
   const triggers = macro.triggers.map((trigger) => {
     const config = removeSecretsFromObject(removeAliases(trigger.config));
     // A trigger resolves no templates, so the marker would become a token that everyone knows.
-    return { ...trigger, config: omitBy(config, (value) => value === REMOVED_SECRET) as ValueObject };
+    return {
+      ...trigger,
+      config: omitBy(config, (value) => value === REMOVED_SECRET) as ValueObject,
+    };
   });
   return { ...macro, graph: { ...macro.graph, steps }, triggers };
 }

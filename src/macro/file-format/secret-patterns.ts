@@ -72,7 +72,9 @@ export function removeSecretsFromText(text: string): string {
     )
     .replace(HEADER_LINE, (match, prefix, name: string, value) =>
       // A lowercase name without a hyphen is more likely a property in a script.
-      /^[A-Z]|-|^authorization$/.test(name) ? removeNamedLiteral(match, prefix, name, value) : match,
+      /^[A-Z]|-|^authorization$/.test(name)
+        ? removeNamedLiteral(match, prefix, name, value)
+        : match,
     )
     .replace(SHELL_ASSIGNMENT, removeNamedLiteral);
 }

@@ -23,7 +23,9 @@ export function useFileTransfer(): FileTransfer {
   function reportRedactions({ redactedNames }: MacroExport): void {
     const [name] = redactedNames;
     if (name !== undefined) {
-      showSnackbar({ message: translate('export.redacted', { name, count: redactedNames.length }) });
+      showSnackbar({
+        message: translate('export.redacted', { name, count: redactedNames.length }),
+      });
     }
   }
 
