@@ -1,3 +1,4 @@
+import { EditorScreen } from '../../screens/editor/EditorScreen';
 import type { ScreenMap } from '../route-types';
 
 export type EditorParamList = {
@@ -6,4 +7,6 @@ export type EditorParamList = {
   Debugger: { macroId: string };
 };
 
-export const editorScreens: ScreenMap<EditorParamList> = {};
+export const editorScreens: ScreenMap<EditorParamList> = {
+  Editor: { component: EditorScreen },
+};

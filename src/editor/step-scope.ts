@@ -1,0 +1,102 @@
+import type { ActionDefinition, ActionRegistry } from '../engine/action-definition';
+import type { Step } from '../macro/macro';
+import { getValueType } from '../macro/values/conversion';
+import { isValueObject, type Value, type ValueType } from '../macro/values/value';
+import type { StepTree } from '../macro/step-tree';
+import { getStepEntries, isErrorBlock, listEnclosingBlocks, type StepEntry } from './step-entries';
+import { getStepFacts } from './step-facts';
+
+export interface ScopeVariable {
+  name: string;
+  type: ValueType | 'any';
+  /** The fields of an object, or the columns of a table. A nested field is a dotted path. */
+  fieldNames: string[];
+}
+
+function defineObjectVariable(name: string, fieldNames: string[]): ScopeVariable {
+  return { name, type: 'json', fieldNames };
+}
+
+function listFieldPaths(value: Value | undefined): string[] {
+  if (!isValueObject(value)) {
+    return [];
+  }
+  return Object.entries(value).flatMap(([name, field]) => [
+    name,
+    ...listFieldPaths(field).map((path) => `${name}.${path}`),
+  ]);
+}
+
+/** Lists the read-only values that the engine provides to the step of entry. */
+export function listContextVariables(entry: StepEntry, registry: ActionRegistry): ScopeVariable[] {
+  const blocks = listEnclosingBlocks(entry);
+  const variables = [defineObjectVariable('trigger', [])];
+  const loop = blocks.find(({ outlet }) => outlet === 'loop')?.entry.step;
+  if (loop) {
+    const action = registry.get(loop.actionType);
+    const hasItem = action && listAssignedNames(action, loop).length > 0;
+    variables.push(defineObjectVariable('loop', ['index', 'count', ...(hasItem ? ['item'] : [])]));
+  }
+  if (blocks.some((block) => isErrorBlock(block.entry.step, block.outlet, registry))) {
+    variables.push(defineObjectVariable('error', ['message', 'stepNumber']));
+  }
+  if (
+    blocks.some(
+      ({ entry: owner, outlet }) => owner.step.actionType === 'switchValue' && outlet === 'then',
+    )
+  ) {
+    variables.push(defineObjectVariable('switch', ['value']));
+  }
+  return variables;
+}
+
+/** Lists the variables that step creates. An agent step also provides `ai.last`. */
+export function listAssignedNames(action: ActionDefinition, step: Step): string[] {
+  const { assigned } = getStepFacts(action, step).variables;
+  return action.category === 'ai' && action.group === 'agents' ? [...assigned, 'ai'] : assigned;
+}
+
+function describeAssignedVariable(
+  name: string,
+  { output }: ActionDefinition,
+  { params }: Step,
+  earlierVariables: ReadonlyMap<string, ScopeVariable>,
+): ScopeVariable {
+  if (output && name === params.outputName) {
+    const sample =
+      Array.isArray(output.mock) && output.type === 'table' ? output.mock[0] : output.mock;
+    return { name, type: output.type, fieldNames: listFieldPaths(sample) };
+  }
+  if (name === 'ai') {
+    return defineObjectVariable(name, ['last']);
+  }
+  // The item of a loop over a table has that table's columns.
+  const sourceName = /^\{\{\s*(\w+)\s*\}\}$/.exec(String(params.items))?.[1];
+  const source = earlierVariables.get(sourceName ?? '');
+  if (name === (params.itemName ?? 'item') && source?.type === 'table') {
+    return defineObjectVariable(name, source.fieldNames);
+  }
+  if (isValueObject(params.value)) {
+    return { name, type: getValueType(params.value), fieldNames: listFieldPaths(params.value) };
+  }
+  return earlierVariables.get(name) ?? { name, type: 'any', fieldNames: [] };
+}
+
+/** Lists the local and context variables that the step of entry can read, the latest first. */
+export function listScopeVariables(
+  tree: StepTree,
+  entry: StepEntry,
+  registry: ActionRegistry,
+): ScopeVariable[] {
+  const variables = new Map<string, ScopeVariable>();
+  const earlierEntries = [...getStepEntries(tree).values()].slice(0, entry.stepNumber - 1);
+  for (const { step, isSkipped } of earlierEntries) {
+    const action = registry.get(step.actionType);
+    if (action && !isSkipped) {
+      listAssignedNames(action, step).forEach((name) =>
+        variables.set(name, describeAssignedVariable(name, action, step, variables)),
+      );
+    }
+  }
+  return [...[...variables.values()].reverse(), ...listContextVariables(entry, registry).reverse()];
+}

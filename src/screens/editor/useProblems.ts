@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import {
+  findProblems,
+  type CheckEnvironment,
+  type ProblemsByStepId,
+} from '../../editor/step-problems';
+import {
+  listRequiredPermissions,
+  loadCheckEnvironment,
+  subscribeToEnvironment,
+} from '../../editor/check-environment';
+import { useRuntime } from '../../hooks/useRuntime';
+import { logWarning } from '../../runtime/run-alerts';
+import { useEditorState, useViewState } from './editor-context';
+
+/** Checks the steps after each edit, and again when the phone's state may have changed. */
+export function useProblems(initialEnvironment: CheckEnvironment): ProblemsByStepId {
+  const runtime = useRuntime();
+  const isFocused = useIsFocused();
+  const tree = useEditorState((state) => state.document.tree);
+  const recheckCount = useViewState((state) => state.recheckCount);
+  const [environment, setEnvironment] = useState(initialEnvironment);
+  const permissions = useMemo(
+    () => listRequiredPermissions(tree, runtime.registry),
+    [tree, runtime],
+  );
+  const permissionsKey = permissions.join();
+
+  useEffect(() => {
+    let isCurrent = true;
+    function reloadEnvironment(): void {
+      loadCheckEnvironment(runtime, permissions).then(
+        (loaded) => isCurrent && setEnvironment(loaded),
+        logWarning,
+      );
+    }
+    reloadEnvironment();
+    const unsubscribe = subscribeToEnvironment(runtime, reloadEnvironment);
+    return () => {
+      isCurrent = false;
+      unsubscribe();
+    };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- permissionsKey stands for permissions.
+  }, [runtime, permissionsKey, isFocused, recheckCount]);
+
+  return useMemo(
+    () => findProblems(tree, runtime.registry, environment),
+    [tree, runtime, environment],
+  );
+}
