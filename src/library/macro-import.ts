@@ -1,5 +1,6 @@
 import type { ActionRegistry } from '../engine/action-definition';
 import { validateParams } from '../engine/step-validation';
+import { VariableStore } from '../engine/variables/variable-store';
 import { translate } from '../i18n/i18n';
 import { UserError } from '../i18n/user-error';
 import type { FileGlobal, MacroWithTriggers } from '../macro/file-format/macro-file';
@@ -54,6 +55,8 @@ function findStepWarning(registry: ActionRegistry, step: Step): string | undefin
 export async function planImport(core: CoreServices, text: string): Promise<ImportPlan> {
   const { registry, globals, macroRepository, platform } = core;
   const file = parseMacroFile(text, platform.clock.getEpochMs());
+  // Refuses a value above the limits now, so that applyImport cannot fail halfway.
+  file.globals.forEach(({ name, value }) => new VariableStore().setValue(name, value));
   const takenNames = (await macroRepository.listSummaries()).map(({ name }) => name);
   const macros = copyMacros(file.macros, takenNames, core).map((copy, index) => {
     const macro = sanitizeMacro(registry, copy);

@@ -1,3 +1,4 @@
+import { ImportScreen } from '../../screens/import/ImportScreen';
 import type { ScreenMap } from '../route-types';
 
 export type MacrosParamList = {
@@ -5,4 +6,4 @@ export type MacrosParamList = {
   Import: { uri: string } | { text: string };
 };
 
-export const macrosScreens: ScreenMap<MacrosParamList> = {};
+export const macrosScreens: ScreenMap<MacrosParamList> = { Import: { component: ImportScreen } };

@@ -1,0 +1,120 @@
+import { useMemo, useState, type JSX } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { RowContent, RowGroup } from '../../components/RowGroup';
+import { Text } from '../../components/Text';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useTranslate } from '../../hooks/useTranslate';
+import { listCapabilities, type CapabilityType } from '../../library/macro-capabilities';
+import type { PlannedMacro } from '../../library/macro-import';
+import type { ColorToken, IconName } from '../../theme/tokens';
+import { StepsSheet } from './StepsSheet';
+
+const MAX_WARNING_COUNT = 5;
+
+const CAPABILITY_STYLES: Record<CapabilityType, { icon: IconName; color: ColorToken }> = {
+  root: { icon: 'shield', color: 'danger' },
+  shell: { icon: 'terminal', color: 'danger' },
+  runsCode: { icon: 'code', color: 'danger' },
+  screen: { icon: 'pointer', color: 'warning' },
+  sms: { icon: 'message-square', color: 'warning' },
+  cost: { icon: 'coins', color: 'warning' },
+  dataLoss: { icon: 'trash', color: 'warning' },
+  secrets: { icon: 'key-round', color: 'warning' },
+  network: { icon: 'globe', color: 'link' },
+  ai: { icon: 'sparkles', color: 'link' },
+  connections: { icon: 'plug', color: 'link' },
+  sendsData: { icon: 'send', color: 'link' },
+  files: { icon: 'folder', color: 'link' },
+  macros: { icon: 'workflow', color: 'link' },
+  device: { icon: 'smartphone', color: 'link' },
+  permissions: { icon: 'lock', color: 'link' },
+};
+
+interface FindingProps {
+  icon: IconName;
+  color: ColorToken;
+  title?: string;
+  detail?: string;
+}
+
+function Finding({ icon, color, title, detail }: FindingProps): JSX.Element {
+  return (
+    <View accessible className="flex-row gap-3">
+      <Icon name={icon} color={color} size={19} />
+      <View className="flex-1">
+        {title ? <Text weight="medium">{title}</Text> : null}
+        {detail ? (
+          <Text variant="caption" color={title ? 'muted' : color}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+/** One macro of an import: its warnings and what it can do. */
+export function MacroReview({ macro, warnings }: PlannedMacro): JSX.Element {
+  const translate = useTranslate();
+  const { registry } = useRuntime();
+  const [isShowingSteps, setIsShowingSteps] = useState(false);
+  const capabilities = useMemo(() => listCapabilities(registry, macro), [registry, macro]);
+  const counts = [
+    translate('macros.stepCount', { count: macro.graph.steps.length }),
+    macro.triggers.length > 0 && translate('macros.triggerCount', { count: macro.triggers.length }),
+  ];
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={macro.icon} color={macro.color} size="large" />}
+          title={macro.name}
+          subtitle={counts.filter(Boolean).join(' · ')}
+        />
+        {warnings.length > 0 && (
+          <RowContent className="bg-warning/10">
+            {warnings.slice(0, MAX_WARNING_COUNT).map((warning) => (
+              <Finding key={warning} icon="triangle-exclamation-point" color="warning" detail={warning} />
+            ))}
+            {warnings.length > MAX_WARNING_COUNT && (
+              <Text variant="caption" color="warning" className="ml-8">
+                {translate('import.more', { count: warnings.length - MAX_WARNING_COUNT })}
+              </Text>
+            )}
+          </RowContent>
+        )}
+        <RowContent>
+          <Text variant="caption" color="muted">
+            {translate('import.can')}
+          </Text>
+          {capabilities.length === 0 && (
+            <Finding icon="circle-check" color="success" title={translate('import.noCapabilities')} />
+          )}
+          {capabilities.map(({ type, details }) => (
+            <Finding
+              key={type}
+              {...CAPABILITY_STYLES[type]}
+              title={translate(`capability.${type}`)}
+              detail={
+                details.join(', ') +
+                (type === 'runsCode' ? `\n${translate('capability.runsCode.hint')}` : '')
+              }
+            />
+          ))}
+        </RowContent>
+        {macro.graph.steps.length > 0 && (
+          <ListRow
+            title={translate('import.showSteps')}
+            titleColor="link"
+            hasChevron
+            onPress={() => setIsShowingSteps(true)}
+          />
+        )}
+      </RowGroup>
+      {isShowingSteps && <StepsSheet macro={macro} onClose={() => setIsShowingSteps(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { JSX } from 'react';
+import { Pressable, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslate } from '../../hooks/useTranslate';
+import { formatTime } from '../../i18n/format';
+import { formatRunDuration, getCauseLabel, getStatusLabel } from '../../library/run-description';
+import type { RunSummary } from '../../storage/run-repository';
+import { StatusIcon } from './StatusIcon';
+
+export interface RunRowProps {
+  run: RunSummary;
+  nowMs: number;
+  timeZone: string;
+}
+
+export function RunRow({ run, nowMs, timeZone }: RunRowProps): JSX.Element {
+  const translate = useTranslate();
+  const navigation = useAppNavigation();
+  const facts = [
+    getStatusLabel(run),
+    run.causeDetail || getCauseLabel(run.cause),
+    run.endedAt !== null && run.refusal === null && formatRunDuration(run, nowMs),
+  ];
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
+      className="flex-row gap-3 px-3.5 py-3 active:bg-muted/10"
+    >
+      <StatusIcon status={run.refusal ?? run.status} size={21} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <Text weight="medium" numberOfLines={1} className="shrink">
+            {run.macroName}
+          </Text>
+          {run.mode !== 'real' && <Badge tone="info" label={translate(`logs.mode.${run.mode}`)} />}
+          <Text variant="caption" color="muted" className="ml-auto">
+            {formatTime(Date.parse(run.startedAt), { timeZone })}
+          </Text>
+        </View>
+        <Text variant="caption" color="muted" numberOfLines={2}>
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+        {run.message ? (
+          <Text variant="caption" color={run.status === 'failed' ? 'danger' : 'muted'} numberOfLines={2}>
+            {run.message}
+          </Text>
+        ) : null}
+      </View>
+    </Pressable>
+  );
+}
