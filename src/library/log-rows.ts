@@ -52,7 +52,9 @@ function splitNodes(nodes: EntryNode[], field: 'depth' | 'iterationIndex'): Entr
 }
 
 function hasResult(nodes: EntryNode[], result: RunStepLog['result']): boolean {
-  return nodes.some(({ entry, children }) => entry.result === result || hasResult(children, result));
+  return nodes.some(
+    ({ entry, children }) => entry.result === result || hasResult(children, result),
+  );
 }
 
 function getEndMs(nodes: EntryNode[]): number {
@@ -123,9 +125,12 @@ export function buildLogRows(
     ...buildBlockRows(buildEntryTree(entries.slice(0, gapIndex)), toggledKeys),
     ...(omittedCount > 0 ? [omissionRow] : []),
     ...buildBlockRows(buildEntryTree(entries.slice(gapIndex)), toggledKeys),
-    ...(failure?.remainingSteps ?? []).map(
-      (step): LogRow => ({ type: 'skipped', key: `skipped-${step.stepId}`, depth: 0, step }),
-    ),
+    ...(failure?.remainingSteps ?? []).map((step): LogRow => ({
+      type: 'skipped',
+      key: `skipped-${step.stepId}`,
+      depth: 0,
+      step,
+    })),
   ];
 }
 

@@ -69,7 +69,11 @@ export function ImportScreen({ navigation, route: { params } }: RouteProps<'Impo
   const translate = useTranslate();
   const { library } = useRuntime();
   const { importFile } = useFileTransfer();
-  const { data: plan, error, isLoading } = useAsyncData(
+  const {
+    data: plan,
+    error,
+    isLoading,
+  } = useAsyncData(
     useCallback(
       async () =>
         library.planImport(

@@ -77,7 +77,12 @@ export function MacroReview({ macro, warnings }: PlannedMacro): JSX.Element {
         {warnings.length > 0 && (
           <RowContent className="bg-warning/10">
             {warnings.slice(0, MAX_WARNING_COUNT).map((warning) => (
-              <Finding key={warning} icon="triangle-exclamation-point" color="warning" detail={warning} />
+              <Finding
+                key={warning}
+                icon="triangle-exclamation-point"
+                color="warning"
+                detail={warning}
+              />
             ))}
             {warnings.length > MAX_WARNING_COUNT && (
               <Text variant="caption" color="warning" className="ml-8">
@@ -91,7 +96,11 @@ export function MacroReview({ macro, warnings }: PlannedMacro): JSX.Element {
             {translate('import.can')}
           </Text>
           {capabilities.length === 0 && (
-            <Finding icon="circle-check" color="success" title={translate('import.noCapabilities')} />
+            <Finding
+              icon="circle-check"
+              color="success"
+              title={translate('import.noCapabilities')}
+            />
           )}
           {capabilities.map(({ type, details }) => (
             <Finding

@@ -44,7 +44,15 @@ export function EntrySheet({ log, entry, timeZone, onClose }: EntrySheetProps): 
       onClose={onClose}
       title={translate('logs.step', { stepNumber })}
       subtitle={facts.join(' · ')}
-      footer={<Button variant="soft" icon="pencil" label={translate('logs.editStep')} onPress={editStep} className="flex-1" />}
+      footer={
+        <Button
+          variant="soft"
+          icon="pencil"
+          label={translate('logs.editStep')}
+          onPress={editStep}
+          className="flex-1"
+        />
+      }
     >
       <View className="flex-row items-center gap-3">
         <StepTile actionType={actionType} />

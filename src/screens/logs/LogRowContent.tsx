@@ -13,7 +13,12 @@ import { StatusIcon } from './StatusIcon';
 const INDENT_WIDTH = 14;
 const MAX_INDENT_DEPTH = 4;
 const MAX_CHANGE_COUNT = 3;
-const RESULT_STATUSES = { running: 'running', ok: 'ok', fail: 'failed', skipped: 'skipped' } as const;
+const RESULT_STATUSES = {
+  running: 'running',
+  ok: 'ok',
+  fail: 'failed',
+  skipped: 'skipped',
+} as const;
 
 interface RowFrameProps {
   depth: number;
@@ -25,7 +30,15 @@ interface RowFrameProps {
   children: ReactNode;
 }
 
-function RowFrame({ depth, icon, durationMs, isHighlighted, isExpanded, onPress, children }: RowFrameProps): JSX.Element {
+function RowFrame({
+  depth,
+  icon,
+  durationMs,
+  isHighlighted,
+  isExpanded,
+  onPress,
+  children,
+}: RowFrameProps): JSX.Element {
   return (
     <Pressable
       role={onPress && 'button'}
@@ -33,7 +46,10 @@ function RowFrame({ depth, icon, durationMs, isHighlighted, isExpanded, onPress,
       onPress={onPress}
       className={`min-h-12 px-3.5 py-3 ${onPress ? 'active:opacity-70' : ''} ${isHighlighted ? 'bg-danger/10' : ''}`}
     >
-      <View className="flex-row gap-3" style={{ marginLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH }}>
+      <View
+        className="flex-row gap-3"
+        style={{ marginLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH }}
+      >
         {icon}
         <View className="flex-1 gap-0.5">{children}</View>
         {durationMs !== undefined && (
@@ -74,7 +90,13 @@ export interface LogRowContentProps {
   onOpenEntry: (entry: RunStepLog) => void;
 }
 
-export function LogRowContent({ row, timeZone, isHighlighted, onToggle, onOpenEntry }: LogRowContentProps): JSX.Element {
+export function LogRowContent({
+  row,
+  timeZone,
+  isHighlighted,
+  onToggle,
+  onOpenEntry,
+}: LogRowContentProps): JSX.Element {
   const translate = useTranslate();
   switch (row.type) {
     case 'entry': {
@@ -100,7 +122,13 @@ export function LogRowContent({ row, timeZone, isHighlighted, onToggle, onOpenEn
       return (
         <RowFrame
           depth={row.depth}
-          icon={<Icon name={row.isExpanded ? 'chevron-down' : 'chevron-right'} color="muted" size={20} />}
+          icon={
+            <Icon
+              name={row.isExpanded ? 'chevron-down' : 'chevron-right'}
+              color="muted"
+              size={20}
+            />
+          }
           durationMs={row.durationMs}
           isExpanded={row.isExpanded}
           onPress={onToggle}
@@ -114,7 +142,11 @@ export function LogRowContent({ row, timeZone, isHighlighted, onToggle, onOpenEn
       );
     case 'fold':
       return (
-        <RowFrame depth={row.depth} icon={<Icon name="chevrons-up-down" color="link" size={20} />} onPress={onToggle}>
+        <RowFrame
+          depth={row.depth}
+          icon={<Icon name="chevrons-up-down" color="link" size={20} />}
+          onPress={onToggle}
+        >
           <Text color="link" weight="medium">
             {translate('logs.showIterations', { count: row.iterationCount })}
           </Text>

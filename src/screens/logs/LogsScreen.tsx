@@ -56,7 +56,9 @@ function RunList({ macroId, status, emptyState }: RunListProps): JSX.Element {
             const isFirst = day !== getDay(index - 1);
             return (
               <>
-                {isFirst && <SectionHeading title={day} className={index > 0 ? 'mb-2 mt-2.5' : 'mb-2'} />}
+                {isFirst && (
+                  <SectionHeading title={day} className={index > 0 ? 'mb-2 mt-2.5' : 'mb-2'} />
+                )}
                 <GroupedRow isFirst={isFirst} isLast={day !== getDay(index + 1)}>
                   <RunRow run={item} nowMs={nowMs} timeZone={timeZone} />
                 </GroupedRow>
@@ -104,7 +106,12 @@ export function LogsScreen({
   return (
     <Screen body="fixed" header={<Header variant="large" title={translate('tabs.logs')} />}>
       <RunFilters macroId={macroId} status={status} onChange={setFilters} />
-      <RunList key={`${macroId}/${status}`} macroId={macroId} status={status} emptyState={emptyState} />
+      <RunList
+        key={`${macroId}/${status}`}
+        macroId={macroId}
+        status={status}
+        emptyState={emptyState}
+      />
     </Screen>
   );
 }

@@ -42,7 +42,10 @@ export function RunDetailScreen({ navigation, route }: RouteProps<'RunDetail'>):
   const header = detail ? (
     <Header
       title={detail.macroName}
-      subtitle={formatDateTime(Date.parse(detail.run.startedAt), nowMs, { timeZone, precision: 'seconds' })}
+      subtitle={formatDateTime(Date.parse(detail.run.startedAt), nowMs, {
+        timeZone,
+        precision: 'seconds',
+      })}
       actions={
         <IconButton
           icon="share-2"

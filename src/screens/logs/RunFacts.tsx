@@ -32,7 +32,10 @@ export function RunFacts({ run, nowMs }: { run: Run; nowMs: number }): JSX.Eleme
         <View className="gap-1.5 px-3.5 py-3">
           <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
             <Fact label={translate('logs.cause')} value={getCauseLabel(run.cause)} />
-            <Fact label={translate('logs.backend')} value={translate(`logs.backend.${run.backend}`)} />
+            <Fact
+              label={translate('logs.backend')}
+              value={translate(`logs.backend.${run.backend}`)}
+            />
             <Fact label={translate('logs.duration')} value={formatRunDuration(run, nowMs)} />
           </View>
           {run.causeDetail ? (
@@ -42,12 +45,25 @@ export function RunFacts({ run, nowMs }: { run: Run; nowMs: number }): JSX.Eleme
           ) : null}
         </View>
         {triggerFields.length > 0 && (
-          <ListRow icon="zap" title={translate('logs.triggerData')} hasChevron onPress={() => setIsShowingData(true)} />
+          <ListRow
+            icon="zap"
+            title={translate('logs.triggerData')}
+            hasChevron
+            onPress={() => setIsShowingData(true)}
+          />
         )}
       </RowGroup>
-      <Sheet isOpen={isShowingData} onClose={() => setIsShowingData(false)} title={translate('logs.triggerData')}>
+      <Sheet
+        isOpen={isShowingData}
+        onClose={() => setIsShowingData(false)}
+        title={translate('logs.triggerData')}
+      >
         {triggerFields.map(([name, value]) => (
-          <NamedValue key={name} name={`trigger.${name}`} preview={previewValue(value, LIMITS.previewLength)} />
+          <NamedValue
+            key={name}
+            name={`trigger.${name}`}
+            preview={previewValue(value, LIMITS.previewLength)}
+          />
         ))}
       </Sheet>
     </>

@@ -57,7 +57,12 @@ export function RunFilters({ macroId, status, onChange }: RunFiltersProps): JSX.
         onChange={(value) => onChange({ macroId: value, status })}
         options={[
           { value: undefined, label: translate('logs.filter.allMacros') },
-          ...macros.map(({ id, name, icon, color }) => ({ value: id, label: name, icon, tileColor: color })),
+          ...macros.map(({ id, name, icon, color }) => ({
+            value: id,
+            label: name,
+            icon,
+            tileColor: color,
+          })),
         ]}
       />
       <FilterChip<RunStatus>

@@ -22,7 +22,11 @@ export interface RunLogListProps {
   timeZone: string;
 }
 
-export function RunLogList({ detail: { run, log }, nowMs, timeZone }: RunLogListProps): JSX.Element {
+export function RunLogList({
+  detail: { run, log },
+  nowMs,
+  timeZone,
+}: RunLogListProps): JSX.Element {
   const translate = useTranslate();
   const listRef = useRef<FlashListRef<LogRow>>(null);
   const [toggledKeys, setToggledKeys] = useState<string[]>([]);
@@ -34,7 +38,8 @@ export function RunLogList({ detail: { run, log }, nowMs, timeZone }: RunLogList
   const failedRowIndex = findFailedRowIndex(rows, run.failure);
   const jumpAction = {
     label: translate('logs.jumpToFailure'),
-    onPress: () => void listRef.current?.scrollToIndex({ index: failedRowIndex, viewPosition: 0.5 }),
+    onPress: () =>
+      void listRef.current?.scrollToIndex({ index: failedRowIndex, viewPosition: 0.5 }),
   };
 
   return (
@@ -71,7 +76,12 @@ export function RunLogList({ detail: { run, log }, nowMs, timeZone }: RunLogList
         )}
       />
       {openEntry && (
-        <EntrySheet log={log} entry={openEntry} timeZone={timeZone} onClose={() => setOpenEntry(null)} />
+        <EntrySheet
+          log={log}
+          entry={openEntry}
+          timeZone={timeZone}
+          onClose={() => setOpenEntry(null)}
+        />
       )}
     </>
   );

@@ -44,7 +44,11 @@ export function RunRow({ run, nowMs, timeZone }: RunRowProps): JSX.Element {
           {facts.filter(Boolean).join(' · ')}
         </Text>
         {run.message ? (
-          <Text variant="caption" color={run.status === 'failed' ? 'danger' : 'muted'} numberOfLines={2}>
+          <Text
+            variant="caption"
+            color={run.status === 'failed' ? 'danger' : 'muted'}
+            numberOfLines={2}
+          >
             {run.message}
           </Text>
         ) : null}
