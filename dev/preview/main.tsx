@@ -3,6 +3,7 @@ import { App } from '../../App';
 import { navigationRef } from '../../src/navigation/navigation-ref';
 import { createRuntime } from '../../src/runtime/create-runtime';
 import { createStandInPlatform } from '../stand-ins/create-stand-in-platform';
+import { createBrowserSharing } from './browser-sharing';
 import { createBrowserEnvironment } from './create-browser-environment';
 import { exposeTestHooks } from './test-hooks';
 import { Workbench } from './Workbench';
@@ -16,7 +17,8 @@ const isAppOnly = options.get('appOnly') === 'true';
 document.documentElement.classList.toggle('app-only', isAppOnly);
 
 const environment = await createBrowserEnvironment();
-const platform = createStandInPlatform(environment);
+const standIns = createStandInPlatform(environment);
+const platform = { ...standIns, ...createBrowserSharing(standIns) };
 const runtime = await createRuntime(platform);
 if (options.get('skipSetup') === 'true') {
   environment.conditions.setState({ defaultPermissionStatus: 'granted' });

@@ -120,6 +120,21 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="tapwren" />
             </intent-filter>
+            <!-- "Open with" for macro files. It leads to the import review, which the user must confirm. -->
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data android:scheme="content" android:mimeType="application/json" />
+            </intent-filter>
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data
+                    android:scheme="content"
+                    android:host="*"
+                    android:mimeType="*/*"
+                    android:pathPattern=".*\\.automator\\.json" />
+            </intent-filter>
         </activity>
 
         <service
