@@ -17,9 +17,13 @@ export interface ParamFieldsProps {
   errors?: Record<string, string>;
   /** Receives only the changed values. */
   onChange(changes: StepParams): void;
+  /** The form is one row of another form's control. */
+  isNested?: boolean;
+  /** Keyed rows that follow the parameters in their card. */
+  trailingRows?: ReactNode[];
 }
 
-/** A control is one row of a RowGroup, so it pads itself: with RowContent, or by being a row. */
+/** A control is one row of a RowGroup, so it pads itself: with ControlField, or by being a row. */
 export interface ParamControlProps<Settings = object> {
   name: string;
   param: ParamDefinition<unknown, Settings>;

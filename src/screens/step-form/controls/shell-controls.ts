@@ -1,3 +1,4 @@
 import type { ParamControls } from './param-control';
+import { ShellCommandControl } from './TextControls';
 
-export const shellControls: ParamControls = {};
+export const shellControls: ParamControls = { shellCommand: ShellCommandControl };

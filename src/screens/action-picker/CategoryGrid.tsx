@@ -1,0 +1,58 @@
+import { chunk, countBy } from 'es-toolkit';
+import type { JSX } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { CATEGORY_STYLES } from '../../actions/categories';
+import { IconTile } from '../../components/IconTile';
+import { Text } from '../../components/Text';
+import { CATEGORIES, type ActionRegistry, type Category } from '../../engine/action-definition';
+import { useTranslate } from '../../hooks/useTranslate';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
+export interface CategoryGridProps {
+  actions: ActionRegistry;
+  onSelect(category: Category): void;
+}
+
+/** The categories that have actions, with their counts. */
+export function CategoryGrid({ actions, onSelect }: CategoryGridProps): JSX.Element {
+  const translate = useTranslate();
+  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const actionCounts = countBy([...actions.values()], ({ category }) => category);
+
+  function renderCategory(category: Category): JSX.Element {
+    const title = translate(`category.${category}`);
+    const count = actionCounts[category];
+    return (
+      <View key={category} className="flex-1">
+        <Pressable
+          role="button"
+          aria-label={`${title}, ${translate('picker.actionCount', { count })}`}
+          onPress={() => onSelect(category)}
+          className="min-h-[52px] grow flex-row items-center gap-2 rounded-card bg-card px-2.5 py-1.5 active:opacity-70"
+        >
+          <IconTile {...CATEGORY_STYLES[category]} size="small" />
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-1">
+            <Text weight="medium" className="shrink">
+              {title}
+            </Text>
+            <Text variant="caption" color="muted">
+              {count}
+            </Text>
+          </View>
+        </Pressable>
+      </View>
+    );
+  }
+
+  return (
+    <View className="gap-2">
+      {chunk(CATEGORIES.filter((category) => actionCounts[category]), columnCount).map((categories) => (
+        <View key={categories[0]} className="flex-row gap-2">
+          {categories.map(renderCategory)}
+          {categories.length < columnCount && <View className="flex-1" />}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,96 @@
+import { Fragment, useCallback, type JSX } from 'react';
+import { AsyncContent } from '../../components/AsyncContent';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Header } from '../../components/Header';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { useSnackbar } from '../../components/Snackbar';
+import { useAsyncData } from '../../hooks/useAsyncData';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useTranslate } from '../../hooks/useTranslate';
+import { getErrorMessage } from '../../i18n/user-error';
+import { truncateText } from '../../macro/values/value-preview';
+import type { PermissionName, PermissionStatus } from '../../platform/permissions';
+import { PERMISSION_NAMES, PERMISSION_TRAITS } from './permission-traits';
+import { groupMacroNamesByPermission } from './permission-usage';
+import { usePermissionStatuses, type PermissionStatuses } from './usePermissionStatuses';
+import { useRequestPermissions } from './useRequestPermissions';
+
+const SECTIONS = ['missing', 'granted', 'unused'] as const;
+
+interface PermissionRowProps {
+  name: PermissionName;
+  status: PermissionStatus;
+  macroNames: string[] | undefined;
+}
+
+function PermissionRow({ name, status, macroNames }: PermissionRowProps): JSX.Element {
+  const translate = useTranslate();
+  const requestPermissions = useRequestPermissions();
+  const permission = translate(`permission.${name}`);
+  return (
+    <ListRow
+      icon={PERMISSION_TRAITS[name].icon}
+      title={permission}
+      subtitle={macroNames ? translate('permissions.usedBy', { names: truncateText(macroNames.join(', '), 100) }) : translate(`permissions.reason.${name}`)}
+      action={
+        status === 'granted' ? (
+          <Badge tone="success" label={translate('permissions.allowed')} />
+        ) : (
+          <Button
+            variant={macroNames ? 'primary' : 'soft'}
+            size="compact"
+            label={translate(status === 'blocked' ? 'permissions.unblock' : 'permissions.allow')}
+            accessibilityLabel={translate('permissions.allowNamed', { permission })}
+            onPress={() => requestPermissions([name])}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function PermissionsScreen(): JSX.Element {
+  const translate = useTranslate();
+  const showSnackbar = useSnackbar();
+  const { macroRepository, registry, platform } = useRuntime();
+  const statusState = usePermissionStatuses();
+  const { data: macroNames } = useAsyncData(
+    useCallback(async () => groupMacroNamesByPermission(await macroRepository.listMacros(), registry), [macroRepository, registry]),
+    macroRepository.subscribeToChanges,
+  );
+
+  function renderSection(section: (typeof SECTIONS)[number], statuses: PermissionStatuses): JSX.Element | null {
+    const names = PERMISSION_NAMES.filter((name) => {
+      const ungrantedSection = macroNames?.has(name) ? 'missing' : 'unused';
+      return section === (statuses[name] === 'granted' ? 'granted' : ungrantedSection);
+    });
+    return names.length === 0 ? null : (
+      <Fragment key={section}>
+        <SectionHeading title={translate(`permissions.section.${section}`)} />
+        <RowGroup>
+          {names.map((name) => (
+            <PermissionRow key={name} name={name} status={statuses[name]} macroNames={macroNames?.get(name)} />
+          ))}
+        </RowGroup>
+      </Fragment>
+    );
+  }
+
+  return (
+    <Screen header={<Header title={translate('permissions.title')} />}>
+      <Notice icon="shield-check" message={translate('permissions.explanation')} />
+      <AsyncContent state={statusState}>{(statuses) => SECTIONS.map((section) => renderSection(section, statuses))}</AsyncContent>
+      <Button
+        variant="card"
+        icon="settings"
+        label={translate('permissions.manageInSettings')}
+        onPress={() => platform.permissions.openAppSettings().catch((error) => showSnackbar({ message: getErrorMessage(error) }))}
+      />
+    </Screen>
+  );
+}
