@@ -19,7 +19,9 @@ function splitWords(text: string): string[] {
 
 /** "Wi-Fi" is found as "wifi", "wi-fi" and "wi fi". */
 function splitIndexedWords(text: string): string[] {
-  return splitWords(text).flatMap((word) => (word.includes('-') ? [word, ...word.split('-')] : word));
+  return splitWords(text).flatMap((word) =>
+    word.includes('-') ? [word, ...word.split('-')] : word,
+  );
 }
 
 function normalizeWord(word: string): string {
@@ -52,7 +54,8 @@ export function createActionSearch(actions: readonly ActionDefinition[]): Search
       tokenize: splitWords,
       boost: FIELD_BOOSTS,
       prefix: (word) => word.length > 1,
-      boostDocument: (id: number) => (actions[id]?.category === 'integrations' ? CONNECTOR_BOOST : 1),
+      boostDocument: (id: number) =>
+        actions[id]?.category === 'integrations' ? CONNECTOR_BOOST : 1,
     },
   });
   const documents = actions.map((action, id) => {

@@ -3,7 +3,10 @@ import { i18n, translate } from '../i18n/i18n';
 import type { TranslationKey } from '../i18n/translation-key';
 
 /** The heading of an action's group. A group without a text of its own shows its name. */
-export function getGroupTitle({ category, group }: Pick<ActionDefinition, 'category' | 'group'>): string {
+export function getGroupTitle({
+  category,
+  group,
+}: Pick<ActionDefinition, 'category' | 'group'>): string {
   const key = `group.${category}.${group}`;
   return i18n.exists(key) ? translate(key as TranslationKey) : group;
 }

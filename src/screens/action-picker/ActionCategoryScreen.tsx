@@ -25,25 +25,40 @@ interface ActionGroup {
   actions: ActionDefinition[];
 }
 
-export function ActionCategoryScreen({ route, navigation }: RouteProps<'ActionCategory'>): JSX.Element {
+export function ActionCategoryScreen({
+  route,
+  navigation,
+}: RouteProps<'ActionCategory'>): JSX.Element {
   const translate = useTranslate();
   const { sessionId, category, group } = route.params;
   const visibleActions = useVisibleActions();
   const groups = useMemo(() => {
-    const actions = [...visibleActions.values()].filter((action) => action.category === category && (group ?? action.group) === action.group);
-    return Object.entries(groupBy(actions, (action) => action.group)).map(([name, groupActions]): ActionGroup => ({
-      name,
-      title: getGroupTitle({ category, group: name }),
-      actions: groupActions,
-    }));
+    const actions = [...visibleActions.values()].filter(
+      (action) => action.category === category && (group ?? action.group) === action.group,
+    );
+    return Object.entries(groupBy(actions, (action) => action.group)).map(
+      ([name, groupActions]): ActionGroup => ({
+        name,
+        title: getGroupTitle({ category, group: name }),
+        actions: groupActions,
+      }),
+    );
   }, [visibleActions, category, group]);
   const count = groups.reduce((sum, { actions }) => sum + actions.length, 0);
   const title = group ? getGroupTitle({ category, group }) : translate(`category.${category}`);
 
   return (
-    <Screen body="fixed" header={<Header title={title} subtitle={translate('picker.actionCount', { count })} />}>
+    <Screen
+      body="fixed"
+      header={<Header title={title} subtitle={translate('picker.actionCount', { count })} />}
+    >
       {groups.length > MAX_INLINE_GROUP_COUNT ? (
-        <GroupList groups={groups} onSelect={(name) => navigation.push('ActionCategory', { sessionId, category, group: name })} />
+        <GroupList
+          groups={groups}
+          onSelect={(name) =>
+            navigation.push('ActionCategory', { sessionId, category, group: name })
+          }
+        />
       ) : (
         <GroupedActionList groups={groups} sessionId={sessionId} />
       )}
@@ -51,8 +66,16 @@ export function ActionCategoryScreen({ route, navigation }: RouteProps<'ActionCa
   );
 }
 
-function GroupList({ groups, onSelect }: { groups: ActionGroup[]; onSelect(name: string): void }): JSX.Element {
-  const sortedGroups = [...groups].sort((left, right) => (left.title.toLowerCase() < right.title.toLowerCase() ? -1 : 1));
+function GroupList({
+  groups,
+  onSelect,
+}: {
+  groups: ActionGroup[];
+  onSelect(name: string): void;
+}): JSX.Element {
+  const sortedGroups = [...groups].sort((left, right) =>
+    left.title.toLowerCase() < right.title.toLowerCase() ? -1 : 1,
+  );
   return (
     <ScreenList
       gap={0}
@@ -61,19 +84,36 @@ function GroupList({ groups, onSelect }: { groups: ActionGroup[]; onSelect(name:
       keyExtractor={({ name }) => name}
       renderItem={({ item: { name, title, actions }, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === groups.length - 1}>
-          <ListRow leading={<StepTile actionType={actions[0]?.type ?? ''} />} title={title} value={String(actions.length)} hasChevron onPress={() => onSelect(name)} />
+          <ListRow
+            leading={<StepTile actionType={actions[0]?.type ?? ''} />}
+            title={title}
+            value={String(actions.length)}
+            hasChevron
+            onPress={() => onSelect(name)}
+          />
         </GroupedRow>
       )}
     />
   );
 }
 
-function GroupedActionList({ groups, sessionId }: { groups: ActionGroup[]; sessionId: number }): JSX.Element {
+function GroupedActionList({
+  groups,
+  sessionId,
+}: {
+  groups: ActionGroup[];
+  sessionId: number;
+}): JSX.Element {
   const translate = useTranslate();
   const [selectedGroup, setSelectedGroup] = useState<ActionGroup>();
   const allLabel = translate('picker.allGroups');
   const rows = (selectedGroup ? [selectedGroup] : groups).flatMap(({ title, actions }) =>
-    actions.map((action, index) => ({ action, title, isFirst: index === 0, isLast: index === actions.length - 1 })),
+    actions.map((action, index) => ({
+      action,
+      title,
+      isFirst: index === 0,
+      isLast: index === actions.length - 1,
+    })),
   );
   return (
     <>

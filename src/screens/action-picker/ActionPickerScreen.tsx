@@ -32,9 +32,18 @@ export function ActionPickerScreen({ route }: RouteProps<'ActionPicker'>): JSX.E
 
   return (
     <Screen body="fixed" header={<Header variant="close" title={translate('picker.title')} />}>
-      <SearchField label={translate('picker.search')} value={query} onChangeText={setQuery} className="mx-4 mb-1.5" />
+      <SearchField
+        label={translate('picker.search')}
+        value={query}
+        onChangeText={setQuery}
+        className="mx-4 mb-1.5"
+      />
       {query.trim() === '' ? (
-        <PickerOverview sessionId={sessionId} actions={actions} previousActionType={session?.context.previousActionType} />
+        <PickerOverview
+          sessionId={sessionId}
+          actions={actions}
+          previousActionType={session?.context.previousActionType}
+        />
       ) : (
         <ScreenList
           key={query}
@@ -52,7 +61,11 @@ export function ActionPickerScreen({ route }: RouteProps<'ActionPicker'>): JSX.E
               icon="search-x"
               title={translate('common.noMatches', { query: query.trim() })}
               message={translate('picker.noMatchesMessage')}
-              action={{ label: translate('picker.browseCategories'), variant: 'soft', onPress: () => setQuery('') }}
+              action={{
+                label: translate('picker.browseCategories'),
+                variant: 'soft',
+                onPress: () => setQuery(''),
+              }}
             />
           }
         />
@@ -67,7 +80,11 @@ interface PickerOverviewProps {
   previousActionType: string | undefined;
 }
 
-function PickerOverview({ sessionId, actions, previousActionType = '' }: PickerOverviewProps): JSX.Element {
+function PickerOverview({
+  sessionId,
+  actions,
+  previousActionType = '',
+}: PickerOverviewProps): JSX.Element {
   const translate = useTranslate();
   const navigation = useAppNavigation();
   const recentTypes = useStore(useRuntime().settings, (settings) => settings.recentActionTypes);
@@ -79,10 +96,21 @@ function PickerOverview({ sessionId, actions, previousActionType = '' }: PickerO
       <View className="gap-2.5 px-4 pb-6 pt-1">
         {suggestedActions.length > 0 && (
           <>
-            <SectionHeading title={previousAction ? translate('picker.suggestedAfter', { title: previousAction.getTexts().title }) : translate('picker.suggested')} />
+            <SectionHeading
+              title={
+                previousAction
+                  ? translate('picker.suggestedAfter', { title: previousAction.getTexts().title })
+                  : translate('picker.suggested')
+              }
+            />
             <RowGroup>
               {suggestedActions.map((action) => (
-                <ActionRow key={action.type} action={action} sessionId={sessionId} isConnectorShown />
+                <ActionRow
+                  key={action.type}
+                  action={action}
+                  sessionId={sessionId}
+                  isConnectorShown
+                />
               ))}
             </RowGroup>
           </>
@@ -90,15 +118,28 @@ function PickerOverview({ sessionId, actions, previousActionType = '' }: PickerO
         {recentActions.length > 0 && (
           <View className="-mb-2 gap-1">
             <SectionHeading title={translate('picker.recent')} />
-            <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: 8 }}>
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ gap: 8 }}
+            >
               {recentActions.map(({ type, icon, getTexts }) => (
-                <Chip key={type} icon={icon} label={getTexts().title} onPress={() => navigation.navigate('StepForm', { sessionId, actionType: type })} />
+                <Chip
+                  key={type}
+                  icon={icon}
+                  label={getTexts().title}
+                  onPress={() => navigation.navigate('StepForm', { sessionId, actionType: type })}
+                />
               ))}
             </ScrollView>
           </View>
         )}
         <SectionHeading title={translate('picker.categories')} />
-        <CategoryGrid actions={actions} onSelect={(category) => navigation.navigate('ActionCategory', { sessionId, category })} />
+        <CategoryGrid
+          actions={actions}
+          onSelect={(category) => navigation.navigate('ActionCategory', { sessionId, category })}
+        />
       </View>
     </ScrollView>
   );

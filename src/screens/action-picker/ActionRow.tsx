@@ -20,7 +20,9 @@ export interface ActionRowProps {
 function listBadges(action: ActionDefinition, translate: Translate): BadgeProps[] {
   const { privilege, risks = [], params } = action;
   return [
-    ...(privilege ? [{ label: translate(`picker.privilege.${privilege}`), tone: 'info' as const }] : []),
+    ...(privilege
+      ? [{ label: translate(`picker.privilege.${privilege}`), tone: 'info' as const }]
+      : []),
     ...getRequiredPermissions(action, applyDefaults(params, {})).map((name) => ({
       label: translate('picker.needsPermission', { permission: translate(`permission.${name}`) }),
     })),
@@ -32,7 +34,11 @@ function listBadges(action: ActionDefinition, translate: Translate): BadgeProps[
 }
 
 /** Opens the form of a new step. */
-export const ActionRow = memo(function ActionRow({ action, sessionId, isConnectorShown }: ActionRowProps): JSX.Element {
+export const ActionRow = memo(function ActionRow({
+  action,
+  sessionId,
+  isConnectorShown,
+}: ActionRowProps): JSX.Element {
   const translate = useTranslate();
   const navigation = useAppNavigation();
   const { title, description } = action.getTexts();

@@ -47,7 +47,10 @@ export function CategoryGrid({ actions, onSelect }: CategoryGridProps): JSX.Elem
 
   return (
     <View className="gap-2">
-      {chunk(CATEGORIES.filter((category) => actionCounts[category]), columnCount).map((categories) => (
+      {chunk(
+        CATEGORIES.filter((category) => actionCounts[category]),
+        columnCount,
+      ).map((categories) => (
         <View key={categories[0]} className="flex-row gap-2">
           {categories.map(renderCategory)}
           {categories.length < columnCount && <View className="flex-1" />}

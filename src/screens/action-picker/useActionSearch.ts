@@ -27,7 +27,10 @@ export function useActionSearch(query: string, visibleActions: ActionRegistry): 
     return () => clearTimeout(timer);
   }, [registry]);
   return useMemo(
-    () => (query.trim() === '' ? [] : getSearch(registry)(query).filter(({ type }) => visibleActions.has(type))),
+    () =>
+      query.trim() === ''
+        ? []
+        : getSearch(registry)(query).filter(({ type }) => visibleActions.has(type)),
     [query, registry, visibleActions],
   );
 }

@@ -9,7 +9,10 @@ export function useVisibleActions(): ActionRegistry {
   const { registry, shell } = useRuntime();
   const areRootActionsVisible = useStore(shell.status, selectAreRootActionsVisible);
   return useMemo(
-    () => (areRootActionsVisible ? registry : new Map([...registry].filter(([, action]) => action.privilege !== 'root'))),
+    () =>
+      areRootActionsVisible
+        ? registry
+        : new Map([...registry].filter(([, action]) => action.privilege !== 'root')),
     [registry, areRootActionsVisible],
   );
 }

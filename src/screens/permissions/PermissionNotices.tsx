@@ -7,7 +7,11 @@ import { usePermissionStatuses } from './usePermissionStatuses';
 import { useRequestPermissions } from './useRequestPermissions';
 
 /** A notice with an Allow button for each of permissionNames that is not granted. */
-export function PermissionNotices({ permissionNames }: { permissionNames: readonly PermissionName[] }): JSX.Element {
+export function PermissionNotices({
+  permissionNames,
+}: {
+  permissionNames: readonly PermissionName[];
+}): JSX.Element {
   const translate = useTranslate();
   const requestPermissions = useRequestPermissions();
   const { data: statuses } = usePermissionStatuses();
@@ -20,8 +24,13 @@ export function PermissionNotices({ permissionNames }: { permissionNames: readon
             key={name}
             tone={statuses?.[name] === 'blocked' ? 'warning' : 'info'}
             icon={PERMISSION_TRAITS[name].icon}
-            message={translate('permissions.needed', { permission: translate(`permission.${name}`) })}
-            action={{ label: translate('permissions.allow'), onPress: () => requestPermissions([name]) }}
+            message={translate('permissions.needed', {
+              permission: translate(`permission.${name}`),
+            })}
+            action={{
+              label: translate('permissions.allow'),
+              onPress: () => requestPermissions([name]),
+            }}
           />
         ))}
     </>

@@ -36,7 +36,11 @@ function PermissionRow({ name, status, macroNames }: PermissionRowProps): JSX.El
     <ListRow
       icon={PERMISSION_TRAITS[name].icon}
       title={permission}
-      subtitle={macroNames ? translate('permissions.usedBy', { names: truncateText(macroNames.join(', '), 100) }) : translate(`permissions.reason.${name}`)}
+      subtitle={
+        macroNames
+          ? translate('permissions.usedBy', { names: truncateText(macroNames.join(', '), 100) })
+          : translate(`permissions.reason.${name}`)
+      }
       action={
         status === 'granted' ? (
           <Badge tone="success" label={translate('permissions.allowed')} />
@@ -60,11 +64,17 @@ export function PermissionsScreen(): JSX.Element {
   const { macroRepository, registry, platform } = useRuntime();
   const statusState = usePermissionStatuses();
   const { data: macroNames } = useAsyncData(
-    useCallback(async () => groupMacroNamesByPermission(await macroRepository.listMacros(), registry), [macroRepository, registry]),
+    useCallback(
+      async () => groupMacroNamesByPermission(await macroRepository.listMacros(), registry),
+      [macroRepository, registry],
+    ),
     macroRepository.subscribeToChanges,
   );
 
-  function renderSection(section: (typeof SECTIONS)[number], statuses: PermissionStatuses): JSX.Element | null {
+  function renderSection(
+    section: (typeof SECTIONS)[number],
+    statuses: PermissionStatuses,
+  ): JSX.Element | null {
     const names = PERMISSION_NAMES.filter((name) => {
       const ungrantedSection = macroNames?.has(name) ? 'missing' : 'unused';
       return section === (statuses[name] === 'granted' ? 'granted' : ungrantedSection);
@@ -74,7 +84,12 @@ export function PermissionsScreen(): JSX.Element {
         <SectionHeading title={translate(`permissions.section.${section}`)} />
         <RowGroup>
           {names.map((name) => (
-            <PermissionRow key={name} name={name} status={statuses[name]} macroNames={macroNames?.get(name)} />
+            <PermissionRow
+              key={name}
+              name={name}
+              status={statuses[name]}
+              macroNames={macroNames?.get(name)}
+            />
           ))}
         </RowGroup>
       </Fragment>
@@ -84,12 +99,18 @@ export function PermissionsScreen(): JSX.Element {
   return (
     <Screen header={<Header title={translate('permissions.title')} />}>
       <Notice icon="shield-check" message={translate('permissions.explanation')} />
-      <AsyncContent state={statusState}>{(statuses) => SECTIONS.map((section) => renderSection(section, statuses))}</AsyncContent>
+      <AsyncContent state={statusState}>
+        {(statuses) => SECTIONS.map((section) => renderSection(section, statuses))}
+      </AsyncContent>
       <Button
         variant="card"
         icon="settings"
         label={translate('permissions.manageInSettings')}
-        onPress={() => platform.permissions.openAppSettings().catch((error) => showSnackbar({ message: getErrorMessage(error) }))}
+        onPress={() =>
+          platform.permissions
+            .openAppSettings()
+            .catch((error) => showSnackbar({ message: getErrorMessage(error) }))
+        }
       />
     </Screen>
   );

@@ -10,12 +10,17 @@ export type PermissionStatuses = Record<PermissionName, PermissionStatus>;
 export function usePermissionStatuses(): AsyncData<PermissionStatuses> {
   const { permissions, appLifecycle } = useRuntime().platform;
   const loadStatuses = useCallback(async () => {
-    const entries = await Promise.all(PERMISSION_NAMES.map(async (name) => [name, await permissions.getStatus(name)]));
+    const entries = await Promise.all(
+      PERMISSION_NAMES.map(async (name) => [name, await permissions.getStatus(name)]),
+    );
     return Object.fromEntries(entries) as PermissionStatuses;
   }, [permissions]);
   const subscribe = useCallback(
     (listener: () => void) => {
-      const subscriptions = [appLifecycle.subscribeToResume(listener), permissionChanges.subscribeToChanges(listener)];
+      const subscriptions = [
+        appLifecycle.subscribeToResume(listener),
+        permissionChanges.subscribeToChanges(listener),
+      ];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
     [appLifecycle],

@@ -16,7 +16,13 @@ export interface LiveResultProps extends Pick<TrialRequest, 'macro' | 'action' |
 }
 
 /** Dry-runs a pure step whenever its form or its samples change. */
-export function LiveResult({ macro, action, params, samples, isValid }: LiveResultProps): JSX.Element {
+export function LiveResult({
+  macro,
+  action,
+  params,
+  samples,
+  isValid,
+}: LiveResultProps): JSX.Element {
   const translate = useTranslate();
   const runtime = useRuntime();
   const [outcome, setOutcome] = useState<TrialOutcome>();
@@ -27,7 +33,13 @@ export function LiveResult({ macro, action, params, samples, isValid }: LiveResu
     }
     let isCurrent = true;
     const timer = setTimeout(async () => {
-      const result = await startTrial(runtime, { macro, action, params, samples: samples.values, isDry: true }).result;
+      const result = await startTrial(runtime, {
+        macro,
+        action,
+        params,
+        samples: samples.values,
+        isDry: true,
+      }).result;
       if (isCurrent) {
         setOutcome(readTrialOutcome(result));
       }
@@ -46,7 +58,9 @@ export function LiveResult({ macro, action, params, samples, isValid }: LiveResu
           {isValid && outcome ? (
             <TrialOutcomeView outcome={outcome} />
           ) : (
-            <Text color="muted">{translate(isValid ? 'common.loading' : 'form.liveResultIncomplete')}</Text>
+            <Text color="muted">
+              {translate(isValid ? 'common.loading' : 'form.liveResultIncomplete')}
+            </Text>
           )}
         </RowContent>
         {samples.variables.length > 0 && (

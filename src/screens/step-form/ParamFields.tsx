@@ -15,15 +15,33 @@ type NamedParam = [name: string, param: ParamDefinition];
  * Renders a control for each visible parameter, with the advanced ones under "More options".
  * Wrap it in a FormVariablesContext to offer local variables.
  */
-export function ParamFields({ definitions, texts, values, errors = {}, onChange, isNested, trailingRows = [] }: ParamFieldsProps): JSX.Element {
+export function ParamFields({
+  definitions,
+  texts,
+  values,
+  errors = {},
+  onChange,
+  isNested,
+  trailingRows = [],
+}: ParamFieldsProps): JSX.Element {
   const translate = useTranslate();
   const params = applyDefaults(definitions, values);
-  const visibleParams = Object.entries(definitions).filter(([, param]) => param.isVisible?.(params) !== false);
-  const [advancedParams, basicParams] = partition(visibleParams, ([, param]) => param.isAdvanced === true);
+  const visibleParams = Object.entries(definitions).filter(
+    ([, param]) => param.isVisible?.(params) !== false,
+  );
+  const [advancedParams, basicParams] = partition(
+    visibleParams,
+    ([, param]) => param.isAdvanced === true,
+  );
   // An element is the subject of its step, so it gets a section of its own.
-  const [elementParams, optionParams] = partition(basicParams, ([, param]) => param.kind === 'element' && !isNested);
+  const [elementParams, optionParams] = partition(
+    basicParams,
+    ([, param]) => param.kind === 'element' && !isNested,
+  );
   const [isAdvancedOpen, setIsAdvancedOpen] = useState(() =>
-    advancedParams.some(([name, param]) => values[name] !== undefined && values[name] !== param.defaultValue),
+    advancedParams.some(
+      ([name, param]) => values[name] !== undefined && values[name] !== param.defaultValue,
+    ),
   );
   if (!isAdvancedOpen && advancedParams.some(([name]) => errors[name])) {
     setIsAdvancedOpen(true);
@@ -60,12 +78,20 @@ export function ParamFields({ definitions, texts, values, errors = {}, onChange,
       {elementParams.map((namedParam) => (
         <RowGroup key={namedParam[0]}>{renderControl(namedParam)}</RowGroup>
       ))}
-      {elementParams.length > 0 && optionRows.length > 0 && <SectionHeading title={translate('form.options')} />}
+      {elementParams.length > 0 && optionRows.length > 0 && (
+        <SectionHeading title={translate('form.options')} />
+      )}
       {optionRows.length > 0 && <RowGroup>{optionRows}</RowGroup>}
       {advancedParams.length > 0 && (
         <View className={isNested ? 'px-3' : ''}>
-          <CollapsibleSection title={translate('common.moreOptions')} isOpen={isAdvancedOpen} onOpenChange={setIsAdvancedOpen}>
-            <RowGroup className={isNested ? '-mx-3' : ''}>{advancedParams.map(renderControl)}</RowGroup>
+          <CollapsibleSection
+            title={translate('common.moreOptions')}
+            isOpen={isAdvancedOpen}
+            onOpenChange={setIsAdvancedOpen}
+          >
+            <RowGroup className={isNested ? '-mx-3' : ''}>
+              {advancedParams.map(renderControl)}
+            </RowGroup>
           </CollapsibleSection>
         </View>
       )}

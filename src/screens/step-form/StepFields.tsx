@@ -22,7 +22,9 @@ export function StepFields({ action, params, errors, onChange }: StepFieldsProps
   const { globals } = useRuntime();
   const outputName = convertToText(params.outputName ?? '');
   const isGlobalOutput = globals.store.findValue(outputName) !== undefined;
-  const policies: ErrorPolicy[] = hasErrorOutlet(action) ? ['fail', 'continue', 'else'] : ['fail', 'continue'];
+  const policies: ErrorPolicy[] = hasErrorOutlet(action)
+    ? ['fail', 'continue', 'else']
+    : ['fail', 'continue'];
 
   const outputRow = action.output && (
     <RowContent key="outputName">

@@ -21,7 +21,12 @@ import { STEP_PREVIEWS } from './controls/control-registry';
 import { FormVariablesContext, SampleValuesContext } from './form-variables';
 import { LiveResult } from './LiveResult';
 import type { StepEditingSession } from './step-editing';
-import { createInitialParams, haveParamsChanged, listAssignedNames, removeBlankParams } from './step-params';
+import {
+  createInitialParams,
+  haveParamsChanged,
+  listAssignedNames,
+  removeBlankParams,
+} from './step-params';
 import { canTryAction, hasLiveResult } from './step-trial';
 import { StepFields } from './StepFields';
 import { StepNotices } from './StepNotices';
@@ -35,7 +40,9 @@ export function StepFormScreen({ route }: RouteProps<'StepForm'>): JSX.Element |
   const action = useRuntime().registry.get(actionType);
   // The form of a new step leaves its session to the picker below it.
   useEffect(() => (session?.step ? () => session.finish(null) : undefined), [session]);
-  return session && action ? <StepForm sessionId={sessionId} session={session} action={action} /> : null;
+  return session && action ? (
+    <StepForm sessionId={sessionId} session={session} action={action} />
+  ) : null;
 }
 
 interface StepFormProps {
@@ -54,13 +61,19 @@ function StepForm({ sessionId, session, action }: StepFormProps): JSX.Element {
   const [initialParams] = useState(
     () =>
       session.step?.params ??
-      createInitialParams(action, [...listAssignedNames(macro, registry), ...variables.map(({ name }) => name), ...globals.store.listNames()]),
+      createInitialParams(action, [
+        ...listAssignedNames(macro, registry),
+        ...variables.map(({ name }) => name),
+        ...globals.store.listNames(),
+      ]),
   );
   const [params, setParams] = useState(initialParams);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const [isTestOpen, setIsTestOpen] = useState(false);
-  const releaseGuard = useUnsavedChangesGuard(haveParamsChanged(action.params, initialParams, params));
+  const releaseGuard = useUnsavedChangesGuard(
+    haveParamsChanged(action.params, initialParams, params),
+  );
   const samples = useSamples(action, params, variables);
   const errors = useMemo(() => validateParams(action.params, params), [action, params]);
   const completeParams = applyDefaults(action.params, params);
@@ -73,7 +86,10 @@ function StepForm({ sessionId, session, action }: StepFormProps): JSX.Element {
   function checkForm(): boolean {
     Keyboard.dismiss();
     if (firstInvalidName) {
-      const label = firstInvalidName === 'outputName' ? translate('form.saveResultAs') : getParamLabel(action, firstInvalidName);
+      const label =
+        firstInvalidName === 'outputName'
+          ? translate('form.saveResultAs')
+          : getParamLabel(action, firstInvalidName);
       setAreErrorsShown(true);
       showSnackbar({ message: translate('form.checkField', { label }) });
     }
@@ -92,7 +108,12 @@ function StepForm({ sessionId, session, action }: StepFormProps): JSX.Element {
     }
     session.finish({ actionType: action.type, params: removeBlankParams(action.params, params) });
     releaseGuard();
-    const sessionRoutes = navigation.getState().routes.filter((route) => route.params && 'sessionId' in route.params && route.params.sessionId === sessionId);
+    const sessionRoutes = navigation
+      .getState()
+      .routes.filter(
+        (route) =>
+          route.params && 'sessionId' in route.params && route.params.sessionId === sessionId,
+      );
     navigation.pop(sessionRoutes.length);
   }
 
@@ -102,7 +123,8 @@ function StepForm({ sessionId, session, action }: StepFormProps): JSX.Element {
     }
   }
 
-  const changeParams = (changes: StepParams): void => setParams((oldParams) => ({ ...oldParams, ...changes }));
+  const changeParams = (changes: StepParams): void =>
+    setParams((oldParams) => ({ ...oldParams, ...changes }));
   const trialProps = { macro, action, params, samples };
   return (
     <Screen
@@ -110,11 +132,24 @@ function StepForm({ sessionId, session, action }: StepFormProps): JSX.Element {
         <Header
           variant={session.step ? 'close' : 'back'}
           title={title}
-          subtitle={translate('form.subtitle', { category: translate(`category.${action.category}`), number: stepNumber })}
+          subtitle={translate('form.subtitle', {
+            category: translate(`category.${action.category}`),
+            number: stepNumber,
+          })}
           actions={<Button variant="plain" label={translate('common.done')} onPress={saveStep} />}
         />
       }
-      footer={canTryAction(action) && <Button variant="soft" icon="play" label={translate('form.testStep')} onPress={openTest} className="flex-1" />}
+      footer={
+        canTryAction(action) && (
+          <Button
+            variant="soft"
+            icon="play"
+            label={translate('form.testStep')}
+            onPress={openTest}
+            className="flex-1"
+          />
+        )
+      }
     >
       <Text variant="caption" color="muted" className="px-0.5">
         {description}
@@ -123,7 +158,12 @@ function StepForm({ sessionId, session, action }: StepFormProps): JSX.Element {
       <FormVariablesContext value={variables}>
         <SampleValuesContext value={samples.values}>
           {Preview && <Preview action={action} params={completeParams} />}
-          <StepFields action={action} params={params} errors={areErrorsShown ? errors : {}} onChange={changeParams} />
+          <StepFields
+            action={action}
+            params={params}
+            errors={areErrorsShown ? errors : {}}
+            onChange={changeParams}
+          />
         </SampleValuesContext>
       </FormVariablesContext>
       {hasLiveResult(action) && <LiveResult {...trialProps} isValid={!firstInvalidName} />}

@@ -27,20 +27,34 @@ export function StepNotices({ action, permissionNames }: StepNoticesProps): JSX.
   const translate = useTranslate();
   const navigation = useAppNavigation();
   const { privilege, risks = [] } = action;
-  const hasPrivilege = useStore(useRuntime().shell.status, privilege === 'root' ? selectAreRootActionsVisible : selectHasPrivilegedShell);
+  const hasPrivilege = useStore(
+    useRuntime().shell.status,
+    privilege === 'root' ? selectAreRootActionsVisible : selectHasPrivilegedShell,
+  );
   return (
     <>
       {privilege && (
         <Notice
           tone={hasPrivilege ? 'neutral' : 'warning'}
           icon="square-terminal"
-          message={translate(`form.privilege.${privilege}.${hasPrivilege ? 'available' : 'missing'}`)}
-          action={hasPrivilege ? undefined : { label: translate('form.setUp'), onPress: () => navigation.navigate('Setup') }}
+          message={translate(
+            `form.privilege.${privilege}.${hasPrivilege ? 'available' : 'missing'}`,
+          )}
+          action={
+            hasPrivilege
+              ? undefined
+              : { label: translate('form.setUp'), onPress: () => navigation.navigate('Setup') }
+          }
         />
       )}
       <PermissionNotices permissionNames={permissionNames} />
       {risks.map((risk) => (
-        <Notice key={risk} tone={risk === 'cost' || risk === 'dataLoss' ? 'warning' : 'neutral'} icon={RISK_ICONS[risk]} message={translate(`form.risk.${risk}`)} />
+        <Notice
+          key={risk}
+          tone={risk === 'cost' || risk === 'dataLoss' ? 'warning' : 'neutral'}
+          icon={RISK_ICONS[risk]}
+          message={translate(`form.risk.${risk}`)}
+        />
       ))}
     </>
   );

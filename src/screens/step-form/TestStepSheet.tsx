@@ -9,7 +9,13 @@ import { describeStep } from '../../engine/step-sentence';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { logWarning } from '../../runtime/run-alerts';
-import { hasLiveResult, readTrialOutcome, startTrial, type TrialOutcome, type TrialRequest } from './step-trial';
+import {
+  hasLiveResult,
+  readTrialOutcome,
+  startTrial,
+  type TrialOutcome,
+  type TrialRequest,
+} from './step-trial';
 import { SampleFields, TrialOutcomeView } from './TrialViews';
 import type { Samples } from './useSamples';
 
@@ -21,7 +27,13 @@ export interface TestStepSheetProps extends Pick<TrialRequest, 'macro' | 'action
 }
 
 /** Runs the step for real and shows its result. It is open while it is mounted. */
-export function TestStepSheet({ macro, action, params, samples, onClose }: TestStepSheetProps): JSX.Element {
+export function TestStepSheet({
+  macro,
+  action,
+  params,
+  samples,
+  onClose,
+}: TestStepSheetProps): JSX.Element {
   const translate = useTranslate();
   const runtime = useRuntime();
   const [isRunning, setIsRunning] = useState(false);
@@ -32,7 +44,14 @@ export function TestStepSheet({ macro, action, params, samples, onClose }: TestS
   const isRisky = Boolean(action.risks?.some((risk) => risk === 'cost' || risk === 'dataLoss'));
 
   async function runTest(): Promise<void> {
-    const request = { macro, action, params, samples: samples.values, isDry: hasLiveResult(action), delaySeconds };
+    const request = {
+      macro,
+      action,
+      params,
+      samples: samples.values,
+      isDry: hasLiveResult(action),
+      delaySeconds,
+    };
     const handle = startTrial(runtime, request);
     runId.current = handle.runId;
     setIsRunning(true);
@@ -64,21 +83,38 @@ export function TestStepSheet({ macro, action, params, samples, onClose }: TestS
       onClose={onClose}
       footer={
         isRunning ? (
-          <Button variant="danger" icon="square" label={translate('common.stop')} onPress={stopTest} className="flex-1" />
+          <Button
+            variant="danger"
+            icon="square"
+            label={translate('common.stop')}
+            onPress={stopTest}
+            className="flex-1"
+          />
         ) : (
-          <Button icon="play" label={translate(outcome ? 'form.runTestAgain' : 'form.runTest')} onPress={runTest} className="flex-1" />
+          <Button
+            icon="play"
+            label={translate(outcome ? 'form.runTestAgain' : 'form.runTest')}
+            onPress={runTest}
+            className="flex-1"
+          />
         )
       }
     >
       <StepSentence parts={describeStep(action, { actionType: action.type, params })} />
       {isRunning ? (
-        <LoadingState message={translate(delaySeconds ? 'form.openTargetApp' : 'form.testRunning')} />
+        <LoadingState
+          message={translate(delaySeconds ? 'form.openTargetApp' : 'form.testRunning')}
+        />
       ) : (
         <>
-          {outcome?.status === 'ok' && <Badge tone="success" label={translate('form.testSucceeded')} />}
+          {outcome?.status === 'ok' && (
+            <Badge tone="success" label={translate('form.testSucceeded')} />
+          )}
           {outcome && <TrialOutcomeView outcome={outcome} />}
           {!outcome && isRisky && <Notice tone="warning" message={translate('form.testIsReal')} />}
-          {!outcome && delaySeconds && <Notice icon="timer" message={translate('form.testDelay', { seconds: delaySeconds })} />}
+          {!outcome && delaySeconds && (
+            <Notice icon="timer" message={translate('form.testDelay', { seconds: delaySeconds })} />
+          )}
           {samples.variables.length > 0 && <SampleFields samples={samples} />}
         </>
       )}

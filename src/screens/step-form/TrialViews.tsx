@@ -18,7 +18,12 @@ export function SampleFields({ samples }: { samples: Samples }): JSX.Element {
         const label = translate('form.sampleOf', { name });
         return (
           <Field key={name} label={label}>
-            <ValueEditor label={label} type={type} value={editedValue} onChange={(value) => samples.setValue(name, value)} />
+            <ValueEditor
+              label={label}
+              type={type}
+              value={editedValue}
+              onChange={(value) => samples.setValue(name, value)}
+            />
           </Field>
         );
       })}
@@ -30,7 +35,12 @@ export function TrialOutcomeView({ outcome }: { outcome: TrialOutcome }): JSX.El
   const translate = useTranslate();
   const { status, message, output, changedVariables } = outcome;
   if (status !== 'ok') {
-    return <Notice tone={status === 'failed' ? 'danger' : 'neutral'} message={message || translate('form.testStopped')} />;
+    return (
+      <Notice
+        tone={status === 'failed' ? 'danger' : 'neutral'}
+        message={message || translate('form.testStopped')}
+      />
+    );
   }
   const changes = Object.entries(changedVariables);
   const hasValues = output !== undefined || changes.length > 0;

@@ -2,7 +2,12 @@ import { createContext, useContext } from 'react';
 import type { GlobalVariables } from '../../engine/variables/global-variables';
 import { getValueType } from '../../macro/values/conversion';
 import { getColumnNames, isTable } from '../../macro/values/table';
-import { isValueObject, type Value, type ValueObject, type ValueType } from '../../macro/values/value';
+import {
+  isValueObject,
+  type Value,
+  type ValueObject,
+  type ValueType,
+} from '../../macro/values/value';
 import { listGlobalVariables } from '../variables/useGlobalVariables';
 
 /** A variable that a form's fields can insert. */
@@ -31,8 +36,15 @@ function listFieldNames(value: Value): string[] {
 }
 
 /** Describes the globals that no local hides. */
-export function describeGlobals(globals: GlobalVariables, locals: AvailableVariable[]): AvailableVariable[] {
+export function describeGlobals(
+  globals: GlobalVariables,
+  locals: AvailableVariable[],
+): AvailableVariable[] {
   return listGlobalVariables(globals)
     .filter(({ name }) => !locals.some((local) => local.name === name))
-    .map(({ name, value }) => ({ name, type: getValueType(value), fieldNames: listFieldNames(value) }));
+    .map(({ name, value }) => ({
+      name,
+      type: getValueType(value),
+      fieldNames: listFieldNames(value),
+    }));
 }

@@ -31,11 +31,20 @@ export function createInitialParams(action: ActionDefinition, existingNames: str
 export function removeBlankParams(definitions: ParamDefinitions, params: StepParams): StepParams {
   return Object.fromEntries(
     Object.entries(params).filter(
-      ([name, value]) => value !== undefined && (value !== '' || typeof definitions[name]?.defaultValue === 'string'),
+      ([name, value]) =>
+        value !== undefined &&
+        (value !== '' || typeof definitions[name]?.defaultValue === 'string'),
     ),
   );
 }
 
-export function haveParamsChanged(definitions: ParamDefinitions, oldParams: StepParams, newParams: StepParams): boolean {
-  return !isEqual(removeBlankParams(definitions, oldParams), removeBlankParams(definitions, newParams));
+export function haveParamsChanged(
+  definitions: ParamDefinitions,
+  oldParams: StepParams,
+  newParams: StepParams,
+): boolean {
+  return !isEqual(
+    removeBlankParams(definitions, oldParams),
+    removeBlankParams(definitions, newParams),
+  );
 }

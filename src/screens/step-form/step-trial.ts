@@ -6,7 +6,14 @@ import { listStepVariables } from '../../engine/step-validation';
 import { translate } from '../../i18n/i18n';
 import type { Macro, StepParams } from '../../macro/macro';
 import { buildGraphFromOutline, type StepOutline } from '../../macro/step-outline';
-import { getField, isValueObject, VALUE_TYPES, type Value, type ValueObject, type ValueType } from '../../macro/values/value';
+import {
+  getField,
+  isValueObject,
+  VALUE_TYPES,
+  type Value,
+  type ValueObject,
+  type ValueType,
+} from '../../macro/values/value';
 import type { CoreServices } from '../../runtime/core-services';
 import type { AvailableVariable } from './form-variables';
 import { findSingleExpression, formatTemplate } from './templates/template-editing';
@@ -42,35 +49,58 @@ export interface TrialOutcome {
   changedVariables: ValueObject;
 }
 
-/** A step that steers other steps means nothing alone. */
+/** A step that only steers other steps means nothing alone. */
 export function canTryAction(action: ActionDefinition): boolean {
-  return !action.outlets?.length && !action.requiredParent && (action.category !== 'logic' || action.isCondition === true);
+  const { category, isCondition, output, effects, outlets = [], requiredParent } = action;
+  const hasOwnResult =
+    category !== 'logic' || isCondition || output !== undefined || effects.length > 0;
+  return hasOwnResult && outlets.length === 0 && !requiredParent;
 }
 
 /** True for an action that only computes, so that it can run on every keystroke. */
 export function hasLiveResult(action: ActionDefinition): boolean {
-  return action.effects.length === 0 && (action.category === 'variables' || action.isCondition === true || (action.category !== 'wait' && canTryAction(action) && action.output !== undefined));
+  const { category, isCondition, output, effects } = action;
+  const isComputation =
+    category === 'variables' ||
+    isCondition ||
+    (output !== undefined && category !== 'logic' && category !== 'wait');
+  return isComputation && effects.length === 0 && canTryAction(action);
 }
 
 function inferType(name: string, action: ActionDefinition, params: StepParams): ValueType {
-  const kind = Object.entries(action.params).find(([paramName]) => findSingleExpression(params[paramName]) === name)?.[1].kind;
+  const kind = Object.entries(action.params).find(
+    ([paramName]) => findSingleExpression(params[paramName]) === name,
+  )?.[1].kind;
   return kind === 'duration' ? 'number' : (VALUE_TYPES.find((type) => type === kind) ?? 'text');
 }
 
 /** Builds an object with the fields that the expressions read from name, such as `trigger.text`. */
 function createFieldSamples(name: string, expressions: string[]): ValueObject {
   const sample: ValueObject = {};
-  const paths = expressions.flatMap((source) => source.match(/[A-Za-z_]\w*(?:\.\w+)+/g) ?? []).map((path) => path.split('.'));
-  for (const [, ...fieldNames] of paths.filter((path) => path[0] === name && path[1] !== 'length')) {
-    const leaf: Value = /index|count/i.test(fieldNames.at(-1) ?? '') ? 1 : translate('form.sampleText');
-    merge(sample, fieldNames.reduceRight<Value>((value, fieldName) => ({ [fieldName]: value }), leaf) as ValueObject);
+  const paths = expressions
+    .flatMap((source) => source.match(/[A-Za-z_]\w*(?:\.\w+)+/g) ?? [])
+    .map((path) => path.split('.'));
+  for (const [, ...fieldNames] of paths.filter(
+    (path) => path[0] === name && path[1] !== 'length',
+  )) {
+    const leaf: Value = /index|count/i.test(fieldNames.at(-1) ?? '')
+      ? 1
+      : translate('form.sampleText');
+    merge(
+      sample,
+      fieldNames.reduceRight<Value>(
+        (value, fieldName) => ({ [fieldName]: value }),
+        leaf,
+      ) as ValueObject,
+    );
   }
   return sample;
 }
 
 function createSampleValue(type: ValueType, fieldNames: string[]): Value {
   const columnNames = fieldNames.length > 0 ? fieldNames : ['name', 'value'];
-  const createRow = (number: number): ValueObject => Object.fromEntries(columnNames.map((name) => [name, number]));
+  const createRow = (number: number): ValueObject =>
+    Object.fromEntries(columnNames.map((name) => [name, number]));
   return {
     text: translate('form.sampleText'),
     number: 42,
@@ -88,45 +118,68 @@ export function listSampleVariables(
   locals: AvailableVariable[],
   isGlobal: (name: string) => boolean,
 ): SampleVariable[] {
-  const expressions = Object.values(params).flatMap((value) => listExpressionSources(value ?? null));
-  return [...new Set(listStepVariables(action, params).required)].flatMap((name): SampleVariable[] => {
-    if (name.startsWith('secret.') || isGlobal(name)) {
-      return [];
-    }
-    const local = locals.find((variable) => variable.name === name);
-    const fieldSamples = createFieldSamples(name, expressions);
-    if (Object.keys(fieldSamples).length > 0) {
-      return [{ name, type: 'json', initialValue: fieldSamples }];
-    }
-    const type = local && local.type !== 'any' ? local.type : inferType(name, action, params);
-    return [{ name, type, initialValue: createSampleValue(type, local?.fieldNames ?? []) }];
-  });
+  const expressions = Object.values(params).flatMap((value) =>
+    listExpressionSources(value ?? null),
+  );
+  return [...new Set(listStepVariables(action, params).required)].flatMap(
+    (name): SampleVariable[] => {
+      if (name.startsWith('secret.') || isGlobal(name)) {
+        return [];
+      }
+      const local = locals.find((variable) => variable.name === name);
+      const fieldSamples = createFieldSamples(name, expressions);
+      if (Object.keys(fieldSamples).length > 0) {
+        return [{ name, type: 'json', initialValue: fieldSamples }];
+      }
+      const type = local && local.type !== 'any' ? local.type : inferType(name, action, params);
+      return [{ name, type, initialValue: createSampleValue(type, local?.fieldNames ?? []) }];
+    },
+  );
 }
 
 function renameBlockNames(expression: string): string {
-  return expression.replace(BLOCK_NAME_PATTERN, (match, name?: string) => (name ? `_${name}` : match));
+  return expression.replace(BLOCK_NAME_PATTERN, (match, name?: string) =>
+    name ? `_${name}` : match,
+  );
 }
 
 function renameBlockNamesInParams(params: StepParams): StepParams {
   return cloneDeepWith(params, (value) =>
     typeof value === 'string'
-      ? parseTemplate(value).map((segment) => (segment.type === 'literal' ? segment.text : formatTemplate(renameBlockNames(segment.source)))).join('')
+      ? parseTemplate(value)
+          .map((segment) =>
+            segment.type === 'literal'
+              ? segment.text
+              : formatTemplate(renameBlockNames(segment.source)),
+          )
+          .join('')
       : undefined,
   );
 }
 
 function buildTrialSteps({ action, params, samples, delaySeconds }: TrialRequest): StepOutline[] {
   const hasBlockName = Object.keys(samples).some((name) => renameBlockNames(name) !== name);
-  const assignOutput = (value: boolean): StepOutline[] => [{ actionType: 'setVariable', params: { variableName: OUTPUT_NAME, value } }];
+  const assignOutput = (value: boolean): StepOutline[] => [
+    { actionType: 'setVariable', params: { variableName: OUTPUT_NAME, value } },
+  ];
   const step: StepOutline = {
     actionType: action.type,
-    params: { ...(hasBlockName ? renameBlockNamesInParams(params) : params), outputName: OUTPUT_NAME, onError: 'fail' },
+    params: {
+      ...(hasBlockName ? renameBlockNamesInParams(params) : params),
+      outputName: OUTPUT_NAME,
+      onError: 'fail',
+    },
     blocks: action.isCondition ? { then: assignOutput(true), else: assignOutput(false) } : {},
   };
-  return delaySeconds ? [{ actionType: 'waitForDuration', params: { durationSeconds: delaySeconds } }, step] : [step];
+  return delaySeconds
+    ? [{ actionType: 'waitForDuration', params: { durationSeconds: delaySeconds } }, step]
+    : [step];
 }
 
-export function startTrial({ runs, createId }: Pick<CoreServices, 'runs' | 'createId'>, request: TrialRequest): RunHandle {
+export function startTrial(
+  { runs, createId }: Pick<CoreServices, 'runs' | 'createId'>,
+  request: TrialRequest,
+): RunHandle {
   const { macro, samples, isDry } = request;
   const { trigger, ...inputs } = samples;
   return runs.startRun({
@@ -138,13 +191,20 @@ export function startTrial({ runs, createId }: Pick<CoreServices, 'runs' | 'crea
   });
 }
 
-export function readTrialOutcome({ run, log, variables }: RunResult, { delaySeconds }: Pick<TrialRequest, 'delaySeconds'> = {}): TrialOutcome {
+export function readTrialOutcome(
+  { run, log, variables }: RunResult,
+  { delaySeconds }: Pick<TrialRequest, 'delaySeconds'> = {},
+): TrialOutcome {
   const entry = log.entries[delaySeconds ? 1 : 0];
-  const changedNames = (entry?.changes ?? []).map(({ name }) => name).filter((name) => name !== OUTPUT_NAME);
+  const changedNames = (entry?.changes ?? [])
+    .map(({ name }) => name)
+    .filter((name) => name !== OUTPUT_NAME);
   return {
     status: run.status === 'ok' || run.status === 'failed' ? run.status : 'stopped',
     message: run.status === 'ok' ? (entry?.message ?? '') : run.message,
     output: getField(variables, OUTPUT_NAME),
-    changedVariables: Object.fromEntries(changedNames.map((name) => [name, getField(variables, name) ?? null])),
+    changedVariables: Object.fromEntries(
+      changedNames.map((name) => [name, getField(variables, name) ?? null]),
+    ),
   };
 }

@@ -16,7 +16,11 @@ export interface Samples {
 }
 
 /** Keeps a sample value for each variable that the step reads. */
-export function useSamples(action: ActionDefinition, params: StepParams, locals: AvailableVariable[]): Samples {
+export function useSamples(
+  action: ActionDefinition,
+  params: StepParams,
+  locals: AvailableVariable[],
+): Samples {
   const { globals } = useRuntime();
   const [editedValues, setEditedValues] = useState<ValueObject>({});
   return useMemo(() => {
@@ -26,9 +30,15 @@ export function useSamples(action: ActionDefinition, params: StepParams, locals:
       const editedValue = getField(editedValues, name) ?? initialValue;
       // A field that the step starts to read later still needs its sample.
       const hasFields = isValueObject(initialValue) && isValueObject(editedValue);
-      return { ...variable, editedValue: hasFields ? { ...initialValue, ...editedValue } : editedValue };
+      return {
+        ...variable,
+        editedValue: hasFields ? { ...initialValue, ...editedValue } : editedValue,
+      };
     });
-    const values = variables.map(({ name, type, editedValue }) => [name, attempt(() => VALUE_CONVERTERS[type](editedValue))[1] ?? editedValue]);
+    const values = variables.map(({ name, type, editedValue }) => [
+      name,
+      attempt(() => VALUE_CONVERTERS[type](editedValue))[1] ?? editedValue,
+    ]);
     return {
       variables,
       values: Object.fromEntries(values),

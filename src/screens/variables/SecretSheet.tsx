@@ -18,7 +18,13 @@ export interface SecretSheetProps {
 }
 
 /** Writes a secret to the keystore and never reads one. It is open while it is mounted. */
-export function SecretSheet({ existingName, initialValue = '', onSaved, onDelete, onClose }: SecretSheetProps): JSX.Element {
+export function SecretSheet({
+  existingName,
+  initialValue = '',
+  onSaved,
+  onDelete,
+  onClose,
+}: SecretSheetProps): JSX.Element {
   const translate = useTranslate();
   const { secrets } = useRuntime();
   const confirmDiscard = useConfirmDiscard();
@@ -57,7 +63,14 @@ export function SecretSheet({ existingName, initialValue = '', onSaved, onDelete
       onClose={closeSheet}
       footer={
         <>
-          {onDelete && <Button variant="danger" label={translate('common.delete')} onPress={onDelete} className="flex-1" />}
+          {onDelete && (
+            <Button
+              variant="danger"
+              label={translate('common.delete')}
+              onPress={onDelete}
+              className="flex-1"
+            />
+          )}
           <Button label={translate('common.save')} onPress={saveSecret} className="flex-1" />
         </>
       }

@@ -36,7 +36,7 @@ export function VariableScreen({ route, navigation }: RouteProps<'Variable'>): J
   const [initialValue] = useState(() => copyValue(globals.store.findValue(oldName ?? '') ?? ''));
   const [nameText, setNameText] = useState(oldName ?? '');
   const [type, setType] = useState(getValueType(initialValue));
-  const [value, setValue] = useState(initialValue);
+  const [value, setValue] = useState<Value>(initialValue);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const valuesByType = useRef<Partial<Record<ValueType, Value>>>({});
   /** The name in the store. It differs from oldName after a save that could not be written. */
@@ -44,7 +44,9 @@ export function VariableScreen({ route, navigation }: RouteProps<'Variable'>): J
   const name = nameText.trim();
   const isValueChanged = value !== initialValue;
   const releaseGuard = useUnsavedChangesGuard(name !== (oldName ?? '') || isValueChanged);
-  const { data: macros = [] } = useAsyncData(useCallback(async () => (oldName ? listMacros(oldName) : []), [listMacros, oldName]));
+  const { data: macros = [] } = useAsyncData(
+    useCallback(async () => (oldName ? listMacros(oldName) : []), [listMacros, oldName]),
+  );
 
   const [invalidNameError] = attempt(() => validateVariableName(name));
   const isDuplicate = name !== storedName && globals.store.findValue(name) !== undefined;
@@ -96,7 +98,8 @@ export function VariableScreen({ route, navigation }: RouteProps<'Variable'>): J
     return isConfirmed;
   }
 
-  const valueError = areErrorsShown && conversionError ? getErrorMessage(conversionError) : undefined;
+  const valueError =
+    areErrorsShown && conversionError ? getErrorMessage(conversionError) : undefined;
   return (
     <Screen
       header={
@@ -104,10 +107,25 @@ export function VariableScreen({ route, navigation }: RouteProps<'Variable'>): J
           variant="close"
           title={oldName ?? translate('variables.new')}
           subtitle={translate('variables.sharedByAll')}
-          actions={oldName && <IconButton icon="trash" label={translate('common.delete')} color="danger" onPress={() => commitChange(deleteVariable)} />}
+          actions={
+            oldName && (
+              <IconButton
+                icon="trash"
+                label={translate('common.delete')}
+                color="danger"
+                onPress={() => commitChange(deleteVariable)}
+              />
+            )
+          }
         />
       }
-      footer={<Button label={translate('common.save')} onPress={() => commitChange(saveVariable)} className="flex-1" />}
+      footer={
+        <Button
+          label={translate('common.save')}
+          onPress={() => commitChange(saveVariable)}
+          className="flex-1"
+        />
+      }
     >
       <RowGroup>
         <RowContent>
@@ -134,7 +152,13 @@ export function VariableScreen({ route, navigation }: RouteProps<'Variable'>): J
         />
         <RowContent>
           <Field label={translate('variables.value')} error={valueError}>
-            <ValueEditor label={translate('variables.value')} type={type} value={value} onChange={setValue} isInvalid={Boolean(valueError)} />
+            <ValueEditor
+              label={translate('variables.value')}
+              type={type}
+              value={value}
+              onChange={setValue}
+              isInvalid={Boolean(valueError)}
+            />
           </Field>
         </RowContent>
       </RowGroup>
@@ -143,7 +167,14 @@ export function VariableScreen({ route, navigation }: RouteProps<'Variable'>): J
           <SectionHeading title={translate('variables.usedBy')} />
           <RowGroup>
             {macros.map((macro) => (
-              <ListRow key={macro.id} icon={macro.icon} tileColor={macro.color} title={macro.name} hasChevron onPress={() => navigation.navigate('Editor', { macroId: macro.id })} />
+              <ListRow
+                key={macro.id}
+                icon={macro.icon}
+                tileColor={macro.color}
+                title={macro.name}
+                hasChevron
+                onPress={() => navigation.navigate('Editor', { macroId: macro.id })}
+              />
             ))}
           </RowGroup>
         </>

@@ -27,7 +27,14 @@ import { useGlobalVariables, type NamedValue } from './useGlobalVariables';
 import { useSecretNames } from './useSecretNames';
 import { useVariableUsage } from './useVariableUsage';
 
-const TYPE_COLORS: Record<ValueType, TileColor> = { text: 'blue', number: 'orange', bool: 'emerald', list: 'indigo', table: 'teal', json: 'violet' };
+const TYPE_COLORS: Record<ValueType, TileColor> = {
+  text: 'blue',
+  number: 'orange',
+  bool: 'emerald',
+  list: 'indigo',
+  table: 'teal',
+  json: 'violet',
+};
 
 function VariableRow({ name, value }: NamedValue): JSX.Element {
   const translate = useTranslate();
@@ -41,7 +48,13 @@ function VariableRow({ name, value }: NamedValue): JSX.Element {
       subtitle={translate(`valueType.${type}`)}
       onPress={() => navigation.navigate('Variable', { name })}
       trailing={
-        <Text variant="caption" weight={typeof value === 'object' ? 'regular' : 'mono'} color={typeof value === 'object' ? 'muted' : 'link'} numberOfLines={2} className="max-w-[45%] text-right">
+        <Text
+          variant="caption"
+          weight={typeof value === 'object' ? 'regular' : 'mono'}
+          color={typeof value === 'object' ? 'muted' : 'link'}
+          numberOfLines={2}
+          className="max-w-[45%] text-right"
+        >
           {summarizeValue(value)}
         </Text>
       }
@@ -60,7 +73,9 @@ export function VariablesScreen(): JSX.Element {
   const [query, setQuery] = useState('');
   const [editedSecret, setEditedSecret] = useState<{ name?: string }>();
   const searchText = query.trim().toLowerCase();
-  const matchingVariables = variables.filter(({ name, value }) => `${name} ${previewValue(value, 200)}`.toLowerCase().includes(searchText));
+  const matchingVariables = variables.filter(({ name, value }) =>
+    `${name} ${previewValue(value, 200)}`.toLowerCase().includes(searchText),
+  );
   const matchingSecretNames = secretNames.filter((name) => name.toLowerCase().includes(searchText));
   const isEmpty = variables.length === 0 && secretNames.length === 0 && !secretsError;
   const addVariable = (): void => navigation.navigate('Variable', {});
@@ -80,12 +95,31 @@ export function VariablesScreen(): JSX.Element {
   const secretsSection = (searchText === '' || matchingSecretNames.length > 0) && (
     <View className="gap-2.5 pt-2.5">
       <SectionHeading title={translate('secrets.title')} />
-      {secretsError && <Notice tone="danger" message={getErrorMessage(secretsError)} action={{ label: translate('common.retry'), onPress: reloadSecrets }} />}
+      {secretsError && (
+        <Notice
+          tone="danger"
+          message={getErrorMessage(secretsError)}
+          action={{ label: translate('common.retry'), onPress: reloadSecrets }}
+        />
+      )}
       <RowGroup>
         {matchingSecretNames.map((name) => (
-          <ListRow key={name} icon="key-round" tileColor="slate" title={name} value="••••••" accessibilityLabel={name} onPress={() => setEditedSecret({ name })} />
+          <ListRow
+            key={name}
+            icon="key-round"
+            tileColor="slate"
+            title={name}
+            value="••••••"
+            accessibilityLabel={name}
+            onPress={() => setEditedSecret({ name })}
+          />
         ))}
-        <ListRow icon="plus" title={translate('secrets.new')} titleColor="link" onPress={addSecret} />
+        <ListRow
+          icon="plus"
+          title={translate('secrets.new')}
+          titleColor="link"
+          onPress={addSecret}
+        />
       </RowGroup>
       <Text variant="caption" color="muted" className="px-0.5">
         {translate('secrets.explanation')}
@@ -97,27 +131,54 @@ export function VariablesScreen(): JSX.Element {
     <Screen
       body={isEmpty ? 'scroll' : 'fixed'}
       header={<Header variant="large" title={translate('tabs.variables')} />}
-      floatingAction={!isEmpty && <FloatingActionButton label={translate('variables.new')} onPress={addVariable} />}
+      floatingAction={
+        !isEmpty && (
+          <FloatingActionButton label={translate('variables.new')} onPress={addVariable} />
+        )
+      }
     >
       {isEmpty ? (
-        <EmptyState icon="braces" title={translate('variables.emptyTitle')} message={translate('variables.emptyMessage')} action={{ label: translate('variables.new'), icon: 'plus', onPress: addVariable }}>
-          <Button variant="card" icon="key-round" label={translate('secrets.new')} onPress={addSecret} />
+        <EmptyState
+          icon="braces"
+          title={translate('variables.emptyTitle')}
+          message={translate('variables.emptyMessage')}
+          action={{ label: translate('variables.new'), icon: 'plus', onPress: addVariable }}
+        >
+          <Button
+            variant="card"
+            icon="key-round"
+            label={translate('secrets.new')}
+            onPress={addSecret}
+          />
         </EmptyState>
       ) : (
         <>
-          <SearchField label={translate('variables.search')} value={query} onChangeText={setQuery} className="mx-4 mb-1.5" />
+          <SearchField
+            label={translate('variables.search')}
+            value={query}
+            onChangeText={setQuery}
+            className="mx-4 mb-1.5"
+          />
           <ScreenList
             gap={0}
             hasFloatingAction
             data={matchingVariables}
             keyExtractor={({ name }) => name}
-            ListHeaderComponent={matchingVariables.length > 0 ? <SectionHeading title={translate('variables.globals')} className="mb-2.5" /> : null}
+            ListHeaderComponent={
+              matchingVariables.length > 0 ? (
+                <SectionHeading title={translate('variables.globals')} className="mb-2.5" />
+              ) : null
+            }
             renderItem={({ item, index }) => (
               <GroupedRow isFirst={index === 0} isLast={index === matchingVariables.length - 1}>
                 <VariableRow {...item} />
               </GroupedRow>
             )}
-            ListEmptyComponent={secretsSection ? null : <EmptyState icon="search-x" title={translate('common.noMatches', { query })} />}
+            ListEmptyComponent={
+              secretsSection ? null : (
+                <EmptyState icon="search-x" title={translate('common.noMatches', { query })} />
+              )
+            }
             ListFooterComponent={secretsSection || null}
           />
         </>

@@ -21,14 +21,22 @@ export function useVariableUsage(): VariableUsage {
   const confirm = useConfirm();
   const { macroRepository, triggerRepository, registry } = useRuntime();
   const listMacros = useCallback(
-    async (name: string) => listMacrosUsingVariable(name, await macroRepository.listMacros(), await triggerRepository.listTriggers(), registry),
+    async (name: string) =>
+      listMacrosUsingVariable(
+        name,
+        await macroRepository.listMacros(),
+        await triggerRepository.listTriggers(),
+        registry,
+      ),
     [macroRepository, triggerRepository, registry],
   );
 
   function describeMacros(macros: Macro[]): string {
     const lines = macros.slice(0, MAX_LISTED_MACRO_COUNT).map(({ name }) => `• ${name}`);
     if (macros.length > MAX_LISTED_MACRO_COUNT) {
-      lines.push(translate('variables.moreMacros', { count: macros.length - MAX_LISTED_MACRO_COUNT }));
+      lines.push(
+        translate('variables.moreMacros', { count: macros.length - MAX_LISTED_MACRO_COUNT }),
+      );
     }
     return `${translate('variables.usageWarning', { count: macros.length })}\n\n${lines.join('\n')}`;
   }
@@ -48,7 +56,12 @@ export function useVariableUsage(): VariableUsage {
       const macros = await listMacros(name);
       return (
         macros.length === 0 ||
-        confirm({ title: translate('variables.renameTitle', { name }), message: describeMacros(macros), confirmLabel: translate('values.rename'), isDestructive: true })
+        confirm({
+          title: translate('variables.renameTitle', { name }),
+          message: describeMacros(macros),
+          confirmLabel: translate('values.rename'),
+          isDestructive: true,
+        })
       );
     },
   };

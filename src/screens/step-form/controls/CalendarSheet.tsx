@@ -24,7 +24,9 @@ export function CalendarSheet({ title, date, onSelect, onClose }: CalendarSheetP
   const monthIndex = Number(date.slice(5, 7)) - 1 + monthOffset;
   const firstDay = new Date(Date.UTC(year, monthIndex, 1));
   const daysSinceMonday = (firstDay.getUTCDay() + 6) % 7;
-  const days = range(42).map((index) => new Date(Date.UTC(year, monthIndex, index + 1 - daysSinceMonday)));
+  const days = range(42).map(
+    (index) => new Date(Date.UTC(year, monthIndex, index + 1 - daysSinceMonday)),
+  );
 
   function renderDay(day: Date): JSX.Element {
     const dayText = day.toISOString().slice(0, 10);
@@ -50,11 +52,23 @@ export function CalendarSheet({ title, date, onSelect, onClose }: CalendarSheetP
   return (
     <Sheet isOpen title={title} onClose={onClose}>
       <View className="flex-row items-center">
-        <IconButton icon="chevron-left" label={translate('form.previousMonth')} onPress={() => setMonthOffset(monthOffset - 1)} />
+        <IconButton
+          icon="chevron-left"
+          label={translate('form.previousMonth')}
+          onPress={() => setMonthOffset(monthOffset - 1)}
+        />
         <Text weight="semibold" aria-live="polite" className="flex-1 text-center">
-          {firstDay.toLocaleDateString(i18n.language, { timeZone: 'UTC', month: 'long', year: 'numeric' })}
+          {firstDay.toLocaleDateString(i18n.language, {
+            timeZone: 'UTC',
+            month: 'long',
+            year: 'numeric',
+          })}
         </Text>
-        <IconButton icon="chevron-right" label={translate('form.nextMonth')} onPress={() => setMonthOffset(monthOffset + 1)} />
+        <IconButton
+          icon="chevron-right"
+          label={translate('form.nextMonth')}
+          onPress={() => setMonthOffset(monthOffset + 1)}
+        />
       </View>
       <View aria-hidden className="flex-row">
         {translate('form.shortWeekdays')

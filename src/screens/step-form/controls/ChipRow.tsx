@@ -19,9 +19,19 @@ export function ChipRow({ title, labels, selectedLabel, onSelect }: ChipRowProps
           {title}
         </Text>
       ) : null}
-      <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: 8 }}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ gap: 8 }}
+      >
         {labels.map((label, index) => (
-          <Chip key={label} label={label} isSelected={label === selectedLabel} onPress={() => onSelect(label, index)} />
+          <Chip
+            key={label}
+            label={label}
+            isSelected={label === selectedLabel}
+            onPress={() => onSelect(label, index)}
+          />
         ))}
       </ScrollView>
     </View>

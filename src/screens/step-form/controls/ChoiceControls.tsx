@@ -22,13 +22,22 @@ export function BooleanControl(control: ParamControlProps): JSX.Element {
     return <VariableField control={control} />;
   }
   // Most switches never need a variable, so the button appears only when one would fit.
-  const hasBooleanVariable = [...locals, ...describeGlobals(globals, locals)].some(({ type }) => type === 'bool');
+  const hasBooleanVariable = [...locals, ...describeGlobals(globals, locals)].some(
+    ({ type }) => type === 'bool',
+  );
   return (
     <View className="flex-row items-center">
       <View className="flex-1">
-        <SwitchRow title={label} subtitle={error ?? hint} value={readBoolean(value) === true} onChange={onChange} />
+        <SwitchRow
+          title={label}
+          subtitle={error ?? hint}
+          value={readBoolean(value) === true}
+          onChange={onChange}
+        />
       </View>
-      {hasBooleanVariable && <VariableButton label={label} onInsert={onChange} className="-ml-2 mr-1" />}
+      {hasBooleanVariable && (
+        <VariableButton label={label} onInsert={onChange} className="-ml-2 mr-1" />
+      )}
     </View>
   );
 }
@@ -38,7 +47,10 @@ export function ChoiceControl(control: ParamControlProps<ChoiceSettings>): JSX.E
   return (
     <SelectField
       control={control}
-      options={settings.options.map((option) => ({ value: option, label: getOptionLabel(settings, option, control.optionLabels) }))}
+      options={settings.options.map((option) => ({
+        value: option,
+        label: getOptionLabel(settings, option, control.optionLabels),
+      }))}
       selectedOption={convertToText(control.value ?? '')}
       onSelect={control.onChange}
     />
@@ -52,14 +64,22 @@ interface ToggleOption {
   toggle(): void;
 }
 
-function listToggleOptions({ param, value, optionLabels, onChange }: ParamControlProps<ChoiceSettings>): ToggleOption[] {
+function listToggleOptions({
+  param,
+  value,
+  optionLabels,
+  onChange,
+}: ParamControlProps<ChoiceSettings>): ToggleOption[] {
   const { settings } = param;
   const selectedOptions = Array.isArray(value) ? value : [];
   return settings.options.map((option) => ({
     option,
     label: getOptionLabel(settings, option, optionLabels),
     isSelected: selectedOptions.includes(option),
-    toggle: () => onChange(settings.options.filter((other) => selectedOptions.includes(other) !== (other === option))),
+    toggle: () =>
+      onChange(
+        settings.options.filter((other) => selectedOptions.includes(other) !== (other === option)),
+      ),
   }));
 }
 
@@ -68,7 +88,13 @@ export function MultiChoiceControl(control: ParamControlProps<ChoiceSettings>): 
     <FixedOrVariableField control={control}>
       <View className="-mb-1.5 flex-row flex-wrap gap-x-2">
         {listToggleOptions(control).map(({ option, label, isSelected, toggle }) => (
-          <Chip key={option} label={label} icon={isSelected ? 'check' : undefined} isSelected={isSelected} onPress={toggle} />
+          <Chip
+            key={option}
+            label={label}
+            icon={isSelected ? 'check' : undefined}
+            isSelected={isSelected}
+            onPress={toggle}
+          />
         ))}
       </View>
     </FixedOrVariableField>
@@ -90,7 +116,12 @@ export function WeekdaysControl(control: ParamControlProps<ChoiceSettings>): JSX
             onPress={toggle}
             className={`min-h-12 flex-1 items-center justify-center rounded-control active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-field'}`}
           >
-            <Text variant="caption" weight="semibold" color={isSelected ? 'on-primary' : 'text'} maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={isSelected ? 'on-primary' : 'text'}
+              maxFontSizeMultiplier={1.4}
+            >
               {shortLabels[index]}
             </Text>
           </Pressable>

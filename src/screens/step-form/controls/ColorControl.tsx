@@ -7,7 +7,13 @@ import { FixedOrVariableField } from './ControlField';
 import type { ParamControlProps } from './param-control';
 
 const { dark, light } = PALETTES;
-const SWATCH_COLORS = [dark.text, dark.scrim, light.danger, dark.warning, ...Object.values(TILE_COLORS)];
+const SWATCH_COLORS = [
+  dark.text,
+  dark.scrim,
+  light.danger,
+  dark.warning,
+  ...Object.values(TILE_COLORS),
+];
 
 export function ColorControl(control: ParamControlProps): JSX.Element {
   const color = convertToText(control.value ?? '').toUpperCase();
@@ -21,10 +27,19 @@ export function ColorControl(control: ParamControlProps): JSX.Element {
         value={color}
         onChangeText={(text) => control.onChange(text.trim().replace(/^(?=[^#])/, '#'))}
         trailing={
-          /^#[0-9A-F]{6}$/.test(color) && <View className="mr-2 h-8 w-12 rounded-lg border border-faint" style={{ backgroundColor: color }} />
+          /^#[0-9A-F]{6}$/.test(color) && (
+            <View
+              className="mr-2 h-8 w-12 rounded-lg border border-faint"
+              style={{ backgroundColor: color }}
+            />
+          )
         }
       />
-      <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+      >
         {SWATCH_COLORS.map((swatchColor) => (
           <Pressable
             key={swatchColor}
@@ -34,7 +49,10 @@ export function ColorControl(control: ParamControlProps): JSX.Element {
             onPress={() => control.onChange(swatchColor)}
             className={`h-12 w-12 items-center justify-center rounded-full border-2 active:opacity-70 ${swatchColor === color ? 'border-link' : 'border-transparent'}`}
           >
-            <View className="h-9 w-9 rounded-full border border-muted/30" style={{ backgroundColor: swatchColor }} />
+            <View
+              className="h-9 w-9 rounded-full border border-muted/30"
+              style={{ backgroundColor: swatchColor }}
+            />
           </Pressable>
         ))}
       </ScrollView>

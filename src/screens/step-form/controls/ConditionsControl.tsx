@@ -1,6 +1,10 @@
 import { useState, type JSX } from 'react';
 import { View } from 'react-native';
-import { CONDITION_OPERATORS, UNARY_OPERATORS, type ConditionSettings } from '../../../actions/params';
+import {
+  CONDITION_OPERATORS,
+  UNARY_OPERATORS,
+  type ConditionSettings,
+} from '../../../actions/params';
 import { Chip } from '../../../components/Chip';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { IconButton } from '../../../components/IconButton';
@@ -59,20 +63,33 @@ function ConditionRow({ number, condition, onChange, onRemove }: ConditionRowPro
           />
           {!isUnary && !ORDER_OPERATORS.includes(operator ?? '') && (
             <Chip
-              label={translate(condition.ignoreCase === true ? 'form.ignoreCase' : 'form.matchCase')}
+              label={translate(
+                condition.ignoreCase === true ? 'form.ignoreCase' : 'form.matchCase',
+              )}
               icon="case-sensitive"
               onPress={() => onChange({ ...condition, ignoreCase: condition.ignoreCase !== true })}
             />
           )}
         </View>
-        {onRemove && <IconButton icon="trash" label={translate('form.removeCondition', { number })} color="muted" iconSize={18} onPress={onRemove} />}
+        {onRemove && (
+          <IconButton
+            icon="trash"
+            label={translate('form.removeCondition', { number })}
+            color="muted"
+            iconSize={18}
+            onPress={onRemove}
+          />
+        )}
       </View>
       {!isUnary && renderOperand('rightOperand')}
       <ChoiceSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={translate('form.comparison')}
-        options={CONDITION_OPERATORS.map((value) => ({ value, label: translate(`operator.${value}`) }))}
+        options={CONDITION_OPERATORS.map((value) => ({
+          value,
+          label: translate(`operator.${value}`),
+        }))}
         value={operator}
         onChange={(newOperator) => onChange({ ...condition, operator: newOperator })}
       />
@@ -84,7 +101,8 @@ export function ConditionsControl(control: ParamControlProps<ConditionSettings>)
   const translate = useTranslate();
   const { value, param, params, onChange } = control;
   const storedConditions = Array.isArray(value) ? value.filter(isValueObject) : [];
-  const conditions = storedConditions.length > 0 || param.isOptional ? storedConditions : [NEW_CONDITION];
+  const conditions =
+    storedConditions.length > 0 || param.isOptional ? storedConditions : [NEW_CONDITION];
   const canRemove = conditions.length > 1 || param.isOptional;
   return (
     <LocalVariables names={param.settings.localNames} params={params}>
@@ -100,11 +118,19 @@ export function ConditionsControl(control: ParamControlProps<ConditionSettings>)
               number={index + 1}
               condition={condition}
               onChange={(newCondition) => onChange(replaceItem(conditions, index, newCondition))}
-              onRemove={canRemove ? () => onChange(conditions.length > 1 ? removeItem(conditions, index) : undefined) : undefined}
+              onRemove={
+                canRemove
+                  ? () =>
+                      onChange(conditions.length > 1 ? removeItem(conditions, index) : undefined)
+                  : undefined
+              }
             />
           </View>
         ))}
-        <AddButton label={translate('form.addCondition')} onPress={() => onChange([...conditions, NEW_CONDITION])} />
+        <AddButton
+          label={translate('form.addCondition')}
+          onPress={() => onChange([...conditions, NEW_CONDITION])}
+        />
       </ControlField>
     </LocalVariables>
   );

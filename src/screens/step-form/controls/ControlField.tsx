@@ -53,7 +53,14 @@ export function VariableField({ control }: { control: ParamControlProps }): JSX.
         isMultiline={text.includes('\n')}
         isInvalid={Boolean(error)}
         trailing={
-          <IconButton icon="x" label={translate('form.useFixedValue', { label })} color="muted" iconSize={18} onPress={() => onChange(undefined)} className="-my-px" />
+          <IconButton
+            icon="x"
+            label={translate('form.useFixedValue', { label })}
+            color="muted"
+            iconSize={18}
+            onPress={() => onChange(undefined)}
+            className="-my-px"
+          />
         }
       />
     </ControlField>
@@ -67,7 +74,10 @@ export interface FixedOrVariableFieldProps {
 }
 
 /** A ControlField whose whole value can come from a variable instead. */
-export function FixedOrVariableField({ control, children }: FixedOrVariableFieldProps): JSX.Element {
+export function FixedOrVariableField({
+  control,
+  children,
+}: FixedOrVariableFieldProps): JSX.Element {
   const translate = useTranslate();
   const { label, value, param, onChange } = control;
   if (isTemplateText(value)) {
@@ -79,7 +89,13 @@ export function FixedOrVariableField({ control, children }: FixedOrVariableField
       actions={
         <>
           {param.isOptional && value !== undefined && (
-            <IconButton icon="x" label={translate('form.clear', { label })} color="muted" iconSize={18} onPress={() => onChange(undefined)} />
+            <IconButton
+              icon="x"
+              label={translate('form.clear', { label })}
+              color="muted"
+              iconSize={18}
+              onPress={() => onChange(undefined)}
+            />
           )}
           <VariableButton label={label} onInsert={onChange} />
         </>

@@ -2,7 +2,12 @@ import type { JSX, ReactNode } from 'react';
 import type { DeferredSettings } from '../../../actions/params';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { StepParams } from '../../../macro/macro';
-import { describeGlobals, FormVariablesContext, useFormVariables, type AvailableVariable } from '../form-variables';
+import {
+  describeGlobals,
+  FormVariablesContext,
+  useFormVariables,
+  type AvailableVariable,
+} from '../form-variables';
 import { findSingleExpression } from '../templates/template-editing';
 import type { ParamControlProps } from './param-control';
 import { TextControl } from './TextControls';
@@ -28,7 +33,9 @@ export function LocalVariables({ names = [], params, children }: LocalVariablesP
     fieldNames: name === 'row' || name === 'item' ? (source?.fieldNames ?? []) : [],
   }));
   return (
-    <FormVariablesContext value={[...locals, ...outerLocals.filter(({ name }) => !names.includes(name))]}>
+    <FormVariablesContext
+      value={[...locals, ...outerLocals.filter(({ name }) => !names.includes(name))]}
+    >
       {children}
     </FormVariablesContext>
   );

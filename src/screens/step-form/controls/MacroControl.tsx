@@ -21,11 +21,22 @@ export function MacroControl(control: ParamControlProps): JSX.Element {
   const isMissing = macros !== undefined && reference !== '' && !selectedMacro;
   return (
     <SelectField
-      control={{ ...control, hint: isMissing && isValueObject(value) ? translate('form.macroMissing') : control.hint, error: control.error ?? error?.message }}
-      options={(macros ?? []).map(({ id, name, icon, color }) => ({ value: id, label: name, icon, tileColor: color }))}
+      control={{
+        ...control,
+        hint: isMissing && isValueObject(value) ? translate('form.macroMissing') : control.hint,
+        error: control.error ?? error?.message,
+      }}
+      options={(macros ?? []).map(({ id, name, icon, color }) => ({
+        value: id,
+        label: name,
+        icon,
+        tileColor: color,
+      }))}
       selectedOption={selectedMacro?.id}
       placeholder={storedName || undefined}
-      onSelect={(id) => control.onChange({ id, name: macros?.find((macro) => macro.id === id)?.name ?? '' })}
+      onSelect={(id) =>
+        control.onChange({ id, name: macros?.find((macro) => macro.id === id)?.name ?? '' })
+      }
     />
   );
 }

@@ -57,7 +57,9 @@ function chooseUnit(value: Value | undefined): DurationUnit {
 
 function scaleNumber(value: Value, factor: number): Value {
   const number = readNumber(value);
-  return number !== undefined && Number.isFinite(number * factor) ? normalizeNumber(number * factor) : value;
+  return number !== undefined && Number.isFinite(number * factor)
+    ? normalizeNumber(number * factor)
+    : value;
 }
 
 export function DurationControl(control: ParamControlProps<DurationSettings>): JSX.Element {
@@ -69,10 +71,12 @@ export function DurationControl(control: ParamControlProps<DurationSettings>): J
   // A variable always gives seconds.
   const unit = isTemplateText(value) ? 'seconds' : chosenUnit;
   const amount = scaleNumber(value, 1 / UNIT_SECONDS[unit]);
-  const [text, setText] = useDraftText(amount, parseTypedNumber, (newAmount) => onChange(scaleNumber(newAmount, UNIT_SECONDS[unit])));
-  const unitOptions = UNITS.filter((option) => UNIT_SECONDS[option] <= maxSeconds && (option !== 'milliseconds' || minSeconds < 1)).map(
-    (option) => ({ value: option, label: translate(`form.unit.${option}`) }),
+  const [text, setText] = useDraftText(amount, parseTypedNumber, (newAmount) =>
+    onChange(scaleNumber(newAmount, UNIT_SECONDS[unit])),
   );
+  const unitOptions = UNITS.filter(
+    (option) => UNIT_SECONDS[option] <= maxSeconds && (option !== 'milliseconds' || minSeconds < 1),
+  ).map((option) => ({ value: option, label: translate(`form.unit.${option}`) }));
 
   function changeUnit(newUnit: DurationUnit): void {
     setChosenUnit(newUnit);
@@ -104,7 +108,14 @@ export function DurationControl(control: ParamControlProps<DurationSettings>): J
           </Pressable>
         }
       />
-      <ChoiceSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label} options={unitOptions} value={unit} onChange={changeUnit} />
+      <ChoiceSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={label}
+        options={unitOptions}
+        value={unit}
+        onChange={changeUnit}
+      />
     </ControlField>
   );
 }

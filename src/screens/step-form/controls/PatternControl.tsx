@@ -38,11 +38,19 @@ function MatchPreview({ spans }: { spans: SubjectSpan[] }): JSX.Element {
   return (
     <View className="gap-1 rounded-control border border-border px-3 py-2.5">
       <Text variant="label" color={matchCount > 0 ? 'success' : 'muted'} aria-live="polite">
-        {matchCount > 0 ? translate('form.matchCount', { count: matchCount }) : translate('form.noMatch')}
+        {matchCount > 0
+          ? translate('form.matchCount', { count: matchCount })
+          : translate('form.noMatch')}
       </Text>
       <Text variant="caption" weight="mono">
         {spans.map(({ text, isMatch }, index) =>
-          isMatch ? <NativeText key={index} style={matchStyle}>{text}</NativeText> : text,
+          isMatch ? (
+            <NativeText key={index} style={matchStyle}>
+              {text}
+            </NativeText>
+          ) : (
+            text
+          ),
         )}
       </Text>
     </View>
@@ -56,18 +64,43 @@ export function PatternControl(control: ParamControlProps<PatternSettings>): JSX
   const { label, param, params, onChange } = control;
   const { subjectParamName } = param.settings;
   const source = convertToText(control.value ?? '');
-  const flags = { ignoreCase: params.ignoreCase === true, multiline: params.multiline === true, dotAll: params.dotAll === true };
+  const flags = {
+    ignoreCase: params.ignoreCase === true,
+    multiline: params.multiline === true,
+    dotAll: params.dotAll === true,
+  };
   // An unfinished pattern or a variable without a sample has no preview; saving reports errors.
   const [, spans] = attempt(() => {
-    const subject = subjectParamName ? compileStoredValue(params[subjectParamName] ?? '')(scope) : ownSample;
-    return splitAtMatches(String(param.compileValue(source)(scope)), flags, previewValue(subject, MAX_SUBJECT_LENGTH));
+    const subject = subjectParamName
+      ? compileStoredValue(params[subjectParamName] ?? '')(scope)
+      : ownSample;
+    return splitAtMatches(
+      String(param.compileValue(source)(scope)),
+      flags,
+      previewValue(subject, MAX_SUBJECT_LENGTH),
+    );
   });
   return (
     <ControlField control={control}>
-      <TemplateInput label={label} value={source} onChangeText={onChange} isMono isInvalid={Boolean(control.error)} />
-      <ChipRow labels={SNIPPETS.map(({ name }) => translate(`form.snippet.${name}`))} onSelect={(_label, index) => onChange(source + SNIPPETS[index]?.source)} />
+      <TemplateInput
+        label={label}
+        value={source}
+        onChangeText={onChange}
+        isMono
+        isInvalid={Boolean(control.error)}
+      />
+      <ChipRow
+        labels={SNIPPETS.map(({ name }) => translate(`form.snippet.${name}`))}
+        onSelect={(_label, index) => onChange(source + SNIPPETS[index]?.source)}
+      />
       {!subjectParamName && (
-        <TextField label={translate('form.patternSample')} isLabelHidden placeholder={translate('form.patternSample')} value={ownSample} onChangeText={setOwnSample} />
+        <TextField
+          label={translate('form.patternSample')}
+          isLabelHidden
+          placeholder={translate('form.patternSample')}
+          value={ownSample}
+          onChangeText={setOwnSample}
+        />
       )}
       {source !== '' && spans && spans.length > 0 && <MatchPreview spans={spans} />}
     </ControlField>

@@ -3,9 +3,7 @@ import type { JSX } from 'react';
 import { View } from 'react-native';
 import type { RowsSettings } from '../../../actions/params';
 import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
 import { AddButton } from '../../../components/values/AddButton';
-import { ItemMenuButton } from '../../../components/values/ItemMenuButton';
 import { removeItem, replaceItem } from '../../../components/values/value-editing';
 import { validateParams } from '../../../engine/step-validation';
 import { useTranslate } from '../../../hooks/useTranslate';
@@ -14,6 +12,7 @@ import { convertToText } from '../../../macro/values/conversion';
 import { isValueObject, type Value, type ValueObject } from '../../../macro/values/value';
 import { TemplateInput } from '../templates/TemplateInput';
 import { ControlField, FixedOrVariableField, VariableField } from './ControlField';
+import { NestedFormCard } from './NestedFormCard';
 import type { ParamControlProps, ParamTexts } from './param-control';
 
 function readPairRows(value: Value | undefined): ValueObject[] {
@@ -32,23 +31,40 @@ export function KeyValueControl(control: ParamControlProps): JSX.Element {
   return (
     <FixedOrVariableField control={control}>
       {rows.map((row, index) => (
-        <View key={index} className="flex-row items-center rounded-control border border-border py-2 pl-2">
+        <View
+          key={index}
+          className="flex-row items-center rounded-control border border-border py-2 pl-2"
+        >
           <View className="flex-1 gap-1.5">
             {(['key', 'value'] as const).map((side) => (
               <TemplateInput
                 key={side}
-                label={translate(`form.pair.${side}Label`, { label: control.label, number: index + 1 })}
+                label={translate(`form.pair.${side}Label`, {
+                  label: control.label,
+                  number: index + 1,
+                })}
                 placeholder={translate(`form.pair.${side}`)}
                 isMono={side === 'key'}
                 value={convertToText(row[side] ?? '')}
-                onChangeText={(text) => control.onChange(replaceItem(rows, index, { ...row, [side]: text }))}
+                onChangeText={(text) =>
+                  control.onChange(replaceItem(rows, index, { ...row, [side]: text }))
+                }
               />
             ))}
           </View>
-          <IconButton icon="trash" label={translate('form.removeRow', { number: index + 1 })} color="muted" iconSize={18} onPress={() => control.onChange(removeItem(rows, index))} />
+          <IconButton
+            icon="trash"
+            label={translate('form.removeRow', { number: index + 1 })}
+            color="muted"
+            iconSize={18}
+            onPress={() => control.onChange(removeItem(rows, index))}
+          />
         </View>
       ))}
-      <AddButton label={translate('common.add')} onPress={() => control.onChange([...rows, { key: '', value: '' }])} />
+      <AddButton
+        label={translate('common.add')}
+        onPress={() => control.onChange([...rows, { key: '', value: '' }])}
+      />
     </FixedOrVariableField>
   );
 }
@@ -63,7 +79,11 @@ export function getFieldTexts(texts: ParamTexts, paramName: string): ParamTexts 
         .map(([name, entry]) => [name.slice(prefix.length), entry]),
     );
   }
-  return { params: selectEntries(texts.params), hints: selectEntries(texts.hints), options: selectEntries(texts.options) };
+  return {
+    params: selectEntries(texts.params),
+    hints: selectEntries(texts.hints),
+    options: selectEntries(texts.options),
+  };
 }
 
 export function RowsControl(control: ParamControlProps<RowsSettings>): JSX.Element {
@@ -71,7 +91,8 @@ export function RowsControl(control: ParamControlProps<RowsSettings>): JSX.Eleme
   const { name, value, param, texts, error, onChange, renderFields } = control;
   const { fields, minRowCount = 0 } = param.settings;
   const storedRows = Array.isArray(value) ? value.filter(isValueObject) : [];
-  const rows: ValueObject[] = storedRows.length > 0 ? storedRows : range(minRowCount).map(() => ({}));
+  const rows: ValueObject[] =
+    storedRows.length > 0 ? storedRows : range(minRowCount).map(() => ({}));
   const rowErrors = rows.map((row) => (error ? validateParams(fields, row) : {}));
   const isErrorInRow = rowErrors.some((errors) => Object.keys(errors).length > 0);
 
@@ -85,13 +106,13 @@ export function RowsControl(control: ParamControlProps<RowsSettings>): JSX.Eleme
       {rows.map((row, index) => {
         const label = translate('form.rowOfCount', { number: index + 1, total: rows.length });
         return (
-          <View key={`${index}/${rows.length}`} className="rounded-card border border-border">
-            <View className="-mb-3 flex-row items-center px-3.5 z-10">
-              <Text variant="label" color="muted" className="flex-1 uppercase">
-                {label}
-              </Text>
-              <ItemMenuButton label={label} items={rows} index={index} onChange={onChange} />
-            </View>
+          <NestedFormCard
+            key={`${index}/${rows.length}`}
+            label={label}
+            items={rows}
+            index={index}
+            onChange={onChange}
+          >
             {renderFields({
               definitions: fields,
               texts: getFieldTexts(texts, name),
@@ -100,7 +121,7 @@ export function RowsControl(control: ParamControlProps<RowsSettings>): JSX.Eleme
               isNested: true,
               onChange: (changes) => changeRow(index, changes),
             })}
-          </View>
+          </NestedFormCard>
         );
       })}
       <AddButton label={translate('common.add')} onPress={() => onChange([...rows, {}])} />

@@ -26,15 +26,25 @@ export function SecretControl(control: ParamControlProps): JSX.Element {
       <SelectField
         control={{ ...control, hint: plainValue ? translate('form.plainSecret') : control.hint }}
         options={[
-          ...secretNames.map((name) => ({ value: formatReference(name), label: name, icon: 'key-round' as const })),
+          ...secretNames.map((name) => ({
+            value: formatReference(name),
+            label: name,
+            icon: 'key-round' as const,
+          })),
           { value: NEW_SECRET_OPTION, label: translate('secrets.new'), icon: 'plus' },
         ]}
         selectedOption={plainValue ? undefined : text}
         placeholder={plainValue ? '••••••' : undefined}
-        onSelect={(option) => (option === NEW_SECRET_OPTION ? setIsCreating(true) : control.onChange(option))}
+        onSelect={(option) =>
+          option === NEW_SECRET_OPTION ? setIsCreating(true) : control.onChange(option)
+        }
       />
       {isCreating && (
-        <SecretSheet initialValue={plainValue} onSaved={(name) => control.onChange(formatReference(name))} onClose={() => setIsCreating(false)} />
+        <SecretSheet
+          initialValue={plainValue}
+          onSaved={(name) => control.onChange(formatReference(name))}
+          onClose={() => setIsCreating(false)}
+        />
       )}
     </>
   );

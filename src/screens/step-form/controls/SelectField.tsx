@@ -19,7 +19,13 @@ export interface SelectFieldProps {
 }
 
 /** A row that chooses one option, a variable or, for an optional parameter, nothing. */
-export function SelectField({ control, options, selectedOption, onSelect, placeholder }: SelectFieldProps): JSX.Element {
+export function SelectField({
+  control,
+  options,
+  selectedOption,
+  onSelect,
+  placeholder,
+}: SelectFieldProps): JSX.Element {
   const translate = useTranslate();
   const [isChoosingVariable, setIsChoosingVariable] = useState(false);
   const { label, hint, error, param, value, onChange } = control;
@@ -53,7 +59,9 @@ export function SelectField({ control, options, selectedOption, onSelect, placeh
         value={selectedOption}
         onChange={selectOption}
       />
-      {isChoosingVariable && <VariableSheet onInsert={onChange} onClose={() => setIsChoosingVariable(false)} />}
+      {isChoosingVariable && (
+        <VariableSheet onInsert={onChange} onClose={() => setIsChoosingVariable(false)} />
+      )}
     </>
   );
 }

@@ -32,7 +32,13 @@ export function TextControl(control: ParamControlProps<TextSettings>): JSX.Eleme
         placeholder={placeholder}
         isInvalid={Boolean(control.error)}
       />
-      {suggestions && <ChipRow labels={suggestions} selectedLabel={text} onSelect={(suggestion) => control.onChange(suggestion)} />}
+      {suggestions && (
+        <ChipRow
+          labels={suggestions}
+          selectedLabel={text}
+          onSelect={(suggestion) => control.onChange(suggestion)}
+        />
+      )}
     </ControlField>
   );
 }
@@ -55,7 +61,11 @@ export function CodeField({ control, language, hasVariables }: CodeFieldProps): 
         value={convertToText(value ?? '')}
         onChangeText={onChange}
         isInvalid={Boolean(error)}
-        renderTools={hasVariables ? (insertText) => <VariableButton label={label} onInsert={insertText} /> : undefined}
+        renderTools={
+          hasVariables
+            ? (insertText) => <VariableButton label={label} onInsert={insertText} />
+            : undefined
+        }
       />
     </ControlField>
   );
@@ -77,10 +87,19 @@ export function VariableNameControl(control: ParamControlProps<VariableNameSetti
   const name = convertToText(control.value ?? '');
   const options = [...locals, ...describeGlobals(globals, locals)]
     .filter((variable) => !RESERVED_NAMES.includes(variable.name))
-    .map((variable) => ({ value: variable.name, label: variable.name, icon: VALUE_TYPE_ICONS[variable.type] }));
-  const isUnknown = control.param.settings.access === 'update' && name !== '' && !options.some(({ value }) => value === name);
+    .map((variable) => ({
+      value: variable.name,
+      label: variable.name,
+      icon: VALUE_TYPE_ICONS[variable.type],
+    }));
+  const isUnknown =
+    control.param.settings.access === 'update' &&
+    name !== '' &&
+    !options.some(({ value }) => value === name);
   return (
-    <ControlField control={{ ...control, hint: isUnknown ? translate('form.unknownVariable') : control.hint }}>
+    <ControlField
+      control={{ ...control, hint: isUnknown ? translate('form.unknownVariable') : control.hint }}
+    >
       <TextField
         label={control.label}
         isLabelHidden
@@ -90,11 +109,25 @@ export function VariableNameControl(control: ParamControlProps<VariableNameSetti
         onChangeText={(text) => control.onChange(text.trim())}
         trailing={
           options.length > 0 && (
-            <IconButton icon="chevron-down" label={translate('form.chooseVariable')} color="link" iconSize={20} onPress={() => setIsOpen(true)} className="-my-px" />
+            <IconButton
+              icon="chevron-down"
+              label={translate('form.chooseVariable')}
+              color="link"
+              iconSize={20}
+              onPress={() => setIsOpen(true)}
+              className="-my-px"
+            />
           )
         }
       />
-      <ChoiceSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={translate('form.chooseVariable')} options={options} value={name} onChange={control.onChange} />
+      <ChoiceSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={translate('form.chooseVariable')}
+        options={options}
+        value={name}
+        onChange={control.onChange}
+      />
     </ControlField>
   );
 }

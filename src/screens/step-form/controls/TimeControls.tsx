@@ -39,7 +39,11 @@ function TimeInput({ onChange, ...props }: TimeInputProps): JSX.Element {
 export function TimeOfDayControl(control: ParamControlProps): JSX.Element {
   return (
     <FixedOrVariableField control={control}>
-      <TimeInput label={control.label} value={convertToText(control.value ?? '')} onChange={control.onChange} />
+      <TimeInput
+        label={control.label}
+        value={convertToText(control.value ?? '')}
+        onChange={control.onChange}
+      />
     </FixedOrVariableField>
   );
 }
@@ -58,7 +62,8 @@ export function DateTimeControl(control: ParamControlProps): JSX.Element {
   }
   const today = formatDateTime(clock.getEpochMs(), clock.getTimeZone()).slice(0, 10);
   const padTime = (time: string): string => time.replace(/^\d(?=:|$)/, '0$&');
-  const time = typedTime !== undefined && padTime(typedTime) === storedTime ? typedTime : storedTime;
+  const time =
+    typedTime !== undefined && padTime(typedTime) === storedTime ? typedTime : storedTime;
 
   function changeDateTime(newDate: string, newTime: string): void {
     setTypedTime(newTime);
@@ -75,9 +80,21 @@ export function DateTimeControl(control: ParamControlProps): JSX.Element {
           onPress={() => setIsOpen(true)}
           className="flex-[2]"
         />
-        <TimeInput label={translate('form.timeOf', { label })} value={time} onChange={(newTime) => changeDateTime(date ?? today, newTime)} className="flex-1" />
+        <TimeInput
+          label={translate('form.timeOf', { label })}
+          value={time}
+          onChange={(newTime) => changeDateTime(date ?? today, newTime)}
+          className="flex-1"
+        />
       </View>
-      {isOpen && <CalendarSheet title={label} date={date ?? today} onSelect={(newDate) => changeDateTime(newDate, time)} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <CalendarSheet
+          title={label}
+          date={date ?? today}
+          onSelect={(newDate) => changeDateTime(newDate, time)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </FixedOrVariableField>
   );
 }

@@ -34,7 +34,11 @@ function TypedValueField({ control, type }: TypedValueFieldProps): JSX.Element {
         </ControlField>
       ) : (
         <FixedOrVariableField control={control}>
-          {type !== 'bool' && value === '' ? <SourceButtons control={control} type={type} /> : <ValueEditor {...inputProps} type={type} />}
+          {type !== 'bool' && value === '' ? (
+            <SourceButtons control={control} type={type} />
+          ) : (
+            <ValueEditor {...inputProps} type={type} />
+          )}
         </FixedOrVariableField>
       )}
     </ItemInputContext>
@@ -42,12 +46,23 @@ function TypedValueField({ control, type }: TypedValueFieldProps): JSX.Element {
 }
 
 /** An empty list, table or JSON parameter usually comes from an earlier step. */
-function SourceButtons({ control, type }: { control: ParamControlProps; type: ValueType }): JSX.Element {
+function SourceButtons({
+  control,
+  type,
+}: {
+  control: ParamControlProps;
+  type: ValueType;
+}): JSX.Element {
   const translate = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View className="flex-row gap-2">
-      <Button variant="soft" label={translate('form.useVariable')} onPress={() => setIsOpen(true)} className="flex-1" />
+      <Button
+        variant="soft"
+        label={translate('form.useVariable')}
+        onPress={() => setIsOpen(true)}
+        className="flex-1"
+      />
       <Button
         variant="neutral"
         label={translate('form.enterByHand')}
@@ -61,7 +76,9 @@ function SourceButtons({ control, type }: { control: ParamControlProps; type: Va
 
 export function ValueControl(control: ParamControlProps<ValueSettings>): JSX.Element {
   const { value = '', params, param } = control;
-  const chosenType = VALUE_TYPES.find((type) => type === params[param.settings.typeParamName ?? '']);
+  const chosenType = VALUE_TYPES.find(
+    (type) => type === params[param.settings.typeParamName ?? ''],
+  );
   // Without a type, JSON text would stay text, so a stored structure is edited only as a tree.
   if (!chosenType && typeof value === 'object' && value !== null) {
     return (
@@ -77,5 +94,10 @@ export function ValueControl(control: ParamControlProps<ValueSettings>): JSX.Ele
 
 /** The control of the kinds `list`, `table` and `json`. */
 export function StructureControl(control: ParamControlProps): JSX.Element {
-  return <TypedValueField control={control} type={VALUE_TYPES.find((type) => type === control.param.kind)} />;
+  return (
+    <TypedValueField
+      control={control}
+      type={VALUE_TYPES.find((type) => type === control.param.kind)}
+    />
+  );
 }

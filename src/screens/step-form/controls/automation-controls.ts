@@ -1,3 +1,10 @@
+import { ElementControl } from './ElementControl';
 import type { ParamControls } from './param-control';
+import { PointControl } from './PointControl';
+import { RegionControl } from './RegionControl';
 
-export const automationControls: ParamControls = {};
+export const automationControls: ParamControls = {
+  element: ElementControl,
+  point: PointControl,
+  region: RegionControl,
+};

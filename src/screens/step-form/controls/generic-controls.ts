@@ -1,4 +1,9 @@
-import { BooleanControl, ChoiceControl, MultiChoiceControl, WeekdaysControl } from './ChoiceControls';
+import {
+  BooleanControl,
+  ChoiceControl,
+  MultiChoiceControl,
+  WeekdaysControl,
+} from './ChoiceControls';
 import { ColorControl } from './ColorControl';
 import { ConditionsControl } from './ConditionsControl';
 import { DeferredValueControl } from './LocalVariables';

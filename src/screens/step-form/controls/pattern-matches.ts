@@ -6,7 +6,11 @@ export interface SubjectSpan {
 }
 
 /** Splits subject at the non-empty matches of source. Throws a UserError for an invalid source. */
-export function splitAtMatches(source: string, flags: PatternFlags, subject: string): SubjectSpan[] {
+export function splitAtMatches(
+  source: string,
+  flags: PatternFlags,
+  subject: string,
+): SubjectSpan[] {
   const matcher = compilePattern(source, flags).matcher(subject);
   const spans: SubjectSpan[] = [];
   let offset = 0;
@@ -19,5 +23,7 @@ export function splitAtMatches(source: string, flags: PatternFlags, subject: str
       offset = matcher.end();
     }
   }
-  return [...spans, { text: subject.slice(offset), isMatch: false }].filter(({ text }) => text !== '');
+  return [...spans, { text: subject.slice(offset), isMatch: false }].filter(
+    ({ text }) => text !== '',
+  );
 }

@@ -55,14 +55,42 @@ export function FormulaSheet({ variableNames, onSubmit, onClose }: FormulaSheetP
       title={translate('form.formula')}
       subtitle={translate('form.formulaExplanation')}
       onClose={closeSheet}
-      footer={<Button label={translate('form.insertFormula')} isDisabled={formula.trim() === ''} onPress={submitFormula} className="flex-1" />}
+      footer={
+        <Button
+          label={translate('form.insertFormula')}
+          isDisabled={formula.trim() === ''}
+          onPress={submitFormula}
+          className="flex-1"
+        />
+      }
     >
-      <TextField {...inputProps} label={translate('form.formula')} isLabelHidden placeholder="round(price * 1.2, 2)" value={formula} onChangeText={changeFormula} error={error} isMono />
+      <TextField
+        {...inputProps}
+        label={translate('form.formula')}
+        isLabelHidden
+        placeholder="round(price * 1.2, 2)"
+        value={formula}
+        onChangeText={changeFormula}
+        error={error}
+        isMono
+      />
       {variableNames.length > 0 && (
-        <ChipRow title={translate('tabs.variables')} labels={variableNames.slice(0, MAX_VARIABLE_COUNT)} onSelect={(name) => insertText(name)} />
+        <ChipRow
+          title={translate('tabs.variables')}
+          labels={variableNames.slice(0, MAX_VARIABLE_COUNT)}
+          onSelect={(name) => insertText(name)}
+        />
       )}
-      <ChipRow title={translate('form.operators')} labels={OPERATORS} onSelect={(operator) => insertText('()'.includes(operator) ? operator : ` ${operator} `)} />
-      <ChipRow title={translate('form.functions')} labels={FUNCTION_NAMES} onSelect={(name) => insertText(`${name}(`)} />
+      <ChipRow
+        title={translate('form.operators')}
+        labels={OPERATORS}
+        onSelect={(operator) => insertText('()'.includes(operator) ? operator : ` ${operator} `)}
+      />
+      <ChipRow
+        title={translate('form.functions')}
+        labels={FUNCTION_NAMES}
+        onSelect={(name) => insertText(`${name}(`)}
+      />
     </Sheet>
   );
 }

@@ -27,7 +27,12 @@ export function TemplateChips({ template, isMono }: TemplateChipsProps): JSX.Ele
     return word === '\n' ? (
       <View key={index} className="w-full" />
     ) : (
-      <Text key={index} weight={isMono ? 'mono' : 'regular'} className="max-w-full" style={isMono && { fontSize: 14 }}>
+      <Text
+        key={index}
+        weight={isMono ? 'mono' : 'regular'}
+        className="max-w-full"
+        style={isMono && { fontSize: 14 }}
+      >
         {word.replace(/ $/, '\u00A0')}
       </Text>
     );
@@ -39,9 +44,15 @@ export function TemplateChips({ template, isMono }: TemplateChipsProps): JSX.Ele
         .slice(0, MAX_SEGMENT_COUNT)
         .map((segment, index) =>
           segment.type === 'expression' ? (
-            <VariableChip key={index} name={segment.source} isUnknown={!isExpressionResolvable(segment.source, isDefined)} />
+            <VariableChip
+              key={index}
+              name={segment.source}
+              isUnknown={!isExpressionResolvable(segment.source, isDefined)}
+            />
           ) : (
-            truncateText(segment.text, MAX_LITERAL_LENGTH).match(/\n|[^ \n]+ ?| /g)?.map(renderWord)
+            truncateText(segment.text, MAX_LITERAL_LENGTH)
+              .match(/\n|[^ \n]+ ?| /g)
+              ?.map(renderWord)
           ),
         )}
     </View>

@@ -4,7 +4,11 @@ import { BareTextInput } from '../../../components/BareTextInput';
 import { FieldBox } from '../../../components/Field';
 import type { ItemInputProps } from '../../../components/values/ScalarInput';
 import { useTextInsertion } from '../../../components/values/useTextInsertion';
-import { findBackspacedTemplate, isTemplateText, moveSelectionOutOfTemplates } from './template-editing';
+import {
+  findBackspacedTemplate,
+  isTemplateText,
+  moveSelectionOutOfTemplates,
+} from './template-editing';
 import { TemplateChips } from './TemplateChips';
 import { VariableButton } from './VariableButton';
 
@@ -49,7 +53,9 @@ export function TemplateInput({
   }
 
   function insertTemplate(template: string): void {
-    const range = isNumeric ? { start: 0, end: value.length } : moveSelectionOutOfTemplates(value, getSelection());
+    const range = isNumeric
+      ? { start: 0, end: value.length }
+      : moveSelectionOutOfTemplates(value, getSelection());
     inputProps.ref.current?.blur();
     insertText(template, range);
   }
@@ -84,7 +90,11 @@ export function TemplateInput({
         )}
       </View>
       {trailing}
-      <VariableButton label={label} onInsert={insertTemplate} className={`-my-px ${isMultiline ? 'self-start' : ''}`} />
+      <VariableButton
+        label={label}
+        onInsert={insertTemplate}
+        className={`-my-px ${isMultiline ? 'self-start' : ''}`}
+      />
     </FieldBox>
   );
 }

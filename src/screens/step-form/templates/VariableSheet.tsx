@@ -41,14 +41,29 @@ export function VariableSheet({ onInsert, onClose }: VariableSheetProps): JSX.El
 
   if (page === 'formula') {
     const names = [...locals, ...globalVariables].map(({ name }) => name);
-    return <FormulaSheet variableNames={names} onSubmit={insertExpression} onClose={() => setPage('list')} />;
+    return (
+      <FormulaSheet
+        variableNames={names}
+        onSubmit={insertExpression}
+        onClose={() => setPage('list')}
+      />
+    );
   }
   if (page === 'secret') {
-    return <SecretSheet onSaved={(name) => insertExpression(`secret.${name}`)} onClose={() => setPage('list')} />;
+    return (
+      <SecretSheet
+        onSaved={(name) => insertExpression(`secret.${name}`)}
+        onClose={() => setPage('list')}
+      />
+    );
   }
 
   const searchText = query.trim().toLowerCase();
-  const secretVariables = secretNames.map((name): AvailableVariable => ({ name: `secret.${name}`, type: 'text', fieldNames: [] }));
+  const secretVariables = secretNames.map((name): AvailableVariable => ({
+    name: `secret.${name}`,
+    type: 'text',
+    fieldNames: [],
+  }));
   const sections = [
     { title: translate('form.localVariables'), data: locals },
     { title: translate('variables.globals'), data: globalVariables },
@@ -56,7 +71,9 @@ export function VariableSheet({ onInsert, onClose }: VariableSheetProps): JSX.El
   ]
     .map(({ title, data }) => ({
       title,
-      data: data.filter(({ name, fieldNames }) => [name, ...fieldNames].join(' ').toLowerCase().includes(searchText)),
+      data: data.filter(({ name, fieldNames }) =>
+        [name, ...fieldNames].join(' ').toLowerCase().includes(searchText),
+      ),
     }))
     .filter(({ data }) => data.length > 0);
 
@@ -68,24 +85,54 @@ export function VariableSheet({ onInsert, onClose }: VariableSheetProps): JSX.El
       onClose={onClose}
       footer={
         <>
-          <Button variant="neutral" icon="key-round" label={translate('secrets.new')} onPress={() => setPage('secret')} className="flex-1" />
-          <Button variant="soft" icon="sigma" label={translate('form.formula')} onPress={() => setPage('formula')} className="flex-1" />
+          <Button
+            variant="neutral"
+            icon="key-round"
+            label={translate('secrets.new')}
+            onPress={() => setPage('secret')}
+            className="flex-1"
+          />
+          <Button
+            variant="soft"
+            icon="sigma"
+            label={translate('form.formula')}
+            onPress={() => setPage('formula')}
+            className="flex-1"
+          />
         </>
       }
     >
-      <SearchField label={translate('variables.search')} value={query} onChangeText={setQuery} surface="card" className="mx-4 mb-1" />
+      <SearchField
+        label={translate('variables.search')}
+        value={query}
+        onChangeText={setQuery}
+        surface="card"
+        className="mx-4 mb-1"
+      />
       <SectionList
         sections={sections}
         keyExtractor={({ name }) => name}
         initialNumToRender={20}
         keyboardShouldPersistTaps="handled"
-        renderSectionHeader={({ section }) => <SectionHeading title={section.title} className="mx-3.5 mb-1 mt-2" />}
-        renderItem={({ item }) => <VariableRow variable={item} isSearching={searchText !== ''} onSelect={insertExpression} />}
+        renderSectionHeader={({ section }) => (
+          <SectionHeading title={section.title} className="mx-3.5 mb-1 mt-2" />
+        )}
+        renderItem={({ item }) => (
+          <VariableRow
+            variable={item}
+            isSearching={searchText !== ''}
+            onSelect={insertExpression}
+          />
+        )}
         ListEmptyComponent={
           searchText ? (
             <EmptyState icon="search-x" title={translate('common.noMatches', { query })} />
           ) : (
-            <EmptyState icon="braces" title={translate('variables.emptyTitle')} message={translate('form.noVariablesMessage')} />
+            <EmptyState
+              icon="braces"
+              title={translate('variables.emptyTitle')}
+              message={translate('form.noVariablesMessage')}
+            />
           )
         }
       />
@@ -122,7 +169,11 @@ function VariableRow({ variable, isSearching, onSelect }: VariableRowProps): JSX
         icon={isSecret ? 'key-round' : VALUE_TYPE_ICONS[type]}
         title={name}
         titleColor="variable"
-        subtitle={fieldNames.length > 0 ? fieldNames.slice(0, 4).join(', ') + (fieldNames.length > 4 ? '…' : '') : typeLabel}
+        subtitle={
+          fieldNames.length > 0
+            ? fieldNames.slice(0, 4).join(', ') + (fieldNames.length > 4 ? '…' : '')
+            : typeLabel
+        }
         onPress={() => onSelect(name)}
         action={
           members.length > 0 && (

@@ -28,7 +28,10 @@ function formatMemberAccess(key: string): string {
 }
 
 /** The expression of one field. For a table it reads that column of the first row. */
-export function formatFieldExpression({ name, type }: AvailableVariable, fieldName: string): string {
+export function formatFieldExpression(
+  { name, type }: AvailableVariable,
+  fieldName: string,
+): string {
   return type === 'table'
     ? `${name}[1]${formatMemberAccess(fieldName)}`
     : name + fieldName.split('.').map(formatMemberAccess).join('');
@@ -57,7 +60,10 @@ export function moveSelectionOutOfTemplates(text: string, selection: TextSelecti
 }
 
 /** Returns the template of oldText from which newText lacks one closing brace. */
-export function findBackspacedTemplate(oldText: string, newText: string): TextSelection | undefined {
+export function findBackspacedTemplate(
+  oldText: string,
+  newText: string,
+): TextSelection | undefined {
   if (newText.length !== oldText.length - 1) {
     return undefined;
   }
@@ -67,9 +73,14 @@ export function findBackspacedTemplate(oldText: string, newText: string): TextSe
 }
 
 /** False for invalid syntax and for a name that isDefined rejects. Secrets are checked by the run. */
-export function isExpressionResolvable(expression: string, isDefined: (name: string) => boolean): boolean {
+export function isExpressionResolvable(
+  expression: string,
+  isDefined: (name: string) => boolean,
+): boolean {
   try {
-    return compileExpression(expression).references.every((name) => name.startsWith('secret.') || isDefined(name));
+    return compileExpression(expression).references.every(
+      (name) => name.startsWith('secret.') || isDefined(name),
+    );
   } catch {
     return false;
   }

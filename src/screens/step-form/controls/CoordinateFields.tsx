@@ -1,0 +1,53 @@
+import type { JSX } from 'react';
+import { View } from 'react-native';
+import { Field } from '../../../components/Field';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { ItemInputContext, ScalarInput } from '../../../components/values/ScalarInput';
+import { useTranslate } from '../../../hooks/useTranslate';
+import { isValueObject, type Value } from '../../../macro/values/value';
+import { TemplateInput } from '../templates/TemplateInput';
+import type { ParamControlProps } from './param-control';
+
+type CoordinateName = 'x' | 'y' | 'width' | 'height';
+
+export interface CoordinateFieldsProps {
+  control: ParamControlProps;
+  /** The fields of each line. */
+  lines: CoordinateName[][];
+}
+
+/** Manual entry of a point or a region, in pixels or in percent of the screen. */
+export function CoordinateFields({ control, lines }: CoordinateFieldsProps): JSX.Element {
+  const translate = useTranslate();
+  const coordinates = isValueObject(control.value) ? control.value : {};
+  const changeField = (name: string, value: Value): void =>
+    control.onChange({ ...coordinates, [name]: value });
+  return (
+    <ItemInputContext value={TemplateInput}>
+      <SegmentedControl
+        label={translate('screenControl.unit')}
+        options={(['pixels', 'percent'] as const).map((unit) => ({
+          value: unit,
+          label: translate(`screenControl.unit.${unit}`),
+        }))}
+        value={coordinates.unit === 'percent' ? 'percent' : 'pixels'}
+        onChange={(unit) => changeField('unit', unit)}
+      />
+      {lines.map((names) => (
+        <View key={names[0]} className="flex-row gap-2">
+          {names.map((name) => (
+            <Field key={name} label={translate(`screenControl.${name}`)} className="flex-1">
+              <ScalarInput
+                label={`${control.label}, ${translate(`screenControl.${name}`)}`}
+                value={coordinates[name] ?? ''}
+                onChange={(value) => changeField(name, value)}
+                isNumeric
+                isInvalid={Boolean(control.error)}
+              />
+            </Field>
+          ))}
+        </View>
+      ))}
+    </ItemInputContext>
+  );
+}
