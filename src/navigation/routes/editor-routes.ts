@@ -1,3 +1,4 @@
+import { DebuggerScreen } from '../../screens/debugger/DebuggerScreen';
 import { EditorScreen } from '../../screens/editor/EditorScreen';
 import type { ScreenMap } from '../route-types';
 
@@ -9,4 +10,5 @@ export type EditorParamList = {
 
 export const editorScreens: ScreenMap<EditorParamList> = {
   Editor: { component: EditorScreen },
+  Debugger: { component: DebuggerScreen },
 };
