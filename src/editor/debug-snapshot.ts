@@ -1,4 +1,5 @@
 import type { DebugSession, WatchedVariable } from '../engine/debug-session';
+import { MASK } from '../engine/redactor';
 import { getErrorMessage } from '../i18n/user-error';
 import type { RunLog, RunStepLog } from '../macro/run';
 import type { Value } from '../macro/values/value';
@@ -12,7 +13,6 @@ export interface DebugVariable extends WatchedVariable {
 
 export type WatchResult = { source: string } & ({ value: Value } | { error: string });
 
-const REDACTION_MASK = '••••••';
 const SCOPE_ORDER = ['local', 'global', 'context'];
 
 /** Marks the variables that changed from one pause to the next. */
@@ -36,7 +36,7 @@ export class VariableTracker {
       .listVariables()
       .map((variable) => ({
         ...variable,
-        isRedacted: pausedValues?.get(variable.name)?.includes(REDACTION_MASK) === true,
+        isRedacted: pausedValues?.get(variable.name)?.includes(MASK) === true,
         isChanged:
           previousValues !== null &&
           previousValues.get(variable.name) !== pausedValues?.get(variable.name),

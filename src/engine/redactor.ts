@@ -2,7 +2,7 @@ import { base64 } from '@scure/base';
 import { strToU8 } from 'fflate';
 import type { Value } from '../macro/values/value';
 
-const MASK = '••••••';
+export const MASK = '••••••';
 /** A text that ends in a cut-off secret is masked from this many of its characters on. */
 const MIN_PREFIX_LENGTH = 4;
 
