@@ -1,3 +1,4 @@
+import type { Mutex } from 'es-toolkit';
 import { formatByteSize } from '../i18n/format';
 import { UserError } from '../i18n/user-error';
 import { LIMITS } from '../macro/limits';
@@ -21,6 +22,8 @@ export interface FileAccessContext {
   fileSystem: FileSystem;
   grants: DirectoryGrants;
   temporaryFiles: TemporaryFiles;
+  /** Shared by all runs, so that two edits of a file cannot lose one of them. */
+  editMutex: Mutex;
   signal?: AbortSignal;
 }
 

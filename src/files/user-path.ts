@@ -38,6 +38,11 @@ export function getParentPath(path: string): string {
   return path.slice(0, Math.max(0, path.lastIndexOf('/')));
 }
 
+/** path must be inside directoryPath. */
+export function getRelativePath(directoryPath: string, path: string): string {
+  return directoryPath === '' ? path : path.slice(directoryPath.length + 1);
+}
+
 /** The extension has no dot. A name such as `.nomedia` has none. */
 export function splitFileName(path: string): { baseName: string; extension: string } {
   const name = getFileName(path);

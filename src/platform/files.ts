@@ -92,7 +92,7 @@ export interface PageRenderRequest {
   pdfPath: string;
   pageIndex: number;
   dotsPerInch: number;
-  format: 'png' | 'jpeg';
+  /** Its extension, `png` or `jpeg`, selects the format. */
   imagePath: string;
 }
 
@@ -106,11 +106,11 @@ export interface PdfPlatform {
   /** The TrueType bytes of the app's text font, which has Latin, Greek and Cyrillic glyphs. */
   loadFont(weight: 'regular' | 'bold'): Promise<Uint8Array>;
   renderPage(request: PageRenderRequest): Promise<void>;
-  /** Brings the app forward on its preview screen. Rejects with NO_ACTIVITY when Android forbids it. */
-  openPreview(path: string): Promise<void>;
   View: ComponentType<PdfViewProps>;
 }
 
 export interface FilesPlatform {
   fileSystem: FileSystem;
+  filePicker: FilePicker;
+  pdf: PdfPlatform;
 }

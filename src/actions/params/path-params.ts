@@ -7,7 +7,7 @@ import { UserError } from '../../i18n/user-error';
 import { convertToText, createValueError } from '../../macro/values/conversion';
 import { isValueObject, type Value } from '../../macro/values/value';
 import { defineChoiceParam, type ChoiceSettings } from './choice-params';
-import { defineParam, type KindOptions } from './define-param';
+import { defineParam, describeTemplate, type KindOptions } from './define-param';
 
 export interface PathSettings {
   /** `file` by default. */
@@ -47,6 +47,14 @@ function buildPath(segments: ResolvedSegment[]): string {
   return normalizePath(texts[0]?.trim() === '' ? path.replace(/^\/+/, '') : path);
 }
 
+function buildPaths(segments: ResolvedSegment[]): string[] {
+  const [segment] = segments;
+  if (segments.length === 1 && segment?.type === 'value' && Array.isArray(segment.value)) {
+    return segment.value.map((value) => buildPath([{ type: 'value', value }]));
+  }
+  return segment ? [buildPath(segments)] : [];
+}
+
 /**
  * Resolves to a normalized user path for the `fileReader` and `fileWriter` effects. A leading
  * template may supply the directory, and later ones cannot leave it. `.` is the app's files directory.
@@ -65,6 +73,32 @@ export function definePathParam(
       },
       formatValue: (stored) =>
         stored === '.' ? translate('files.appFiles') : convertToText(stored),
+    },
+  );
+}
+
+/** Stored as a list of paths. A variable in place of a path, or of the list, may hold several. */
+export function definePathListParam(
+  options: KindOptions<PathSettings> = {},
+): ParamDefinition<string[], PathSettings> {
+  return defineParam(
+    'pathList',
+    { labelKey: 'files.param.files' as const, ...options },
+    {
+      compileValue(stored) {
+        const resolvers = [stored].flat().map((item) => compileSegments(convertToText(item)));
+        return (scope) => {
+          const paths = resolvers.flatMap((resolveSegments) => buildPaths(resolveSegments(scope)));
+          if (paths.length === 0) {
+            throw new UserError('files.error.noFiles');
+          }
+          return paths;
+        };
+      },
+      describeValue: (stored) =>
+        Array.isArray(stored) && stored.length !== 1
+          ? [{ type: 'value', text: translate('files.fileCount', { count: stored.length }) }]
+          : describeTemplate([stored].flat()[0] ?? ''),
     },
   );
 }
