@@ -16,6 +16,7 @@ import { shellActions } from './script/shell-actions';
 import { uiActions } from './ui';
 import { variablesActions } from './variables';
 import { eventWaitActions } from './wait/event-wait-actions';
+import { fileWaitActions } from './wait/file-wait-actions';
 import { imageWaitActions } from './wait/image-wait-actions';
 import { screenWaitActions } from './wait/screen-wait-actions';
 import { timeWaitActions } from './wait/time-wait-actions';
@@ -27,6 +28,7 @@ export const ALL_ACTIONS: ActionDefinition[] = [
   ...screenWaitActions,
   ...imageWaitActions,
   ...eventWaitActions,
+  ...fileWaitActions,
   ...ocrImageActions,
   ...logicActions,
   ...backupActions,
