@@ -1,7 +1,10 @@
+import { LicensesScreen } from '../../screens/settings/LicensesScreen';
 import type { ScreenMap } from '../route-types';
 
 export type SettingsParamList = {
-  Permissions: undefined;
+  Licenses: undefined;
 };
 
-export const settingsScreens: ScreenMap<SettingsParamList> = {};
+export const settingsScreens: ScreenMap<SettingsParamList> = {
+  Licenses: { component: LicensesScreen },
+};

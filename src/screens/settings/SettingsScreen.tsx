@@ -1,9 +1,38 @@
-import type { JSX } from 'react';
+import { useState, type ComponentType, type JSX } from 'react';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { useTranslate } from '../../hooks/useTranslate';
+import { AboutSection } from './AboutSection';
+import { AppearanceSection } from './AppearanceSection';
+import { BackupSection } from './BackupSection';
+import { LogsSection } from './LogsSection';
+import { PermissionsSection } from './PermissionsSection';
+import { PrivacySection } from './PrivacySection';
+import { ScreenControlSection } from './ScreenControlSection';
+import type { SectionProps } from './SettingsSection';
+
+const SECTIONS: ComponentType<SectionProps>[] = [
+  AppearanceSection,
+  ScreenControlSection,
+  PermissionsSection,
+  LogsSection,
+  BackupSection,
+  PrivacySection,
+  AboutSection,
+];
 
 export function SettingsScreen(): JSX.Element {
   const translate = useTranslate();
-  return <Screen header={<Header variant="large" title={translate('tabs.settings')} />} />;
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  return (
+    <Screen header={<Header variant="large" title={translate('tabs.settings')} />}>
+      {SECTIONS.map((Section, index) => (
+        <Section
+          key={index}
+          isOpen={index === openIndex}
+          onToggle={() => setOpenIndex(index === openIndex ? null : index)}
+        />
+      ))}
+    </Screen>
+  );
 }
