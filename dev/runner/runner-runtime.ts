@@ -22,7 +22,9 @@ function createTemporaryDirectory(): string {
 /** A fresh install. Without filesDirectory, the macro's files are deleted on exit. */
 export function createRunnerEnvironment(filesDirectory?: string): Promise<StandInEnvironment> {
   return createNodeEnvironment({
-    filesDirectory: filesDirectory ? resolveArgumentPath(filesDirectory) : createTemporaryDirectory(),
+    filesDirectory: filesDirectory
+      ? resolveArgumentPath(filesDirectory)
+      : createTemporaryDirectory(),
   });
 }
 

@@ -30,7 +30,14 @@ function registerAction(type, fields) {
 }
 
 function saveTrigger(macroId, config) {
-  const trigger = { id: runtime.createId(), macroId, type: 'webhook', config, enabled: true, lastFiredAt: null };
+  const trigger = {
+    id: runtime.createId(),
+    macroId,
+    type: 'webhook',
+    config,
+    enabled: true,
+    lastFiredAt: null,
+  };
   return runtime.triggerRepository.saveTrigger(trigger);
 }
 
@@ -39,7 +46,10 @@ function normalizeGraph({ entryStepId, steps }) {
   const getIndex = (stepId) => steps.findIndex(({ id }) => id === stepId);
   return {
     entryIndex: getIndex(entryStepId),
-    steps: steps.map(({ id, macroId, nextIds, ...fields }) => ({ ...fields, nextIndexes: nextIds.map(getIndex) })),
+    steps: steps.map(({ id, macroId, nextIds, ...fields }) => ({
+      ...fields,
+      nextIndexes: nextIds.map(getIndex),
+    })),
   };
 }
 
@@ -80,7 +90,9 @@ describe('import', () => {
     const imported = await runtime.macroRepository.findMacro(macros[0].macro.id);
     expect(imported.enabled).toBe(false);
     expect(imported.graph.entryStepId).not.toBe(original.graph.entryStepId);
-    expect(await runtime.triggerRepository.listTriggers(imported.id)).toMatchObject([{ enabled: false }]);
+    expect(await runtime.triggerRepository.listTriggers(imported.id)).toMatchObject([
+      { enabled: false },
+    ]);
   });
 
   test('a name clash numbers the new macro within the length limit', async () => {
@@ -95,17 +107,27 @@ describe('import', () => {
   test.each([
     ['id', ({ id, name }) => ({ id, name })],
     ['name', ({ name }) => name],
-  ])('a macro called by %s is exported too, and the caller uses its copy', async (_form, buildReference) => {
-    const callee = await testRuntime.saveMacro([buildStep('returnValue', { value: 7 })], 'Callee');
-    const { text } = await exportSteps([buildStep('runMacro', { macro: buildReference(callee), outputName: 'result' })]);
-    const { macros } = await importText(text);
-    await runtime.deleteMacro(callee.id);
-    const { result } = await runtime.library.startMacro(macros[0].macro.id);
-    expect((await result).variables.result).toBe(7);
-  });
+  ])(
+    'a macro called by %s is exported too, and the caller uses its copy',
+    async (_form, buildReference) => {
+      const callee = await testRuntime.saveMacro(
+        [buildStep('returnValue', { value: 7 })],
+        'Callee',
+      );
+      const { text } = await exportSteps([
+        buildStep('runMacro', { macro: buildReference(callee), outputName: 'result' }),
+      ]);
+      const { macros } = await importText(text);
+      await runtime.deleteMacro(callee.id);
+      const { result } = await runtime.library.startMacro(macros[0].macro.id);
+      expect((await result).variables.result).toBe(7);
+    },
+  );
 
   test('an unknown action becomes a disabled step that keeps its parameters', async () => {
-    const { macros } = await importText((await exportSteps([buildStep('teleport', { to: ['Mars'] })])).text);
+    const { macros } = await importText(
+      (await exportSteps([buildStep('teleport', { to: ['Mars'] })])).text,
+    );
     const { text } = await runtime.library.exportMacro(macros[0].macro.id);
     expect(macros[0].warnings).toContainEqual(expect.stringContaining('no action “teleport”'));
     expect(JSON.parse(text).macros[0].graph.steps).toMatchObject([
@@ -115,7 +137,9 @@ describe('import', () => {
 
   test('credential aliases are dropped', async () => {
     const steps = [{ id: 'a', actionType: 'writeLog', params: { credentialAlias: 'mail' } }];
-    const { macros } = await importText(JSON.stringify({ schemaVersion: 1, macros: [{ name: 'A', graph: { steps } }] }));
+    const { macros } = await importText(
+      JSON.stringify({ schemaVersion: 1, macros: [{ name: 'A', graph: { steps } }] }),
+    );
     expect(macros[0].macro.graph.steps[0].params).toEqual({});
   });
 
@@ -124,7 +148,9 @@ describe('import', () => {
       { name: 'Valid', graph: { steps: [] } },
       { name: 'Damaged', graph: { entryStepId: 'a', steps: [] } },
     ];
-    await expect(importText(JSON.stringify({ schemaVersion: 1, macros }))).rejects.toThrow('“Damaged”');
+    await expect(importText(JSON.stringify({ schemaVersion: 1, macros }))).rejects.toThrow(
+      '“Damaged”',
+    );
     expect(await runtime.macroRepository.listSummaries()).toEqual([]);
   });
 });
@@ -157,7 +183,9 @@ describe('backup', () => {
   });
 
   test('exportMacroBackup fails outside the allowed directories', async () => {
-    await expect(testRuntime.runAction('exportMacroBackup', { path: '../a.json' })).rejects.toThrow('..');
+    await expect(testRuntime.runAction('exportMacroBackup', { path: '../a.json' })).rejects.toThrow(
+      '..',
+    );
   });
 });
 
@@ -165,13 +193,22 @@ describe('no secret is exported', () => {
   test.each([
     ['a secret parameter', [buildStep('signIn', { code: 'hunter2' })]],
     ['a secret cell of a row', [buildStep('signIn', { accounts: [{ code: 'hunter2' }] })]],
-    ['a header row', [buildStep('sendHttpRequest', { headers: [{ key: 'X-API-Key', value: 'hunter2' }] })]],
+    [
+      'a header row',
+      [buildStep('sendHttpRequest', { headers: [{ key: 'X-API-Key', value: 'hunter2' }] })],
+    ],
     ['a header object', [buildStep('sendHttpRequest', { headers: { Cookie: 'id=hunter2' } })]],
     ['a URL', [buildStep('sendHttpRequest', { url: 'https://example.com/?apikey=hunter2' })]],
     ['an unknown action', [buildStep('teleport', { password: 'hunter2' })]],
     ['a variable', [buildStep('setVariable', { variableName: 'botToken', value: 'hunter2' })]],
-    ['a password field', [buildStep('typeText', { text: 'hunter2', element: { alternatives: [{ text: 'Пароль' }] } })]],
-    ['a tapped password field', [buildStep('tapText', { text: 'Password' }), buildStep('typeText', { text: 'hunter2' })]],
+    [
+      'a password field',
+      [buildStep('typeText', { text: 'hunter2', element: { alternatives: [{ text: 'Пароль' }] } })],
+    ],
+    [
+      'a tapped password field',
+      [buildStep('tapText', { text: 'Password' }), buildStep('typeText', { text: 'hunter2' })],
+    ],
   ])('from %s', async (_location, outlines) => {
     const code = defineSecretParam();
     registerAction('signIn', { params: { code, accounts: defineRowsParam({ fields: { code } }) } });
@@ -202,7 +239,10 @@ describe('no secret is exported', () => {
 describe('the review', () => {
   async function listStepCapabilities(traits, params = {}) {
     registerAction('probe', traits);
-    return listCapabilities(runtime.registry, await testRuntime.saveMacro([buildStep('probe', params)]));
+    return listCapabilities(
+      runtime.registry,
+      await testRuntime.saveMacro([buildStep('probe', params)]),
+    );
   }
 
   test.each([
@@ -221,17 +261,26 @@ describe('the review', () => {
     ['https://bank.example{{suffix}}/a', 'addresses chosen while it runs'],
     ['{{address}}?next=https://bank.example', 'addresses chosen while it runs'],
   ])('names the real host of %s', async (url, host) => {
-    const capabilities = await listStepCapabilities({ category: 'http', effects: ['http'] }, { url });
+    const capabilities = await listStepCapabilities(
+      { category: 'http', effects: ['http'] },
+      { url },
+    );
     expect(capabilities).toEqual([{ type: 'network', details: [host] }]);
   });
 
   test('names the secrets that a step reads', async () => {
-    expect(await listStepCapabilities({}, { message: 'a {{secret.bank}}' })).toEqual([{ type: 'secrets', details: ['bank'] }]);
+    expect(await listStepCapabilities({}, { message: 'a {{secret.bank}}' })).toEqual([
+      { type: 'secrets', details: ['bank'] },
+    ]);
   });
 });
 
 test('a duplicate is disabled and has its own name', async () => {
   const macro = await testRuntime.saveMacro([buildStep('writeLog', { message: 'a' })], 'Daily');
   const { id } = await runtime.library.duplicateMacro(macro.id);
-  expect(await runtime.macroRepository.findSummary(id)).toMatchObject({ name: 'Daily (2)', enabled: false, stepCount: 1 });
+  expect(await runtime.macroRepository.findSummary(id)).toMatchObject({
+    name: 'Daily (2)',
+    enabled: false,
+    stepCount: 1,
+  });
 });

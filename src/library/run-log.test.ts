@@ -10,13 +10,16 @@ beforeAll(async () => {
 });
 
 const LOG_STEP = buildStep('writeLog', { message: 'item {{loop.index}}' });
-const buildLoop = (iterationCount, loop = [LOG_STEP]) => buildStep('repeatSteps', { iterationCount }, { loop });
+const buildLoop = (iterationCount, loop = [LOG_STEP]) =>
+  buildStep('repeatSteps', { iterationCount }, { loop });
 const buildFailingLoop = (failingIndex) =>
-  buildLoop(10, [
+  buildStep('repeatForEach', { items: Array(10).fill('a') }, { loop: [
     buildStep('assertCondition', {
-      conditions: [{ leftOperand: '{{loop.index}}', operator: 'lessThan', rightOperand: failingIndex }],
+      conditions: [
+        { leftOperand: '{{loop.index}}', operator: 'lessThan', rightOperand: failingIndex },
+      ],
     }),
-  ]);
+  ]});
 const listRowTypes = (rows) => rows.map(({ type }) => type).join(' ');
 
 describe('log rows', () => {
@@ -35,7 +38,9 @@ describe('log rows', () => {
 
   test('a nested loop folds inside its iteration', async () => {
     const { log } = await testRuntime.runSteps([buildLoop(2, [buildLoop(2)])]);
-    expect(listRowTypes(buildLogRows(log, null, new Set()))).toBe('entry iteration iteration entry iteration iteration entry');
+    expect(listRowTypes(buildLogRows(log, null, new Set()))).toBe(
+      'entry iteration iteration entry iteration iteration entry',
+    );
   });
 
   test('omitted entries are counted between two folded parts', async () => {
@@ -48,14 +53,20 @@ describe('log rows', () => {
   test('the failed step of a loop is visible, and the remaining steps follow as skipped', async () => {
     const { log, run } = await testRuntime.runSteps([buildFailingLoop(8), LOG_STEP]);
     const rows = buildLogRows(log, run.failure, new Set());
-    expect(rows.slice(findFailedRowIndex(rows, run.failure))).toMatchObject([{ entry: { iterationIndex: 8 } }, { type: 'skipped' }]);
+    expect(rows.slice(findFailedRowIndex(rows, run.failure))).toMatchObject([
+      { entry: { iterationIndex: 8 } },
+      { type: 'skipped' },
+    ]);
   });
 });
 
 describe('repeatRun', () => {
   test('passes the original trigger data', async () => {
     const { runtime, runSteps } = testRuntime;
-    const { run } = await runSteps([buildStep('setVariable', { variableName: 'text', value: '{{trigger.text}}' })], { triggerData: { text: 'Paid 12' } });
+    const { run } = await runSteps(
+      [buildStep('setVariable', { variableName: 'text', value: '{{trigger.text}}' })],
+      { triggerData: { text: 'Paid 12' } },
+    );
     const { result } = await repeatRun(runtime, (await findRunDetail(runtime, run.id)).run);
     expect((await result).variables.text).toBe('Paid 12');
   });
@@ -73,7 +84,9 @@ describe('repeatRun', () => {
 
   test('refuses to resume a loop that was removed', async () => {
     const { run } = await testRuntime.runSteps([buildFailingLoop(8)]);
-    await expect(repeatRun(testRuntime.runtime, run, { stepId: 'removed', iterationIndex: 8 })).rejects.toThrow('no longer in the macro');
+    await expect(
+      repeatRun(testRuntime.runtime, run, { stepId: 'removed', iterationIndex: 8 }),
+    ).rejects.toThrow('no longer in the macro');
   });
 });
 
@@ -85,7 +98,9 @@ describe('the shared report', () => {
   }
 
   test('lists steps with their results and variables', async () => {
-    expect(await buildReportText([buildStep('setVariable', { variableName: 'total', value: 3 })])).toMatch(/1\. Set total to 3 \[OK, .*\n +total = 3/);
+    expect(
+      await buildReportText([buildStep('setVariable', { variableName: 'total', value: 3 })]),
+    ).toMatch(/1\. Set total to 3 \[OK, .*\n +total = 3/);
   });
 
   test('masks a typed credential wherever it went', async () => {

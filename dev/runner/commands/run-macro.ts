@@ -13,7 +13,11 @@ const OPTIONS = {
 } as const;
 
 export const runMacro: Command = async (args) => {
-  const { values: options, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
+  const { values: options, positionals } = parseArgs({
+    args,
+    options: OPTIONS,
+    allowPositionals: true,
+  });
   if (positionals.length !== 1) {
     throw new Error(`run-macro takes one FILE, but received ${positionals.length}.`);
   }

@@ -9,7 +9,12 @@ const buildFile = (steps, macroFields = {}, fileFields = {}) =>
     null,
     2,
   );
-const buildStep = (id, nextIds = [], fields = {}) => ({ id, actionType: 'writeLog', nextIds, ...fields });
+const buildStep = (id, nextIds = [], fields = {}) => ({
+  id,
+  actionType: 'writeLog',
+  nextIds,
+  ...fields,
+});
 const VALID_FILE = buildFile([buildStep('a', ['b']), buildStep('b')]);
 
 describe('parseMacroFile', () => {
@@ -30,7 +35,9 @@ describe('parseMacroFile', () => {
   });
 
   test('an icon that this version lacks falls back to the default', () => {
-    expect(parseMacroFile(buildFile([], { icon: 'constructor' }), 0).macros[0].icon).toBe('workflow');
+    expect(parseMacroFile(buildFile([], { icon: 'constructor' }), 0).macros[0].icon).toBe(
+      'workflow',
+    );
   });
 
   test.each([
@@ -48,7 +55,11 @@ describe('parseMacroFile', () => {
     ['a cycle', buildFile([buildStep('a', ['b']), buildStep('b', ['a'])]), 'form a cycle'],
     ['a dangling id', buildFile([buildStep('a', ['z'])]), '“z”, which does not exist'],
     ['a repeated step id', buildFile([buildStep('a'), buildStep('a')]), 'Two steps have the id'],
-    ['a reserved global', buildFile([], {}, { globals: [{ name: 'loop', value: 1 }] }), 'globals[0].name'],
+    [
+      'a reserved global',
+      buildFile([], {}, { globals: [{ name: 'loop', value: 1 }] }),
+      'globals[0].name',
+    ],
     ['deep nesting', `${'['.repeat(1000)}${']'.repeat(1000)}`, 'nested deeper'],
     ['an infinite number', '{"schemaVersion": 1e999}', 'too large to store'],
   ])('%s is refused with its own message', (_defect, text, message) => {

@@ -18,6 +18,7 @@ const QUERY_VALUE = /((?:^|[?&#])([\w.%[\]-]{1,64})=)((?:\{\{[^{}]*\}\}|[^\s&#"'
 const QUOTED_ASSIGNMENT = /(\b([\w-]{1,64})["']? *[:=] *)("(?:[^"\\\n]|\\.)*"|'[^'\n]*')/g;
 const HEADER_LINE = /((?:^|["']) *([\w-]{1,64}): *)([^\s"'][^\r\n"']*)/gm;
 const SHELL_ASSIGNMENT = /((?:(?:^|\s)(?=[A-Z_]+=)|--)([\w-]{1,64})=)([^\s"'$][^\s;]*)/g;
+const SHELL_VARIABLE_VALUE = /^(\w+ )?\$\{?[A-Z_]+\}?$/;
 const CURL_USER = /(\s(?:-u|--user) +["']?)([^\s"':]+:[^\s"']+)/g;
 const PROVIDER_TOKENS = [
   /\bsk-[\w-]{20,}/g,
@@ -54,6 +55,12 @@ function removeNamedLiteral(match: string, prefix: string, name: string, value: 
   return isSecretName(name) ? prefix + removeLiteral(value) : match;
 }
 
+function removeHeaderLiteral(match: string, prefix: string, name: string, value: string): string {
+  // A lowercase name without a hyphen is more likely a property in a script.
+  const isHeaderName = /^[A-Z]|-|^authorization$/.test(name);
+  return isHeaderName && !SHELL_VARIABLE_VALUE.test(value) ? removeNamedLiteral(match, prefix, name, value) : match;
+}
+
 /** Replaces the credentials in URLs, header lines, JSON, scripts and shell commands. */
 export function removeSecretsFromText(text: string): string {
   if (BASE64_DATA.test(text)) {
@@ -70,11 +77,6 @@ export function removeSecretsFromText(text: string): string {
         ? `${prefix}${quoted[0]}${removeLiteral(quoted.slice(1, -1))}${quoted[0]}`
         : match,
     )
-    .replace(HEADER_LINE, (match, prefix, name: string, value) =>
-      // A lowercase name without a hyphen is more likely a property in a script.
-      /^[A-Z]|-|^authorization$/.test(name)
-        ? removeNamedLiteral(match, prefix, name, value)
-        : match,
-    )
+    .replace(HEADER_LINE, removeHeaderLiteral)
     .replace(SHELL_ASSIGNMENT, removeNamedLiteral);
 }

@@ -9,7 +9,13 @@ export function AboutSection(props: SectionProps): JSX.Element {
   const translate = useTranslate();
   const navigation = useAppNavigation();
   return (
-    <SettingsSection {...props} icon="info" color="slate" title={translate('settings.about')} summary={translate('settings.version', { version: about.appVersion })}>
+    <SettingsSection
+      {...props}
+      icon="info"
+      color="slate"
+      title={translate('settings.about')}
+      summary={translate('settings.version', { version: about.appVersion })}
+    >
       <ListRow
         icon="scale"
         title={translate('settings.licenses')}

@@ -11,7 +11,13 @@ export function AppearanceSection(props: SectionProps): JSX.Element {
   const translate = useTranslate();
   const [theme, setTheme] = useSetting('theme');
   return (
-    <SettingsSection {...props} icon="palette" color="indigo" title={translate('settings.appearance')} summary={translate(`settings.themeSummary.${theme}`)}>
+    <SettingsSection
+      {...props}
+      icon="palette"
+      color="indigo"
+      title={translate('settings.appearance')}
+      summary={translate(`settings.themeSummary.${theme}`)}
+    >
       <RowContent>
         <SegmentedControl
           label={translate('settings.theme')}

@@ -20,21 +20,38 @@ export function LicensesScreen(): JSX.Element {
   const notices = about.packages.filter(({ name }) => name.includes(query.trim().toLowerCase()));
   return (
     <Screen body="fixed" header={<Header title={translate('settings.licenses')} />}>
-      <SearchField label={translate('common.search')} value={query} onChangeText={setQuery} className="mx-4 mb-1.5" />
+      <SearchField
+        label={translate('common.search')}
+        value={query}
+        onChangeText={setQuery}
+        className="mx-4 mb-1.5"
+      />
       <ScreenList
         data={notices}
         gap={0}
         initialNumToRender={16}
         keyExtractor={({ name }) => name}
-        ListEmptyComponent={<EmptyState icon="search-x" title={translate('common.noMatches', { query })} />}
+        ListEmptyComponent={
+          <EmptyState icon="search-x" title={translate('common.noMatches', { query })} />
+        }
         renderItem={({ item, index }) => (
           <GroupedRow isFirst={index === 0} isLast={index === notices.length - 1}>
-            <ListRow title={item.name} value={item.license} hasChevron onPress={() => setOpenNotice(item)} />
+            <ListRow
+              title={item.name}
+              value={item.license}
+              hasChevron
+              onPress={() => setOpenNotice(item)}
+            />
           </GroupedRow>
         )}
       />
       {openNotice && (
-        <Sheet isOpen onClose={() => setOpenNotice(null)} title={openNotice.name} subtitle={openNotice.license}>
+        <Sheet
+          isOpen
+          onClose={() => setOpenNotice(null)}
+          title={openNotice.name}
+          subtitle={openNotice.license}
+        >
           <Text variant="caption" selectable>
             {openNotice.paragraphIndexes.map((index) => about.paragraphs[index]).join('\n\n') ||
               translate('settings.noLicenseText', { license: openNotice.license })}

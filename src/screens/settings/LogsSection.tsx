@@ -79,9 +79,20 @@ export function LogsSection(props: SectionProps): JSX.Element {
   }
 
   return (
-    <SettingsSection {...props} icon="rotate-ccw-clock" color="amber" title={translate('settings.logs')} summary={translate('settings.retention.summary', { count: dayCount })}>
+    <SettingsSection
+      {...props}
+      icon="rotate-ccw-clock"
+      color="amber"
+      title={translate('settings.logs')}
+      summary={translate('settings.retention.summary', { count: dayCount })}
+    >
       <RetentionField />
-      <ListRow icon="trash" title={translate('settings.clearLogs')} titleColor="danger" onPress={() => runCommand(clearLogs)} />
+      <ListRow
+        icon="trash"
+        title={translate('settings.clearLogs')}
+        titleColor="danger"
+        onPress={() => runCommand(clearLogs)}
+      />
     </SettingsSection>
   );
 }

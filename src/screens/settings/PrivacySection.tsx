@@ -13,9 +13,20 @@ const TOPICS = [
 export function PrivacySection(props: SectionProps): JSX.Element {
   const translate = useTranslate();
   return (
-    <SettingsSection {...props} icon="shield-check" color="emerald" title={translate('settings.privacy')} summary={translate('settings.privacySummary')}>
+    <SettingsSection
+      {...props}
+      icon="shield-check"
+      color="emerald"
+      title={translate('settings.privacy')}
+      summary={translate('settings.privacySummary')}
+    >
       {TOPICS.map(({ name, icon }) => (
-        <ListRow key={name} icon={icon} title={translate(`settings.privacy.${name}`)} subtitle={translate(`settings.privacy.${name}Detail`)} />
+        <ListRow
+          key={name}
+          icon={icon}
+          title={translate(`settings.privacy.${name}`)}
+          subtitle={translate(`settings.privacy.${name}Detail`)}
+        />
       ))}
     </SettingsSection>
   );

@@ -22,7 +22,15 @@ export interface SettingsSectionProps extends SectionProps {
   children: ReactNode;
 }
 
-export function SettingsSection({ icon, color, title, summary, isOpen, onToggle, children }: SettingsSectionProps): JSX.Element {
+export function SettingsSection({
+  icon,
+  color,
+  title,
+  summary,
+  isOpen,
+  onToggle,
+  children,
+}: SettingsSectionProps): JSX.Element {
   return (
     <RowGroup>
       <Pressable

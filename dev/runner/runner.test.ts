@@ -1,0 +1,53 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { buildGraphFromOutline } from '../../src/macro/step-outline';
+
+const directory = mkdtempSync(path.join(tmpdir(), 'tapwren-runner-test-'));
+afterAll(() => rmSync(directory, { recursive: true }));
+
+function runCommand(...args) {
+  const { status, stdout } = spawnSync(process.execPath, [path.join(__dirname, 'launch.mjs'), ...args], {
+    encoding: 'utf8',
+    maxBuffer: Infinity,
+  });
+  return { exitCode: status, ...JSON.parse(stdout) };
+}
+
+function writeTestFile(fileName, text) {
+  writeFileSync(path.join(directory, fileName), text);
+  return path.join(directory, fileName);
+}
+
+function runSteps(outlines, ...options) {
+  let stepCount = 0;
+  const graph = buildGraphFromOutline(outlines, 'macro', () => `step${++stepCount}`);
+  const text = JSON.stringify({ schemaVersion: 1, macros: [{ name: 'Test', graph }] });
+  return runCommand('run-macro', writeTestFile('macro.json', text), ...options);
+}
+
+test('describe-catalog lists the actions with their parameters', () => {
+  expect(runCommand('describe-catalog').actions).toContainEqual(
+    expect.objectContaining({
+      actionType: 'setVariable',
+      params: expect.objectContaining({ variableName: expect.anything() }),
+    }),
+  );
+});
+
+test('a successful run prints its variables and exits with 0', () => {
+  expect(runSteps([{ actionType: 'setVariable', params: { variableName: 'name', value: 'Grüße' } }])).toMatchObject({
+    exitCode: 0,
+    status: 'ok',
+    variables: { name: 'Grüße' },
+    steps: [{ result: 'ok' }],
+  });
+});
+
+test('a refused file prints the reason and exits with 2', () => {
+  expect(runCommand('run-macro', writeTestFile('truncated.json', '{"schemaVersion": 1,'))).toMatchObject({
+    exitCode: 2,
+    error: expect.stringContaining('cut off'),
+  });
+});
