@@ -8,10 +8,14 @@ const directory = mkdtempSync(path.join(tmpdir(), 'tapwren-runner-test-'));
 afterAll(() => rmSync(directory, { recursive: true }));
 
 function runCommand(...args) {
-  const { status, stdout } = spawnSync(process.execPath, [path.join(__dirname, 'launch.mjs'), ...args], {
-    encoding: 'utf8',
-    maxBuffer: Infinity,
-  });
+  const { status, stdout } = spawnSync(
+    process.execPath,
+    [path.join(__dirname, 'launch.mjs'), ...args],
+    {
+      encoding: 'utf8',
+      maxBuffer: Infinity,
+    },
+  );
   return { exitCode: status, ...JSON.parse(stdout) };
 }
 
@@ -37,7 +41,9 @@ test('describe-catalog lists the actions with their parameters', () => {
 });
 
 test('a successful run prints its variables and exits with 0', () => {
-  expect(runSteps([{ actionType: 'setVariable', params: { variableName: 'name', value: 'Grüße' } }])).toMatchObject({
+  expect(
+    runSteps([{ actionType: 'setVariable', params: { variableName: 'name', value: 'Grüße' } }]),
+  ).toMatchObject({
     exitCode: 0,
     status: 'ok',
     variables: { name: 'Grüße' },
@@ -46,7 +52,9 @@ test('a successful run prints its variables and exits with 0', () => {
 });
 
 test('a refused file prints the reason and exits with 2', () => {
-  expect(runCommand('run-macro', writeTestFile('truncated.json', '{"schemaVersion": 1,'))).toMatchObject({
+  expect(
+    runCommand('run-macro', writeTestFile('truncated.json', '{"schemaVersion": 1,')),
+  ).toMatchObject({
     exitCode: 2,
     error: expect.stringContaining('cut off'),
   });

@@ -6,7 +6,11 @@ import { SAMPLE_GLOBALS, SAMPLE_MACROS, type SampleMacro } from './sample-macros
 
 function buildMacro(runtime: Runtime, { outlines, ...fields }: SampleMacro): Macro {
   const macro = createEmptyMacro(runtime.createId(), fields.name, Date.now());
-  return { ...macro, ...fields, graph: buildGraphFromOutline(outlines, macro.id, runtime.createId) };
+  return {
+    ...macro,
+    ...fields,
+    graph: buildGraphFromOutline(outlines, macro.id, runtime.createId),
+  };
 }
 
 /** Saves the sample macros and runs some of them. Rejects when their names are taken. */

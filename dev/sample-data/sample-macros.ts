@@ -5,7 +5,11 @@ export interface SampleMacro extends Pick<Macro, 'name' | 'icon' | 'color' | 'en
   outlines: StepOutline[];
 }
 
-function buildStep(actionType: string, params: StepParams, blocks?: StepOutline['blocks']): StepOutline {
+function buildStep(
+  actionType: string,
+  params: StepParams,
+  blocks?: StepOutline['blocks'],
+): StepOutline {
   return { actionType, params, blocks };
 }
 
@@ -23,10 +27,14 @@ export const SAMPLE_MACROS = {
     enabled: true,
     outlines: [
       buildStep('incrementVariable', { variableName: 'glassCount', amount: 1 }),
-      buildStep('evaluateCondition', buildComparison('{{dailyGoal - glassCount}}', 'greaterThan', 0), {
-        then: [buildStep('writeLog', { message: '{{dailyGoal - glassCount}} to go' })],
-        else: [buildStep('writeLog', { message: 'Goal reached' })],
-      }),
+      buildStep(
+        'evaluateCondition',
+        buildComparison('{{dailyGoal - glassCount}}', 'greaterThan', 0),
+        {
+          then: [buildStep('writeLog', { message: '{{dailyGoal - glassCount}} to go' })],
+          else: [buildStep('writeLog', { message: 'Goal reached' })],
+        },
+      ),
     ],
   },
   // Its eighth amount is not a number, which shows a failure inside a loop.

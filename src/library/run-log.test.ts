@@ -13,13 +13,19 @@ const LOG_STEP = buildStep('writeLog', { message: 'item {{loop.index}}' });
 const buildLoop = (iterationCount, loop = [LOG_STEP]) =>
   buildStep('repeatSteps', { iterationCount }, { loop });
 const buildFailingLoop = (failingIndex) =>
-  buildStep('repeatForEach', { items: Array(10).fill('a') }, { loop: [
-    buildStep('assertCondition', {
-      conditions: [
-        { leftOperand: '{{loop.index}}', operator: 'lessThan', rightOperand: failingIndex },
+  buildStep(
+    'repeatForEach',
+    { items: Array(10).fill('a') },
+    {
+      loop: [
+        buildStep('assertCondition', {
+          conditions: [
+            { leftOperand: '{{loop.index}}', operator: 'lessThan', rightOperand: failingIndex },
+          ],
+        }),
       ],
-    }),
-  ]});
+    },
+  );
 const listRowTypes = (rows) => rows.map(({ type }) => type).join(' ');
 
 describe('log rows', () => {

@@ -1,5 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { chooseMacroCommand, openDocument, openRunDetail, runSavedMacro, saveSampleMacros } from './harness/library';
+import {
+  chooseMacroCommand,
+  openDocument,
+  openRunDetail,
+  runSavedMacro,
+  saveSampleMacros,
+} from './harness/library';
 import { openApp } from './harness/open-app';
 
 async function openAppWithSamples() {
@@ -8,7 +14,8 @@ async function openAppWithSamples() {
   return page;
 }
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const getButton = (page, name) =>
+  page.getByRole('button', { name, exact: typeof name === 'string' });
 
 test('acceptance check 1: a fresh install offers to create or import a macro', async () => {
   const page = await openApp();
@@ -24,7 +31,10 @@ test('acceptance check 9: an exported macro holds no key and is restored after d
       { actionType: 'writeLog', params: { message: 'Good morning' } },
     ]),
   );
-  const [download] = await Promise.all([page.waitForEvent('download'), chooseMacroCommand(page, 'Alarm 07:30', 'Export')]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    chooseMacroCommand(page, 'Alarm 07:30', 'Export'),
+  ]);
   const filePath = await download.path();
   expect(download.suggestedFilename()).toBe('Alarm 07-30.automator.json');
   expect(readFileSync(filePath, 'utf8')).not.toContain('hunter2');
@@ -32,7 +42,10 @@ test('acceptance check 9: an exported macro holds no key and is restored after d
   await chooseMacroCommand(page, 'Alarm 07:30', 'Delete');
   await page.getByText('Delete “Alarm 07:30”?').waitFor();
   await getButton(page, 'Delete').click();
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Import').click()]);
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Import').click(),
+  ]);
   await fileChooser.setFiles(filePath);
   await getButton(page, 'Import macro').click();
 
@@ -63,7 +76,9 @@ test('the running banner stops a macro that the menu started', async () => {
 
 test('the detail of a running macro follows it to its end', async () => {
   const page = await openAppWithSamples();
-  await page.evaluate(() => window.tapwren.runtime.library.startMacro('Tea timer').then(() => undefined));
+  await page.evaluate(() =>
+    window.tapwren.runtime.library.startMacro('Tea timer').then(() => undefined),
+  );
   await getButton(page, /Running Tea timer/).click();
   await getButton(page, /Sencha/).waitFor();
   await getButton(page, 'Stop').click();
@@ -88,7 +103,9 @@ test('the log loads another page at its end', async () => {
     await runSavedMacro(page, 'Count a glass of water');
   }
   await page.getByRole('tab', { name: 'Logs' }).click();
-  await getButton(page, /Count a glass of water.*Manual/).first().hover();
+  await getButton(page, /Count a glass of water.*Manual/)
+    .first()
+    .hover();
   while (!(await getButton(page, /Add up expenses/).isVisible())) {
     await page.mouse.wheel(0, 800);
     await page.waitForTimeout(100);
@@ -107,7 +124,8 @@ test('a failed loop resumes at the failed item', async () => {
 
 test('a shorter log retention is saved only after a confirmation', async () => {
   const page = await openApp();
-  const getDayCount = () => page.evaluate(() => window.tapwren.runtime.settings.getState().logRetentionDays);
+  const getDayCount = () =>
+    page.evaluate(() => window.tapwren.runtime.settings.getState().logRetentionDays);
   await page.getByRole('tab', { name: 'Settings' }).click();
   await getButton(page, /Log history/).click();
   await page.getByRole('textbox', { name: 'Keep runs for' }).fill('3');

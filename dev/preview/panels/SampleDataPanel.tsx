@@ -17,12 +17,16 @@ export function SampleDataPanel({ runtime, platform }: PreviewProps): JSX.Elemen
   return (
     <Panel title="Sample data">
       <button onClick={() => reportResult(loadSampleData(runtime))}>Load sample macros</button>
-      <button onClick={() => reportResult(addNumberedMacros(runtime, 1_000))}>Add 1,000 macros</button>
+      <button onClick={() => reportResult(addNumberedMacros(runtime, 1_000))}>
+        Add 1,000 macros
+      </button>
       <label>
         Open a file with Tapwren
         <input
           type="file"
-          onChange={(event) => void event.target.files?.[0]?.text().then(platform.simulatedSharing.openDocument)}
+          onChange={(event) =>
+            void event.target.files?.[0]?.text().then(platform.simulatedSharing.openDocument)
+          }
         />
       </label>
       <output>{message}</output>

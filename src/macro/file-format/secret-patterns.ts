@@ -58,7 +58,9 @@ function removeNamedLiteral(match: string, prefix: string, name: string, value: 
 function removeHeaderLiteral(match: string, prefix: string, name: string, value: string): string {
   // A lowercase name without a hyphen is more likely a property in a script.
   const isHeaderName = /^[A-Z]|-|^authorization$/.test(name);
-  return isHeaderName && !SHELL_VARIABLE_VALUE.test(value) ? removeNamedLiteral(match, prefix, name, value) : match;
+  return isHeaderName && !SHELL_VARIABLE_VALUE.test(value)
+    ? removeNamedLiteral(match, prefix, name, value)
+    : match;
 }
 
 /** Replaces the credentials in URLs, header lines, JSON, scripts and shell commands. */

@@ -34,15 +34,25 @@ export function runSavedMacro(page: Page, name: string, request: object = {}): P
   );
 }
 
-export async function chooseMacroCommand(page: Page, macroName: string, command: string): Promise<void> {
+export async function chooseMacroCommand(
+  page: Page,
+  macroName: string,
+  command: string,
+): Promise<void> {
   await longPress(page.getByRole('button', { name: macroName }));
   await page.getByRole('button', { name: command, exact: true }).click();
 }
 
 export function openRunDetail(page: Page, runId: string): Promise<void> {
-  return page.evaluate((id) => window.tapwren.navigation.navigate('RunDetail', { runId: id }), runId);
+  return page.evaluate(
+    (id) => window.tapwren.navigation.navigate('RunDetail', { runId: id }),
+    runId,
+  );
 }
 
 export function openDocument(page: Page, text: string): Promise<void> {
-  return page.evaluate((content) => window.tapwren.platform.simulatedSharing.openDocument(content), text);
+  return page.evaluate(
+    (content) => window.tapwren.platform.simulatedSharing.openDocument(content),
+    text,
+  );
 }

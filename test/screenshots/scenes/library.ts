@@ -1,18 +1,33 @@
 import type { Page } from 'playwright-core';
-import { chooseMacroCommand, openDocument, openRunDetail, runSavedMacro, saveSampleMacros } from '../../browser/harness/library';
+import {
+  chooseMacroCommand,
+  openDocument,
+  openRunDetail,
+  runSavedMacro,
+  saveSampleMacros,
+} from '../../browser/harness/library';
 import { longPress } from '../../browser/harness/touch';
 import type { Scene } from '../scene';
 
 const LONG_NAME = 'Copy every meter reading from the energy app into the shared household sheet';
 const IMPORTED_STEPS = [
   { actionType: 'openApp', params: { appIdentifier: 'Energy' } },
-  { actionType: 'sendHttpRequest', params: { url: 'https://api.example.com/readings?token={{secret.energy}}' } },
+  {
+    actionType: 'sendHttpRequest',
+    params: { url: 'https://api.example.com/readings?token={{secret.energy}}' },
+  },
   { actionType: 'exportMacroBackup' },
   { actionType: 'teleportPhone' },
-].map((step, index, steps) => ({ ...step, id: `${index}`, nextIds: steps[index + 1] ? [`${index + 1}`] : [] }));
+].map((step, index, steps) => ({
+  ...step,
+  id: `${index}`,
+  nextIds: steps[index + 1] ? [`${index + 1}`] : [],
+}));
 const IMPORTED_FILE = JSON.stringify({
   schemaVersion: 1,
-  macros: [{ name: 'Log meter reading', icon: 'gauge', color: 'teal', graph: { steps: IMPORTED_STEPS } }],
+  macros: [
+    { name: 'Log meter reading', icon: 'gauge', color: 'teal', graph: { steps: IMPORTED_STEPS } },
+  ],
   globals: [{ name: 'lastReading', value: 48190 }],
 });
 
@@ -58,7 +73,10 @@ const openLogs = (page: Page): Promise<void> => openTab(page, 'Logs');
 const openSettings = (page: Page): Promise<void> => openTab(page, 'Settings');
 const openImport = (page: Page): Promise<void> => openDocument(page, IMPORTED_FILE);
 const openFailedRun = (page: Page): Promise<void> =>
-  openSampleRun(page, 'Add up expenses', { causeDetail: 'Notification from Bank', triggerData: { title: 'Weekly summary' } });
+  openSampleRun(page, 'Add up expenses', {
+    causeDetail: 'Notification from Bank',
+    triggerData: { title: 'Weekly summary' },
+  });
 const SETTINGS_SECTIONS = {
   appearance: 'Appearance',
   'screen-control': 'Screen control',
@@ -69,24 +87,40 @@ const SETTINGS_SECTIONS = {
 
 export const scenes: Scene[] = [
   buildScene('home-empty'),
-  buildScene('home-list', prepareRuns, (page) => page.evaluate((name) => window.tapwren.saveMacro(name, []), LONG_NAME)),
-  buildScene('home-menu', saveSampleMacros, (page) => longPress(page.getByRole('button', { name: 'Tea timer' }))),
-  buildScene('home-delete', saveSampleMacros, (page) => chooseMacroCommand(page, 'Tea timer', 'Delete')),
-  buildScene('home-no-matches', saveSampleMacros, (page) => page.getByLabel('Search macros').fill('taxi')),
+  buildScene('home-list', prepareRuns, (page) =>
+    page.evaluate((name) => window.tapwren.saveMacro(name, []), LONG_NAME),
+  ),
+  buildScene('home-menu', saveSampleMacros, (page) =>
+    longPress(page.getByRole('button', { name: 'Tea timer' })),
+  ),
+  buildScene('home-delete', saveSampleMacros, (page) =>
+    chooseMacroCommand(page, 'Tea timer', 'Delete'),
+  ),
+  buildScene('home-no-matches', saveSampleMacros, (page) =>
+    page.getByLabel('Search macros').fill('taxi'),
+  ),
   buildScene('import-review', openImport),
   buildScene('import-steps', openImport, (page) => clickButton(page, 'See the steps')),
   buildScene('import-refused', (page) => openDocument(page, IMPORTED_FILE.slice(0, 99))),
   buildScene('logs-empty', openLogs),
   buildScene('logs-list', prepareRuns, openLogs),
-  buildScene('logs-no-matches', saveSampleMacros, (page) => chooseMacroCommand(page, 'Tea timer', 'Show logs')),
+  buildScene('logs-no-matches', saveSampleMacros, (page) =>
+    chooseMacroCommand(page, 'Tea timer', 'Show logs'),
+  ),
   buildScene('logs-run-failed', openFailedRun),
   buildScene('logs-run-step', openFailedRun, (page) => clickButton(page, 'is not a number')),
-  buildScene('logs-run-dry', (page) => openSampleRun(page, 'Count a glass of water', { isDry: true })),
+  buildScene('logs-run-dry', (page) =>
+    openSampleRun(page, 'Count a glass of water', { isDry: true }),
+  ),
   buildScene('logs-run-live', prepareRuns, (page) => clickButton(page, 'Running Tea timer')),
   buildScene('logs-run-deleted', (page) => openRunDetail(page, 'deleted')),
   buildScene('logs-run-long', async (page) => {
     const loop = [{ actionType: 'writeLog', params: { message: 'Item {{loop.index}}' } }];
-    const outline = { actionType: 'repeatSteps', params: { iterationCount: 9_000 }, blocks: { loop } };
+    const outline = {
+      actionType: 'repeatSteps',
+      params: { iterationCount: 9_000 },
+      blocks: { loop },
+    };
     await page.evaluate((step) => window.tapwren.saveMacro('Long loop', [step]), outline);
     await openRunDetail(page, await runSavedMacro(page, 'Long loop'));
   }),
