@@ -40,7 +40,7 @@ export async function chooseMacroCommand(
   command: string,
 ): Promise<void> {
   await longPress(page.getByRole('button', { name: macroName }));
-  await page.getByRole('button', { name: command, exact: true }).click();
+  await page.getByRole('menuitem', { name: command, exact: true }).click();
 }
 
 export function openRunDetail(page: Page, runId: string): Promise<void> {
