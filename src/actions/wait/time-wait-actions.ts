@@ -41,7 +41,7 @@ const waitForRandomDuration = defineAction({
   },
 });
 
-function getNextTimeOfDayMs({ hour, minute }: TimeOfDay, clock: StepClock): number {
+export function getNextTimeOfDayMs({ hour, minute }: TimeOfDay, clock: StepClock): number {
   const nowMs = clock.getEpochMs();
   const timeZone = clock.getTimeZone();
   const now = new TZDate(nowMs, timeZone);
