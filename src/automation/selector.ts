@@ -1,10 +1,10 @@
 import { z } from 'zod/mini';
 
 export const TEXT_MATCH_MODES = ['best', 'exact', 'contains', 'regex'] as const;
-/** `best` takes the exact matches, and partial ones only when there is no exact one. */
+/** `best` takes the exact matches, or else the texts that contain it as whole words. */
 export type TextMatchMode = (typeof TEXT_MATCH_MODES)[number];
 
-export const ANCHOR_RELATIONS = ['rightOf', 'leftOf', 'below', 'above', 'inside'] as const;
+export const ANCHOR_RELATIONS = ['rightOf', 'leftOf', 'below', 'above', 'inside', 'containing'] as const;
 export type AnchorRelation = (typeof ANCHOR_RELATIONS)[number];
 
 const attributeFields = {

@@ -11,6 +11,8 @@ export interface Stroke {
   durationMs: number;
   /** Only for the single stroke of a drag. */
   holdMs?: number;
+  /** A single stroke rests this long before it lifts, so that it does not fling. May be ignored. */
+  restMs?: number;
 }
 
 /** What a backend needs to find a node of an earlier tree again. */

@@ -1,11 +1,162 @@
-import type { AutomationPlatform } from '../../../src/platform/automation';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { KEY_CODES } from '../../../src/automation/key-codes';
+import type {
+  AccessibilityBackend,
+  Apps,
+  AutomationPlatform,
+  ScreenControl,
+} from '../../../src/platform/automation';
+import { PlatformError } from '../../../src/platform/platform-error';
 import type { StandInEnvironment } from '../environment';
+import { SIMULATED_APPS } from './phone-apps';
+import { renderAppIconSvg } from './render-phone-svg';
+import { SimulatedPhone } from './simulated-phone';
+import { createBounds } from './widgets';
 
-export type AutomationStandIns = AutomationPlatform;
+const STORAGE_KEY = 'simulatedAccessibility';
+const ACCESSIBILITY_KEY_CODES: number[] = [KEY_CODES.back, KEY_CODES.home, KEY_CODES.recents];
+
+/** `unbound`: switched on in Android's settings, but the service is not running. */
+export type AccessibilityStatus = 'bound' | 'unbound' | 'off';
+
+export interface AutomationStandIns extends AutomationPlatform {
+  simulatedPhone: SimulatedPhone;
+  /** The status starts as `bound` when permissions are granted by default. */
+  simulatedAccessibility: StoreApi<{ status: AccessibilityStatus }>;
+  simulatedStopButton: { press(): void };
+}
+
+function createAccessibilityStore({
+  conditions,
+  storage,
+}: StandInEnvironment): AutomationStandIns['simulatedAccessibility'] {
+  const isGranted = conditions.getState().defaultPermissionStatus === 'granted';
+  const store = createStore<{ status: AccessibilityStatus }>(() => ({
+    status: isGranted ? 'bound' : 'off',
+  }));
+  void storage
+    .getItem(STORAGE_KEY)
+    .then((status) => status && store.setState({ status: status as AccessibilityStatus }));
+  store.subscribe(({ status }) => void storage.setItem(STORAGE_KEY, status));
+  return store;
+}
+
+function createAccessibility(
+  phone: SimulatedPhone,
+  store: AutomationStandIns['simulatedAccessibility'],
+  { conditions }: StandInEnvironment,
+): AccessibilityBackend {
+  function getPhone(): SimulatedPhone {
+    if (store.getState().status !== 'bound') {
+      throw new PlatformError('BACKEND_DISCONNECTED', 'The accessibility service is not bound.');
+    }
+    return phone;
+  }
+  return {
+    name: 'accessibility',
+    isAvailable: async () => store.getState().status === 'bound',
+    isEnabledInSettings: async () => store.getState().status !== 'off',
+    async openSettings() {
+      if (conditions.getState().permissionAnswer === 'granted') {
+        store.setState({ status: 'bound' });
+      }
+    },
+    subscribeToAvailability: (listener) => store.subscribe(() => listener()),
+    subscribeToChanges: (listener) => phone.state.subscribe(() => listener()),
+    readTree: async () => getPhone().readTree(),
+    performGesture: async (strokes) => getPhone().performGesture(strokes),
+    performNodeAction: async (node, action) => getPhone().performNodeAction(node, action),
+    performGlobalAction: async (action) => getPhone().performGlobalAction(action),
+    typeText: async (text) => getPhone().typeText(text),
+    takeScreenshot: async () => getPhone().takeScreenshot(),
+    async pressKey(keyCode, isLongPress) {
+      const isSupported = ACCESSIBILITY_KEY_CODES.includes(keyCode) && !isLongPress;
+      if (isSupported) {
+        getPhone().pressKey(keyCode);
+      }
+      return isSupported;
+    },
+  };
+}
+
+function createScreenControl({ state }: SimulatedPhone, stopListeners: Set<() => void>): ScreenControl {
+  return {
+    async getState() {
+      const { isOn, isLocked, screenSize } = state.getState();
+      return { isOn, isLocked, size: screenSize };
+    },
+    setKeptOn: async (isKeptOn) => state.setState(({ isOn }) => ({ isKeptOn, isOn: isOn || isKeptOn })),
+    async showStopButton(_label, edge) {
+      const stopButton = createBounds(edge === 'left' ? 16 : 938, 600, 126, 126);
+      state.setState({ stopButton });
+      return stopButton;
+    },
+    hideStopButton: async () => state.setState({ stopButton: null }),
+    subscribeToStopButton(listener) {
+      stopListeners.add(listener);
+      return () => stopListeners.delete(listener);
+    },
+  };
+}
+
+function createApps(phone: SimulatedPhone): Apps {
+  const findApp = (packageName: string | undefined): (typeof SIMULATED_APPS)[number] | undefined =>
+    SIMULATED_APPS.find((app) => app.packageName === packageName);
+  function requireApp(packageName: string): void {
+    if (!findApp(packageName)) {
+      throw new PlatformError('NO_MATCHING_APP', `${packageName} is not installed.`);
+    }
+  }
+  return {
+    listApps: async () =>
+      SIMULATED_APPS.map(({ packageName, label }) => ({ packageName, label, isSystem: label === 'Clock' })),
+    async getAppDetails(packageName) {
+      const label = findApp(packageName)?.label;
+      return label === undefined
+        ? null
+        : {
+            packageName,
+            label,
+            isSystem: label === 'Clock',
+            isEnabled: true,
+            versionName: '2.4.0',
+            versionCode: 240,
+            installedAtMs: Date.parse('2026-03-02T10:00:00Z'),
+            updatedAtMs: Date.parse('2026-12-14T10:00:00Z'),
+          };
+    },
+    async getIconUri(packageName) {
+      const app = findApp(packageName);
+      return app ? `data:image/svg+xml;base64,${btoa(renderAppIconSvg(app))}` : null;
+    },
+    async launchApp(packageName, isRestarted) {
+      requireApp(packageName);
+      phone.launchApp(packageName, isRestarted);
+    },
+    async sendIntent(request) {
+      if (request.packageName && request.target === 'activity') {
+        requireApp(request.packageName);
+        phone.launchApp(request.packageName);
+      }
+      phone.state.setState(({ intents }) => ({ intents: [...intents, request] }));
+    },
+    endBackgroundProcess: async () => true,
+  };
+}
 
 export function createAutomationStandIns(
-  _environment: StandInEnvironment,
+  environment: StandInEnvironment,
   _standIns: object,
 ): AutomationStandIns {
-  return {};
+  const phone = new SimulatedPhone();
+  const simulatedAccessibility = createAccessibilityStore(environment);
+  const stopListeners = new Set<() => void>();
+  return {
+    accessibility: createAccessibility(phone, simulatedAccessibility, environment),
+    screenControl: createScreenControl(phone, stopListeners),
+    apps: createApps(phone),
+    simulatedPhone: phone,
+    simulatedAccessibility,
+    simulatedStopButton: { press: () => stopListeners.forEach((listener) => listener()) },
+  };
 }
