@@ -81,7 +81,9 @@ function buildStartArguments(request: IntentRequest): string[] {
     ...extras.flatMap(({ name, type, value }) => [
       EXTRA_OPTIONS[type],
       name,
-      Array.isArray(value) ? value.map((item) => item.replaceAll(',', '\\,')).join() : String(value),
+      Array.isArray(value)
+        ? value.map((item) => item.replaceAll(',', '\\,')).join()
+        : String(value),
     ]),
   ];
 }

@@ -64,7 +64,12 @@ export class BackendSelector {
       const availability = { accessibility, adb, root };
       const activeBackend =
         this.settings.getState().backendOrder.find((name) => availability[name]) ?? null;
-      this.statuses.setState({ isLoaded: true, availability, activeBackend, isAccessibilityEnabled });
+      this.statuses.setState({
+        isLoaded: true,
+        availability,
+        activeBackend,
+        isAccessibilityEnabled,
+      });
     }
   }
 
@@ -72,7 +77,10 @@ export class BackendSelector {
   subscribeToChanges(listener: () => void): void {
     BACKEND_NAMES.forEach((name) => this.backends[name]?.subscribeToAvailability(listener));
     this.settings.subscribe((current, previous) => {
-      if (current.backendOrder !== previous.backendOrder || current.rootOptIn !== previous.rootOptIn) {
+      if (
+        current.backendOrder !== previous.backendOrder ||
+        current.rootOptIn !== previous.rootOptIn
+      ) {
         listener();
       }
     });

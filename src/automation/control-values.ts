@@ -15,7 +15,10 @@ const MAX_OPTION_SCROLL_COUNT = 60;
 const OPTION_TIMEOUT_SECONDS = 2;
 
 export function isSlider({ className, range }: UiNode): boolean {
-  return /SeekBar|Slider|RatingBar/.test(className) || (range !== undefined && !className.endsWith('ProgressBar'));
+  return (
+    /SeekBar|Slider|RatingBar/.test(className) ||
+    (range !== undefined && !className.endsWith('ProgressBar'))
+  );
 }
 
 export function isDropdown({ className }: UiNode): boolean {
@@ -23,7 +26,11 @@ export function isDropdown({ className }: UiNode): boolean {
 }
 
 /** Taps only when the state differs. */
-export async function setChecked(screen: Screen, element: FoundElement, isChecked: boolean): Promise<void> {
+export async function setChecked(
+  screen: Screen,
+  element: FoundElement,
+  isChecked: boolean,
+): Promise<void> {
   if (element.node.isChecked === isChecked) {
     screen.log.addMessage(translate('screen.log.alreadySet'));
   } else {
@@ -46,7 +53,8 @@ export async function setSlider(
     throw new UserError('error.numberOutOfRange', { min, max });
   }
   const share = max > min ? (value - min) / (max - min) : 0;
-  const progress = range && (unit === 'value' ? value : range.min + (share * (range.max - range.min)));
+  const progress =
+    range && (unit === 'value' ? value : range.min + share * (range.max - range.min));
   if (
     progress !== undefined &&
     (progress === range?.current ||
@@ -61,7 +69,11 @@ export async function setSlider(
 }
 
 /** Opens the dropdown, scrolls its list to option and taps it. */
-export async function selectOption(screen: Screen, dropdown: FoundElement, option: string): Promise<void> {
+export async function selectOption(
+  screen: Screen,
+  dropdown: FoundElement,
+  option: string,
+): Promise<void> {
   const currentTexts = listNodeTexts(dropdown.tree, dropdown.node).map(normalizeText);
   if (currentTexts.includes(normalizeText(option))) {
     screen.log.addMessage(translate('screen.log.alreadySet'));
@@ -74,7 +86,10 @@ export async function selectOption(screen: Screen, dropdown: FoundElement, optio
   if (!(await screen.pollTree((tree) => hasOption(tree) || undefined, 1))) {
     const scroller = await Scroller.create(screen, undefined, OPTION_TIMEOUT_SECONDS);
     // The list opens at the current option, which may lie below the requested one.
-    if (scroller.container && !(await scroller.scrollUntil('down', MAX_OPTION_SCROLL_COUNT, hasOption))) {
+    if (
+      scroller.container &&
+      !(await scroller.scrollUntil('down', MAX_OPTION_SCROLL_COUNT, hasOption))
+    ) {
       await scroller.scrollUntil('up', MAX_OPTION_SCROLL_COUNT * 2, hasOption);
     }
   }

@@ -33,7 +33,11 @@ export function getElementText(tree: UiTree, node: UiNode): string {
 }
 
 /** An element as a macro sees it. x and y are its centre, so the value also serves as a point. */
-export function describeElement(tree: UiTree, node: UiNode, text = getElementText(tree, node)): typeof MOCK_ELEMENT {
+export function describeElement(
+  tree: UiTree,
+  node: UiNode,
+  text = getElementText(tree, node),
+): typeof MOCK_ELEMENT {
   const { description, hint, className, bounds } = node;
   const { isClickable, isEnabled, isChecked, isSelected } = node;
   const { isFocused, isEditable, isScrollable, isPassword } = node;

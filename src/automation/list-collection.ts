@@ -23,7 +23,8 @@ function listRowNodes(scroller: Scroller): UiNode[] {
 }
 
 function readPage(scroller: Scroller, direction: 'down' | 'right'): PageRow[] {
-  const [start, end] = direction === 'down' ? (['top', 'bottom'] as const) : (['left', 'right'] as const);
+  const [start, end] =
+    direction === 'down' ? (['top', 'bottom'] as const) : (['left', 'right'] as const);
   const listBounds = scroller.getBounds();
   const maxCutSize = (listBounds[end] - listBounds[start]) * PAGE_SHARE;
   return listRowNodes(scroller)
@@ -60,14 +61,22 @@ export async function collectRows(
 ): Promise<{ rows: string[][]; isComplete: boolean }> {
   const rows: string[][] = [];
   for (let scrollCount = 0; ; scrollCount++) {
-    const page = readPage(scroller, direction).filter((row) => scrollCount === 0 || !row.isCutAtStart);
-    appendPage(rows, page.filter((row) => !row.isCutAtEnd).map(({ texts }) => texts));
+    const page = readPage(scroller, direction).filter(
+      (row) => scrollCount === 0 || !row.isCutAtStart,
+    );
+    appendPage(
+      rows,
+      page.filter((row) => !row.isCutAtEnd).map(({ texts }) => texts),
+    );
     if (rows.length >= limits.maxRowCount || scrollCount >= limits.maxScrollCount) {
       return { rows: rows.slice(0, limits.maxRowCount), isComplete: false };
     }
     if (!(await scroller.scroll(direction))) {
       rows.push(...page.filter((row) => row.isCutAtEnd).map(({ texts }) => texts));
-      return { rows: rows.slice(0, limits.maxRowCount), isComplete: rows.length <= limits.maxRowCount };
+      return {
+        rows: rows.slice(0, limits.maxRowCount),
+        isComplete: rows.length <= limits.maxRowCount,
+      };
     }
   }
 }

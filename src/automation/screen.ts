@@ -120,7 +120,10 @@ export class Screen {
    * Calls check every 500 ms and after each screen change, and returns its first result that is not
    * undefined. Returns undefined after timeoutSeconds. check runs at least once.
    */
-  async pollUntil<Result>(check: Check<Result>, timeoutSeconds: number): Promise<Result | undefined> {
+  async pollUntil<Result>(
+    check: Check<Result>,
+    timeoutSeconds: number,
+  ): Promise<Result | undefined> {
     await this.acquire();
     return this.poll(check, timeoutSeconds);
   }

@@ -44,14 +44,19 @@ export class Scroller {
   ) {}
 
   /** selector names the container or anything in it. Without one, the largest container is used. */
-  static async create(screen: Screen, selector: Selector | undefined, timeoutSeconds: number): Promise<Scroller> {
+  static async create(
+    screen: Screen,
+    selector: Selector | undefined,
+    timeoutSeconds: number,
+  ): Promise<Scroller> {
     if (!selector) {
       const tree = await readSettledTree(screen);
       return new Scroller(screen, tree, findLargestScrollable(listContentNodes(tree)));
     }
     const { tree, node } = await waitForTarget(screen, selector, { timeoutSeconds });
     // A list whose rows all fit is not marked as scrollable.
-    const container = [node, ...listAncestors(tree, node)].find((item) => item.isScrollable) ?? node;
+    const container =
+      [node, ...listAncestors(tree, node)].find((item) => item.isScrollable) ?? node;
     return new Scroller(screen, tree, container);
   }
 
@@ -84,7 +89,11 @@ export class Scroller {
   }
 
   /** Scrolls until isFound holds. Returns false at the end of the content or after maxScrollCount. */
-  async scrollUntil(direction: Direction, maxScrollCount: number, isFound: (tree: UiTree) => boolean): Promise<boolean> {
+  async scrollUntil(
+    direction: Direction,
+    maxScrollCount: number,
+    isFound: (tree: UiTree) => boolean,
+  ): Promise<boolean> {
     for (let count = 0; !isFound(this.tree); count++) {
       if (count >= maxScrollCount || !(await this.scroll(direction))) {
         return isFound(this.tree);
@@ -104,7 +113,9 @@ export class Scroller {
       getArea(intersectBounds(bounds, previous.bounds)) /
       Math.max(getArea(bounds), getArea(previous.bounds));
     [this.container] = listContentNodes(this.tree)
-      .filter((node) => node.className === previous.className && node.resourceId === previous.resourceId)
+      .filter(
+        (node) => node.className === previous.className && node.resourceId === previous.resourceId,
+      )
       .sort((first, second) => getOverlap(second) - getOverlap(first));
     if (!this.container) {
       throw new UserError('screen.error.listGone');

@@ -136,7 +136,11 @@ export type Resolution =
  * Finds the one element that selector means. With acceptsFirst, the first of several full matches
  * is taken; several fallback matches are always ambiguous.
  */
-export function resolveSelector(tree: UiTree, selector: Selector, acceptsFirst = false): Resolution {
+export function resolveSelector(
+  tree: UiTree,
+  selector: Selector,
+  acceptsFirst = false,
+): Resolution {
   let resolution: Resolution = { status: 'missing' };
   for (const [alternativeIndex, criteria] of selector.alternatives.entries()) {
     const { nodes, isPartial } = matchCriteria(tree, criteria, selector.packageName);

@@ -4,7 +4,14 @@ export const TEXT_MATCH_MODES = ['best', 'exact', 'contains', 'regex'] as const;
 /** `best` takes the exact matches, or else the texts that contain it as whole words. */
 export type TextMatchMode = (typeof TEXT_MATCH_MODES)[number];
 
-export const ANCHOR_RELATIONS = ['rightOf', 'leftOf', 'below', 'above', 'inside', 'containing'] as const;
+export const ANCHOR_RELATIONS = [
+  'rightOf',
+  'leftOf',
+  'below',
+  'above',
+  'inside',
+  'containing',
+] as const;
 export type AnchorRelation = (typeof ANCHOR_RELATIONS)[number];
 
 const attributeFields = {

@@ -43,7 +43,10 @@ export async function waitForFocusedField(screen: Screen): Promise<UiNode> {
 }
 
 /** Returns the field as it is once it has the focus, since the keyboard may move it. */
-export async function focusField(screen: Screen, { node, tapPoint }: FoundElement): Promise<UiNode> {
+export async function focusField(
+  screen: Screen,
+  { node, tapPoint }: FoundElement,
+): Promise<UiNode> {
   if (node.isFocused) {
     return node;
   }
@@ -60,7 +63,10 @@ export async function requireKeyPress(screen: Screen, keyCode: number): Promise<
 async function deleteContent(screen: Screen, field: UiNode): Promise<void> {
   const length = field.isPassword ? MAX_PASSWORD_LENGTH : [...field.text].length;
   // The End key reaches only the end of the cursor's line.
-  const keyCodes = [KEY_CODES.delete, ...(field.text.includes('\n') ? [KEY_CODES.forwardDelete] : [])];
+  const keyCodes = [
+    KEY_CODES.delete,
+    ...(field.text.includes('\n') ? [KEY_CODES.forwardDelete] : []),
+  ];
   for (let index = 0; index < length; index++) {
     for (const keyCode of keyCodes) {
       await requireKeyPress(screen, keyCode);

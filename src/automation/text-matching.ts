@@ -66,7 +66,9 @@ export function createTextMatcher(query: string, mode: TextMatchMode): (text: st
 
 function listBigrams(text: string): Set<string> {
   const padded = ` ${normalizeText(text)} `;
-  return new Set(Array.from({ length: padded.length - 1 }, (_, index) => padded.slice(index, index + 2)));
+  return new Set(
+    Array.from({ length: padded.length - 1 }, (_, index) => padded.slice(index, index + 2)),
+  );
 }
 
 /** Returns the candidate with the highest Dice coefficient, unless none resembles query. */

@@ -58,7 +58,8 @@ export function listContentNodes(tree: UiTree): UiNode[] {
 }
 
 export function findKeyboardBounds(tree: UiTree): Bounds | undefined {
-  return tree.windows.find(({ type, bounds }) => type === 'keyboard' && getArea(bounds) > 0)?.bounds;
+  return tree.windows.find(({ type, bounds }) => type === 'keyboard' && getArea(bounds) > 0)
+    ?.bounds;
 }
 
 export function findFocusedNode(tree: UiTree): UiNode | undefined {
@@ -109,7 +110,11 @@ export function findNodeAtPoint(tree: UiTree, point: Point): UiNode | undefined 
 }
 
 function isOnSameLine(first: Bounds, second: Bounds): boolean {
-  return getCenter(second).y < first.bottom && getCenter(first).y >= second.top && getCenter(first).y < second.bottom;
+  return (
+    getCenter(second).y < first.bottom &&
+    getCenter(first).y >= second.top &&
+    getCenter(first).y < second.bottom
+  );
 }
 
 /** Top to bottom, and left to right within a line. */

@@ -79,13 +79,17 @@ function createAccessibility(
   };
 }
 
-function createScreenControl({ state }: SimulatedPhone, stopListeners: Set<() => void>): ScreenControl {
+function createScreenControl(
+  { state }: SimulatedPhone,
+  stopListeners: Set<() => void>,
+): ScreenControl {
   return {
     async getState() {
       const { isOn, isLocked, screenSize } = state.getState();
       return { isOn, isLocked, size: screenSize };
     },
-    setKeptOn: async (isKeptOn) => state.setState(({ isOn }) => ({ isKeptOn, isOn: isOn || isKeptOn })),
+    setKeptOn: async (isKeptOn) =>
+      state.setState(({ isOn }) => ({ isKeptOn, isOn: isOn || isKeptOn })),
     async showStopButton(_label, edge) {
       const stopButton = createBounds(edge === 'left' ? 16 : 938, 600, 126, 126);
       state.setState({ stopButton });
@@ -109,7 +113,11 @@ function createApps(phone: SimulatedPhone): Apps {
   }
   return {
     listApps: async () =>
-      SIMULATED_APPS.map(({ packageName, label }) => ({ packageName, label, isSystem: label === 'Clock' })),
+      SIMULATED_APPS.map(({ packageName, label }) => ({
+        packageName,
+        label,
+        isSystem: label === 'Clock',
+      })),
     async getAppDetails(packageName) {
       const label = findApp(packageName)?.label;
       return label === undefined

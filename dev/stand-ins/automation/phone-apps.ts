@@ -48,7 +48,11 @@ function buildClock(state: PhoneState): Widget[] {
   const isRunning = state.values.isTimerRunning === true;
   return [
     createTitle('Clock'),
-    createText('09:41', createBounds(60, 400, 960, 260), { id: 'time', fontSize: 230, isCentered: true }),
+    createText('09:41', createBounds(60, 400, 960, 260), {
+      id: 'time',
+      fontSize: 230,
+      isCentered: true,
+    }),
     createText(isRunning ? 'Timer running' : 'Timer ready', createBounds(60, 690, 960, 70), {
       id: 'timer_status',
       color: MUTED_COLOR,
@@ -72,8 +76,15 @@ function buildSignUp(state: PhoneState): Widget[] {
   if (values.isSignedUp) {
     const style = { isCentered: true };
     return [
-      createText('Done', createBounds(60, 800, 960, 150), { ...style, fontSize: 110, isBold: true }),
-      createText(`Welcome, ${values.name}`, createBounds(60, 980, 960, 80), { ...style, id: 'welcome' }),
+      createText('Done', createBounds(60, 800, 960, 150), {
+        ...style,
+        fontSize: 110,
+        isBold: true,
+      }),
+      createText(`Welcome, ${values.name}`, createBounds(60, 980, 960, 80), {
+        ...style,
+        id: 'welcome',
+      }),
       {
         kind: 'button',
         text: 'Start over',
@@ -102,7 +113,12 @@ function buildSignUp(state: PhoneState): Widget[] {
       }),
     },
     createLabel('Budget', 1290),
-    { kind: 'slider', id: 'budget', progress: Number(values.budget ?? 20), bounds: createBounds(60, 1355, 960, 100) },
+    {
+      kind: 'slider',
+      id: 'budget',
+      progress: Number(values.budget ?? 20),
+      bounds: createBounds(60, 1355, 960, 100),
+    },
     {
       kind: 'checkbox',
       id: 'terms',
@@ -116,7 +132,10 @@ function buildSignUp(state: PhoneState): Widget[] {
       text: 'Create account',
       isDisabled: !values.name,
       bounds: createBounds(60, 1720, 960, 150),
-      getChanges: () => ({ ...getValueChanges(state, { isSignedUp: true }), isKeyboardVisible: false }),
+      getChanges: () => ({
+        ...getValueChanges(state, { isSignedUp: true }),
+        isKeyboardVisible: false,
+      }),
     },
   ];
 }
@@ -171,8 +190,19 @@ function buildChat(state: PhoneState): Widget[] {
   return [
     createTitle('Alex'),
     ...bubbles,
-    { ...createField(state, 'message', 'Message', inputTop), bounds: createBounds(40, inputTop, 740, 130), getChanges },
-    { kind: 'button', id: 'send', text: 'Send', isDisabled: draft === '', bounds: createBounds(800, inputTop, 240, 130), getChanges },
+    {
+      ...createField(state, 'message', 'Message', inputTop),
+      bounds: createBounds(40, inputTop, 740, 130),
+      getChanges,
+    },
+    {
+      kind: 'button',
+      id: 'send',
+      text: 'Send',
+      isDisabled: draft === '',
+      bounds: createBounds(800, inputTop, 240, 130),
+      getChanges,
+    },
   ];
 }
 

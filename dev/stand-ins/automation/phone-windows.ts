@@ -1,10 +1,5 @@
 import { MUTED_COLOR, SIMULATED_APPS, type SimulatedApp } from './phone-apps';
-import {
-  getAppSwitch,
-  KEYBOARD_BOUNDS,
-  STATUS_BAR_BOUNDS,
-  type PhoneState,
-} from './phone-state';
+import { getAppSwitch, KEYBOARD_BOUNDS, STATUS_BAR_BOUNDS, type PhoneState } from './phone-state';
 import { createBounds, createText, type PhoneWindow, type Widget } from './widgets';
 
 const SYSTEM_PACKAGE = 'com.android.systemui';
@@ -21,7 +16,10 @@ function createPage(children: Widget[], color = '#F4F5F9'): Widget {
 }
 
 function createHeadline(text: string, top: number, fontSize: number): Widget {
-  return createText(text, createBounds(60, top, 960, fontSize + 40), { fontSize, isCentered: true });
+  return createText(text, createBounds(60, top, 960, fontSize + 40), {
+    fontSize,
+    isCentered: true,
+  });
 }
 
 function createAppIcon(state: PhoneState, app: SimulatedApp, index: number): Widget {
@@ -68,9 +66,25 @@ function buildPopup(state: PhoneState, popup: NonNullable<PhoneState['popup']>):
     bounds: createBounds(80, 920, 920, 520),
     children: [
       createText(popup.title, createBounds(140, 980, 800, 90), { fontSize: 60, isBold: true }),
-      createText(popup.message, createBounds(140, 1090, 800, 70), { fontSize: 42, color: MUTED_COLOR }),
-      { kind: 'button', id: 'android:id/button2', text: 'Cancel', color: MUTED_COLOR, bounds: createBounds(340, 1260, 290, 120), getChanges: getChanges({}) },
-      { kind: 'button', id: 'android:id/button1', text: 'OK', bounds: createBounds(660, 1260, 290, 120), getChanges: getChanges(popup.changes) },
+      createText(popup.message, createBounds(140, 1090, 800, 70), {
+        fontSize: 42,
+        color: MUTED_COLOR,
+      }),
+      {
+        kind: 'button',
+        id: 'android:id/button2',
+        text: 'Cancel',
+        color: MUTED_COLOR,
+        bounds: createBounds(340, 1260, 290, 120),
+        getChanges: getChanges({}),
+      },
+      {
+        kind: 'button',
+        id: 'android:id/button1',
+        text: 'OK',
+        bounds: createBounds(660, 1260, 290, 120),
+        getChanges: getChanges(popup.changes),
+      },
     ],
   };
 }
@@ -102,9 +116,14 @@ function buildKeyboard(): Widget {
 function buildSystemPage(state: PhoneState): Widget | undefined {
   if (state.isLocked) {
     const prompt = state.pin ? 'Enter your PIN' : 'Swipe up to unlock';
-    return createPage([createHeadline('09:41', 600, 260), createHeadline(prompt, 2000, 46)], 'url(#wallpaper)');
+    return createPage(
+      [createHeadline('09:41', 600, 260), createHeadline(prompt, 2000, 46)],
+      'url(#wallpaper)',
+    );
   }
-  return state.panel ? createPage([createHeadline(PANEL_TITLES[state.panel], 300, 70)], '#DADDE6') : undefined;
+  return state.panel
+    ? createPage([createHeadline(PANEL_TITLES[state.panel], 300, 70)], '#DADDE6')
+    : undefined;
 }
 
 /** Every window that is drawn, topmost first. */

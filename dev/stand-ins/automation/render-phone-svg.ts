@@ -12,7 +12,12 @@ const WHITE = '#FFFFFF';
 const DEFINITIONS =
   '<defs><linearGradient id="wallpaper" x2="0.4" y2="1"><stop stop-color="#C9DBFF"/><stop offset="0.6" stop-color="#E9DDF7"/><stop offset="1" stop-color="#FFE3D0"/></linearGradient></defs>';
 
-function drawBox({ left, top, right, bottom }: Bounds, fill: string, radius = 0, stroke = 'none'): string {
+function drawBox(
+  { left, top, right, bottom }: Bounds,
+  fill: string,
+  radius = 0,
+  stroke = 'none',
+): string {
   return `<rect x="${left}" y="${top}" width="${right - left}" height="${bottom - top}" rx="${radius}" fill="${fill}" stroke="${stroke}" stroke-width="4"/>`;
 }
 
@@ -21,7 +26,14 @@ function drawIcon(path: string, left: number, top: number, size: number, color: 
 }
 
 function drawText(widget: Widget, style: Partial<Widget> = {}, inset = 0): string {
-  const { bounds, text = '', color = TEXT_COLOR, fontSize = 46, isBold, isCentered } = { ...widget, ...style };
+  const {
+    bounds,
+    text = '',
+    color = TEXT_COLOR,
+    fontSize = 46,
+    isBold,
+    isCentered,
+  } = { ...widget, ...style };
   const center = getCenter(bounds);
   const escapedText = text.replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
   const font = isBold ? 'Inter_600SemiBold' : 'Inter_400Regular';
@@ -47,7 +59,12 @@ function drawControl(widget: Widget): string {
   }
   if (widget.kind === 'checkbox') {
     return (
-      drawBox(createBounds(left, y - 32, 64, 64), widget.isChecked ? ACCENT_COLOR : WHITE, 14, stateColor) +
+      drawBox(
+        createBounds(left, y - 32, 64, 64),
+        widget.isChecked ? ACCENT_COLOR : WHITE,
+        14,
+        stateColor,
+      ) +
       drawIcon('M6 12l4 4l8-8', left, y - 32, 64, WHITE) +
       drawText(widget, {}, 100)
     );
@@ -60,8 +77,15 @@ function drawControl(widget: Widget): string {
   );
 }
 
-function drawAppIcon({ color = ACCENT_COLOR, iconPath = '' }: Partial<Widget>, left: number, top: number): string {
-  return drawBox(createBounds(left, top, 170, 170), color, 52) + drawIcon(iconPath, left + 33, top + 33, 104, WHITE);
+function drawAppIcon(
+  { color = ACCENT_COLOR, iconPath = '' }: Partial<Widget>,
+  left: number,
+  top: number,
+): string {
+  return (
+    drawBox(createBounds(left, top, 170, 170), color, 52) +
+    drawIcon(iconPath, left + 33, top + 33, 104, WHITE)
+  );
 }
 
 function drawWidget(widget: Widget, state: PhoneState): string {
@@ -74,7 +98,11 @@ function drawWidget(widget: Widget, state: PhoneState): string {
     case 'card':
       return drawBox(bounds, WHITE, 44) + content;
     case 'row':
-      return drawBox(bounds, WHITE) + drawBox(createBounds(60, bottom - 2, 1020, 2), BORDER_COLOR) + content;
+      return (
+        drawBox(bounds, WHITE) +
+        drawBox(createBounds(60, bottom - 2, 1020, 2), BORDER_COLOR) +
+        content
+      );
     case 'list':
       return `<clipPath id="list">${drawBox(bounds, WHITE)}</clipPath><g clip-path="url(#list)">${content}</g>`;
     case 'text':
@@ -85,18 +113,28 @@ function drawWidget(widget: Widget, state: PhoneState): string {
       return drawBox(bounds, WHITE, 18) + drawText(widget, { isCentered: true });
     case 'button':
       return (
-        drawBox(bounds, widget.isDisabled ? BORDER_COLOR : (color ?? ACCENT_COLOR), (bottom - top) / 2) +
-        drawText(widget, { color: WHITE, isBold: true, isCentered: true })
+        drawBox(
+          bounds,
+          widget.isDisabled ? BORDER_COLOR : (color ?? ACCENT_COLOR),
+          (bottom - top) / 2,
+        ) + drawText(widget, { color: WHITE, isBold: true, isCentered: true })
       );
     case 'appIcon':
       return (
         drawAppIcon(widget, left + 35, top + 10) +
-        drawText(widget, { bounds: { ...bounds, top: top + 190 }, color: TEXT_COLOR, fontSize: 38, isCentered: true })
+        drawText(widget, {
+          bounds: { ...bounds, top: top + 190 },
+          color: TEXT_COLOR,
+          fontSize: 38,
+          isCentered: true,
+        })
       );
     case 'field':
       return drawField(widget, widget.id === state.focusedId);
     case 'dropdown':
-      return drawField(widget, false) + drawIcon('M6 9l6 6l6-6', right - 100, top + 33, 64, MUTED_COLOR);
+      return (
+        drawField(widget, false) + drawIcon('M6 9l6 6l6-6', right - 100, top + 33, 64, MUTED_COLOR)
+      );
     default:
       return drawControl(widget);
   }
@@ -119,7 +157,8 @@ export function renderPhoneSvg(state: PhoneState): string {
   const layers = listDrawnWindows(state)
     .reverse()
     .map(({ root }) => {
-      const scrim = root.kind === 'card' ? `<g opacity="0.4">${drawBox(screenBounds, '#000000')}</g>` : '';
+      const scrim =
+        root.kind === 'card' ? `<g opacity="0.4">${drawBox(screenBounds, '#000000')}</g>` : '';
       return scrim + drawWidget(root, state);
     });
   const battery = drawBox(createBounds(940, 44, 66, 32), TEXT_COLOR, 10);

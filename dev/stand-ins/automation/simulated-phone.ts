@@ -162,7 +162,9 @@ export class SimulatedPhone {
   /** The widgets under point in the topmost window there, innermost first. */
   private listWidgetsAt(point: Point): Widget[] {
     const listHits = (widget: Widget): Widget[] =>
-      containsPoint(widget.bounds, point) ? [...(widget.children ?? []).flatMap(listHits), widget] : [];
+      containsPoint(widget.bounds, point)
+        ? [...(widget.children ?? []).flatMap(listHits), widget]
+        : [];
     const windows = this.treeSource ? [] : listActiveWindows(this.state.getState());
     return windows.map(({ root }) => listHits(root)).find((hits) => hits.length > 0) ?? [];
   }
@@ -219,7 +221,9 @@ export class SimulatedPhone {
   }
 
   private handleTap(point: Point): void {
-    const widget = this.listWidgetsAt(point).find((item) => item.kind === 'key' || isInteractive(item));
+    const widget = this.listWidgetsAt(point).find(
+      (item) => item.kind === 'key' || isInteractive(item),
+    );
     if (!widget || widget.isDisabled) {
       return;
     }
@@ -243,7 +247,9 @@ export class SimulatedPhone {
 
   private handleSwipe(start: Point, end: Point): void {
     const { isLocked, pin, scrollOffset } = this.state.getState();
-    const widget = this.listWidgetsAt(start).find(({ kind }) => kind === 'list' || kind === 'slider');
+    const widget = this.listWidgetsAt(start).find(
+      ({ kind }) => kind === 'list' || kind === 'slider',
+    );
     if (isLocked) {
       this.state.setState({ isLocked: pin !== '' || end.y >= start.y });
     } else if (widget?.kind === 'slider') {

@@ -78,7 +78,12 @@ function getResourceId({ id }: Widget, packageName: string): string {
 
 export function buildUiTree(state: PhoneState, windows: PhoneWindow[]): UiTree {
   const nodes: UiNode[] = [];
-  function appendNode(widget: Widget, parentIndex: number, windowIndex: number, clip: Bounds): void {
+  function appendNode(
+    widget: Widget,
+    parentIndex: number,
+    windowIndex: number,
+    clip: Bounds,
+  ): void {
     const { kind, progress } = widget;
     const top = Math.max(widget.bounds.top, clip.top);
     const bounds = { ...widget.bounds, top, bottom: Math.min(widget.bounds.bottom, clip.bottom) };

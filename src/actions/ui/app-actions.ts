@@ -82,7 +82,11 @@ const openAppActivity = defineAction({
   },
 });
 
-async function closeWithoutShell(apps: AppControl, screen: Screen, { packageName }: InstalledApp): Promise<void> {
+async function closeWithoutShell(
+  apps: AppControl,
+  screen: Screen,
+  { packageName }: InstalledApp,
+): Promise<void> {
   const { isOn, isLocked } = await screen.getState();
   const canSeeScreen = isOn && !isLocked && (await screen.hasBackend());
   if (canSeeScreen) {

@@ -1,4 +1,10 @@
-import { isDropdown, isSlider, selectOption, setChecked, setSlider } from '../../automation/control-values';
+import {
+  isDropdown,
+  isSlider,
+  selectOption,
+  setChecked,
+  setSlider,
+} from '../../automation/control-values';
 import { readSettledTree, tapTarget, waitForTarget } from '../../automation/element-search';
 import { findControl } from '../../automation/node-relations';
 import { findMatches } from '../../automation/selector-matching';
@@ -8,7 +14,13 @@ import { translate } from '../../i18n/i18n';
 import { UserError } from '../../i18n/user-error';
 import type { UiTree } from '../../platform/automation';
 import { defineAction, defineGroup } from '../define-action';
-import { defineBooleanParam, defineChoiceParam, defineNumberParam, defineTextParam, defineTimeoutParam } from '../params';
+import {
+  defineBooleanParam,
+  defineChoiceParam,
+  defineNumberParam,
+  defineTextParam,
+  defineTimeoutParam,
+} from '../params';
 import { ELEMENT_PARAMS } from './shared-params';
 
 const focusElement = defineAction({
@@ -20,7 +32,9 @@ const focusElement = defineAction({
   example: { element: 'Name' },
   async executeStep({ element, timeoutSeconds }, { screen }) {
     const { tree, node } = await waitForTarget(screen, element, { timeoutSeconds });
-    const target = node.isClickable ? node : (findControl(tree, node, ({ isEditable }) => isEditable) ?? node);
+    const target = node.isClickable
+      ? node
+      : (findControl(tree, node, ({ isEditable }) => isEditable) ?? node);
     if (target.isFocused || (await screen.performNodeAction(target, { type: 'focus' }))) {
       return;
     }
@@ -60,11 +74,15 @@ const setExpandedState = defineAction({
     const { node, tapPoint } = await waitForTarget(screen, element, {
       timeoutSeconds,
       refinement: {
-        findTarget: (tree, match) => findControl(tree, match, (item) => item.isExpanded !== undefined),
+        findTarget: (tree, match) =>
+          findControl(tree, match, (item) => item.isExpanded !== undefined),
         errorKey: 'screen.error.notExpandable',
       },
     });
-    if (node.isExpanded !== (state === 'expand') && !(await screen.performNodeAction(node, { type: state }))) {
+    if (
+      node.isExpanded !== (state === 'expand') &&
+      !(await screen.performNodeAction(node, { type: state }))
+    ) {
       await screen.performGesture([createPress(tapPoint)]);
     }
   },
@@ -105,7 +123,8 @@ const selectDropdownOption = defineAction({
       // Many apps build a dropdown from a plain button or field.
       refinement: {
         findTarget: (tree, node) =>
-          findControl(tree, node, isDropdown) ?? findControl(tree, node, ({ isClickable }) => isClickable),
+          findControl(tree, node, isDropdown) ??
+          findControl(tree, node, ({ isClickable }) => isClickable),
         errorKey: 'screen.error.notDropdown',
       },
     });
@@ -114,17 +133,29 @@ const selectDropdownOption = defineAction({
 });
 
 const DIALOG_BUTTON_IDS = {
-  positive: ['android:id/button1', 'permission_allow_button', 'permission_allow_foreground_only_button'],
+  positive: [
+    'android:id/button1',
+    'permission_allow_button',
+    'permission_allow_foreground_only_button',
+  ],
   negative: ['android:id/button2', 'permission_deny_button'],
   neutral: ['android:id/button3'],
 };
 
 /** A standard dialog has known buttons. Any other is an app window that floats. */
 function hasDialog(tree: UiTree): boolean {
-  const hasButton = Object.values(DIALOG_BUTTON_IDS).flat().some((resourceId) => findMatches(tree, { alternatives: [{ resourceId }] }).nodes.length > 0);
-  const appWindow = tree.windows.find(({ type, packageName }) => type === 'application' && packageName === tree.packageName);
+  const hasButton = Object.values(DIALOG_BUTTON_IDS)
+    .flat()
+    .some((resourceId) => findMatches(tree, { alternatives: [{ resourceId }] }).nodes.length > 0);
+  const appWindow = tree.windows.find(
+    ({ type, packageName }) => type === 'application' && packageName === tree.packageName,
+  );
   // A window in split screen, or one that the keyboard has resized, still spans one dimension.
-  const isFloating = appWindow !== undefined && appWindow.bounds.left > 0 && appWindow.bounds.right < tree.screenSize.width && appWindow.bounds.bottom < tree.screenSize.height;
+  const isFloating =
+    appWindow !== undefined &&
+    appWindow.bounds.left > 0 &&
+    appWindow.bounds.right < tree.screenSize.width &&
+    appWindow.bounds.bottom < tree.screenSize.height;
   return hasButton || isFloating;
 }
 
@@ -147,15 +178,28 @@ const dismissDialog = defineAction({
       await screen.performGlobalAction('back');
       return true;
     }
-    const selector = { alternatives: DIALOG_BUTTON_IDS[button].map((resourceId) => ({ resourceId })) };
+    const selector = {
+      alternatives: DIALOG_BUTTON_IDS[button].map((resourceId) => ({ resourceId })),
+    };
     const tree = await readSettledTree(screen);
     const [node] = findMatches(tree, selector).nodes;
     if (!node) {
       throw new UserError('screen.error.noDialogButton');
     }
-    await tapTarget(screen, { alternatives: [{ resourceId: node.resourceId }] }, { timeoutSeconds });
+    await tapTarget(
+      screen,
+      { alternatives: [{ resourceId: node.resourceId }] },
+      { timeoutSeconds },
+    );
     return true;
   },
 });
 
-export const controlActions = defineGroup('ui', 'elements', [focusElement, setCheckedState, setExpandedState, setSliderValue, selectDropdownOption, dismissDialog]);
+export const controlActions = defineGroup('ui', 'elements', [
+  focusElement,
+  setCheckedState,
+  setExpandedState,
+  setSliderValue,
+  selectDropdownOption,
+  dismissDialog,
+]);

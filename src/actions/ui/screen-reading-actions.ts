@@ -54,7 +54,11 @@ async function readContentTree(screen: Screen): Promise<UiTree> {
   return tree;
 }
 
-async function isPresent(screen: Screen, selector: Selector, waitSeconds: number): Promise<boolean> {
+async function isPresent(
+  screen: Screen,
+  selector: Selector,
+  waitSeconds: number,
+): Promise<boolean> {
   const hasMatch = async (): Promise<true | undefined> =>
     findMatches(await readContentTree(screen), selector).nodes.length > 0 || undefined;
   return (await screen.pollUntil(hasMatch, waitSeconds)) ?? false;
@@ -100,7 +104,10 @@ const readElementText = defineAction({
   suggestedNextTypes: ['parseNumber', 'evaluateCondition'],
   example: { element: { resourceId: 'price' } },
   async executeStep({ element, timeoutSeconds }, { screen }) {
-    const { tree, node } = await waitForTarget(screen, element, { timeoutSeconds, isReadOnly: true });
+    const { tree, node } = await waitForTarget(screen, element, {
+      timeoutSeconds,
+      isReadOnly: true,
+    });
     return getReadableText(tree, node);
   },
 });
@@ -124,7 +131,9 @@ const readValueByLabel = defineAction({
       isReadOnly: true,
       refinement: {
         findTarget(currentTree, labelNode) {
-          const values = listContentNodes(currentTree).filter((item) => item.text.trim() !== '' || item.isEditable);
+          const values = listContentNodes(currentTree).filter(
+            (item) => item.text.trim() !== '' || item.isEditable,
+          );
           return relations.flatMap((relation) => findNearestNodes(values, relation, labelNode))[0];
         },
         errorKey: 'screen.error.noValue',
@@ -142,7 +151,10 @@ const getElementProperties = defineAction({
   output: { type: 'json', defaultName: 'element', mock: MOCK_ELEMENT },
   example: { element: 'Start' },
   async executeStep({ element, timeoutSeconds }, { screen }) {
-    const { tree, node } = await waitForTarget(screen, element, { timeoutSeconds, isReadOnly: true });
+    const { tree, node } = await waitForTarget(screen, element, {
+      timeoutSeconds,
+      isReadOnly: true,
+    });
     return describeElement(tree, node);
   },
 });
@@ -156,7 +168,9 @@ const findElements = defineAction({
   example: { element: { className: 'Button' } },
   async executeStep({ element }, { screen }) {
     const tree = await readContentTree(screen);
-    return createElementTable(findMatches(tree, element).nodes.map((node) => describeElement(tree, node)));
+    return createElementTable(
+      findMatches(tree, element).nodes.map((node) => describeElement(tree, node)),
+    );
   },
 });
 
@@ -204,10 +218,17 @@ const getUiTree = defineAction({
   async executeStep({ includesLayouts }, { screen }) {
     const tree = await screen.readTree();
     const isMeaningful = (node: UiNode): boolean =>
-      getNodeLabel(node) !== '' || node.isClickable || node.isEditable || node.isCheckable || node.isScrollable;
+      getNodeLabel(node) !== '' ||
+      node.isClickable ||
+      node.isEditable ||
+      node.isCheckable ||
+      node.isScrollable;
     const rows = listContentNodes(tree)
       .filter((node) => includesLayouts || isMeaningful(node))
-      .map((node) => ({ ...describeElement(tree, node, node.text), depth: listAncestors(tree, node).length }));
+      .map((node) => ({
+        ...describeElement(tree, node, node.text),
+        depth: listAncestors(tree, node).length,
+      }));
     return createElementTable(rows);
   },
 });
@@ -237,7 +258,8 @@ const isKeyboardVisible = defineAction({
   isCondition: true,
   output: { type: 'bool', defaultName: 'isKeyboardVisible' },
   example: {},
-  executeStep: async (_params, { screen }) => findKeyboardBounds(await screen.readTree()) !== undefined,
+  executeStep: async (_params, { screen }) =>
+    findKeyboardBounds(await screen.readTree()) !== undefined,
 });
 
 export const screenReadingActions = defineGroup('ui', 'screenReading', [

@@ -1,7 +1,17 @@
-import { createTextSelector, TEXT_MATCH_MODES, type Selector, type TextMatchMode } from '../../automation/selector';
+import {
+  createTextSelector,
+  TEXT_MATCH_MODES,
+  type Selector,
+  type TextMatchMode,
+} from '../../automation/selector';
 import { DIRECTIONS, type Direction } from '../../automation/strokes';
 import type { ParamDefinition } from '../../engine/param-definition';
-import { defineChoiceParam, defineDurationParam, defineTextParam, defineTimeoutParam } from '../params';
+import {
+  defineChoiceParam,
+  defineDurationParam,
+  defineTextParam,
+  defineTimeoutParam,
+} from '../params';
 import { convertToText } from '../../macro/values/conversion';
 import { compileSearchText, defineElementParam } from './screen-params';
 

@@ -34,7 +34,11 @@ interface Appearance {
 }
 
 /** Waits until one of selectors matches. A failure describes the first one. */
-async function waitForMatch(screen: Screen, selectors: Selector[], seconds: number): Promise<Appearance> {
+async function waitForMatch(
+  screen: Screen,
+  selectors: Selector[],
+  seconds: number,
+): Promise<Appearance> {
   let lastTree: UiTree | null = null;
   const appearance = await screen.pollTree((tree) => {
     lastTree = tree;
@@ -149,7 +153,9 @@ const waitForElementState = defineAction({
   icon: 'toggle-right',
   params: {
     element: defineElementParam(),
-    state: defineChoiceParam({ options: Object.keys(STATE_CHECKS) as (keyof typeof STATE_CHECKS)[] }),
+    state: defineChoiceParam({
+      options: Object.keys(STATE_CHECKS) as (keyof typeof STATE_CHECKS)[],
+    }),
     text: defineTextParam({
       defaultValue: '',
       labelKey: 'screen.param.text',
@@ -171,7 +177,11 @@ const waitForElementState = defineAction({
       }
       createError = () =>
         match.status === 'ambiguous'
-          ? new UserError('screen.error.ambiguous', { target, seconds, matchCount: match.matchCount })
+          ? new UserError('screen.error.ambiguous', {
+              target,
+              seconds,
+              matchCount: match.matchCount,
+            })
           : createNotFoundError(tree, element, seconds);
       return undefined;
     }, seconds);
@@ -199,7 +209,10 @@ const waitForAnyElement = defineAction({
   },
 });
 
-function defineAppWait(type: 'waitForApp' | 'waitForAppExit', icon: 'app-window' | 'log-out'): UngroupedAction {
+function defineAppWait(
+  type: 'waitForApp' | 'waitForAppExit',
+  icon: 'app-window' | 'log-out',
+): UngroupedAction {
   const isExpectedInFront = type === 'waitForApp';
   return defineAction({
     type,
@@ -212,7 +225,8 @@ function defineAppWait(type: 'waitForApp' | 'waitForAppExit', icon: 'app-window'
       const app = await installedApps.getApp(appIdentifier);
       const isReached = await screen.pollTree(
         ({ packageName }) =>
-          (packageName !== '' && (packageName === app.packageName) === isExpectedInFront) || undefined,
+          (packageName !== '' && (packageName === app.packageName) === isExpectedInFront) ||
+          undefined,
         seconds,
       );
       if (!isReached) {
@@ -262,7 +276,12 @@ const waitForScreenChange = defineAction({
   example: { timeoutSeconds: 10 },
   async executeStep({ timeoutSeconds: seconds }, { screen }) {
     const signature = getScreenSignature(await screen.readTree());
-    if (!(await screen.pollTree((tree) => getScreenSignature(tree) !== signature || undefined, seconds))) {
+    if (
+      !(await screen.pollTree(
+        (tree) => getScreenSignature(tree) !== signature || undefined,
+        seconds,
+      ))
+    ) {
       throw new UserError('screen.error.timeoutChange', { seconds });
     }
   },
