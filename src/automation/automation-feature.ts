@@ -3,8 +3,8 @@ import type { EffectProvider } from '../engine/action-definition';
 import type { ScreenBackend } from '../platform/automation';
 import type { CoreServices } from '../runtime/core-services';
 import type { Feature } from '../runtime/feature';
+import type { Features } from '../runtime/features';
 import { logWarning } from '../runtime/run-alerts';
-import type { ShellFeature } from '../shell/shell-feature';
 import { AppControl, InstalledApps } from './app-control';
 import { BackendSelector, type BackendStatuses } from './backend-selection';
 import { Screen } from './screen';
@@ -34,12 +34,9 @@ export interface AutomationFeature extends Feature<AutomationEffects> {
 
 export function createAutomationFeature(
   { platform, settings, runs }: CoreServices,
-  { shell }: { shell: ShellFeature },
+  { shell }: Pick<Features, 'files' | 'network' | 'shell' | 'device' | 'overlay'>,
 ): AutomationFeature {
-  const backends = new BackendSelector(
-    { accessibility: platform.accessibility, ...shell.screenBackends },
-    settings,
-  );
+  const backends = new BackendSelector({ accessibility: platform.accessibility }, settings);
   const mutex = new ScreenMutex(platform.clock);
   const createAppControl = (signal?: AbortSignal): AppControl =>
     new AppControl(platform.apps, shell.createRunner('privilegedShell', signal));
