@@ -1,7 +1,8 @@
 import type { EffectProvider } from '../engine/action-definition';
 import { UserError } from '../i18n/user-error';
+import type { ScreenBackend } from '../platform/automation-backend';
 import { getErrorCode } from '../platform/platform-error';
-import type { ShellRequest, ShellResult, ShellTarget } from '../platform/shell';
+import type { PrivilegedTarget, ShellRequest, ShellResult, ShellTarget } from '../platform/shell';
 import type { CoreServices } from '../runtime/core-services';
 import type { Feature } from '../runtime/feature';
 import { AdbConnection } from './adb-connection';
@@ -22,6 +23,7 @@ export interface ShellFeature extends Feature<ShellEffects> {
   status: ShellStatusStore;
   adb: AdbConnection;
   root: RootSession;
+  screenBackends: Partial<Record<PrivilegedTarget, ScreenBackend>>;
   /** For other features. In a step, pass its signal so that Stop ends the command. */
   createRunner(name: keyof ShellEffects, signal?: AbortSignal): CommandRunner;
 }
@@ -83,6 +85,7 @@ export function createShellFeature(core: CoreServices, _features: object): Shell
     status,
     adb,
     root,
+    screenBackends: {},
     createRunner,
     effects: {
       appShell: provideRunner('appShell'),
