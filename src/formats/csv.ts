@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import type * as Papa from 'papaparse';
 import { UserError } from '../i18n/user-error';
 import { convertToText } from '../macro/values/conversion';
@@ -12,6 +13,7 @@ const DELIMITERS = { tab: '\t', semicolon: ';', pipe: '|', comma: ',' } as const
 export type CsvDelimiter = keyof typeof DELIMITERS;
 
 const SAMPLE_LENGTH = 64 * 1024;
+const BATCH_ROW_COUNT = 1_000;
 const SAMPLE_ROW_COUNT = 50;
 /** No text file contains this character, so it reads each line as one cell. */
 const NO_DELIMITER = '\0';
@@ -123,7 +125,7 @@ export async function parseCsv(
 }
 
 /** Ends without a line break. Text that a spreadsheet would run as a formula gets an apostrophe. */
-export async function formatCsv(table: Table, options: CsvWriteOptions = {}): Promise<string> {
+export async function formatCsv(table: Table, options: CsvWriteOptions = {}, yieldControl: () => Promise<void> = () => Promise.resolve()): Promise<string> {
   const { delimiter = 'comma', hasHeader = true, lineEnding = 'crlf' } = options;
 
   function formatCell(cell: Value): string {
@@ -135,12 +137,13 @@ export async function formatCsv(table: Table, options: CsvWriteOptions = {}): Pr
   }
 
   const rows = convertTableToGrid(table, options.columnNames).slice(hasHeader ? 0 : 1);
-  return (await loadPapa()).unparse(
-    rows.map((cells) => cells.map(formatCell)),
-    {
-      delimiter: DELIMITERS[delimiter],
-      newline: lineEnding === 'crlf' ? '\r\n' : '\n',
-      quotes: options.isAlwaysQuoted ?? false,
-    },
-  );
+  const papa = await loadPapa();
+  const newline = lineEnding === 'crlf' ? '\r\n' : '\n';
+  const config = { delimiter: DELIMITERS[delimiter], newline, quotes: options.isAlwaysQuoted ?? false };
+  const parts: string[] = [];
+  for (const batch of chunk(rows, BATCH_ROW_COUNT)) {
+    parts.push(papa.unparse(batch.map((cells) => cells.map(formatCell)), config));
+    await yieldControl();
+  }
+  return parts.join(newline);
 }

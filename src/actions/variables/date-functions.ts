@@ -1,0 +1,23 @@
+// One module, so that the date actions load these functions together on first use.
+export { add } from 'date-fns/add';
+export { addBusinessDays } from 'date-fns/addBusinessDays';
+export { differenceInBusinessDays } from 'date-fns/differenceInBusinessDays';
+export { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+export { differenceInDays } from 'date-fns/differenceInDays';
+export { differenceInMonths } from 'date-fns/differenceInMonths';
+export { differenceInWeeks } from 'date-fns/differenceInWeeks';
+export { differenceInYears } from 'date-fns/differenceInYears';
+export { format } from 'date-fns/format';
+export { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+export { formatDuration } from 'date-fns/formatDuration';
+export { formatRelative } from 'date-fns/formatRelative';
+export { getDayOfYear } from 'date-fns/getDayOfYear';
+export { getDaysInMonth } from 'date-fns/getDaysInMonth';
+export { getISODay } from 'date-fns/getISODay';
+export { getISOWeek } from 'date-fns/getISOWeek';
+export { parse } from 'date-fns/parse';
+export { startOfDay } from 'date-fns/startOfDay';
+export { startOfMonth } from 'date-fns/startOfMonth';
+export { startOfQuarter } from 'date-fns/startOfQuarter';
+export { startOfWeek } from 'date-fns/startOfWeek';
+export { startOfYear } from 'date-fns/startOfYear';
