@@ -18,11 +18,18 @@ function compileCron(expression: string, timeZone: string): Cron {
  * change skips matches when the gap ends, and one that it repeats matches once. An interval such as
  * every 15 minutes follows real time. Throws a UserError for an invalid expression.
  */
-export function getNextCronTime(expression: string, afterEpochMs: number, timeZone: string): number | null {
+export function getNextCronTime(
+  expression: string,
+  afterEpochMs: number,
+  timeZone: string,
+): number | null {
   return compileCron(expression, timeZone).nextRun(new Date(afterEpochMs))?.getTime() ?? null;
 }
 
 /** weekdayNumbers count from 0 for Sunday. An empty list means every day. */
-export function createWeeklyCron(time: { hour: number; minute: number }, weekdayNumbers: number[]): string {
+export function createWeeklyCron(
+  time: { hour: number; minute: number },
+  weekdayNumbers: number[],
+): string {
   return `${time.minute} ${time.hour} * * ${weekdayNumbers.join(',') || '*'}`;
 }

@@ -125,7 +125,11 @@ export async function parseCsv(
 }
 
 /** Ends without a line break. Text that a spreadsheet would run as a formula gets an apostrophe. */
-export async function formatCsv(table: Table, options: CsvWriteOptions = {}, yieldControl: () => Promise<void> = () => Promise.resolve()): Promise<string> {
+export async function formatCsv(
+  table: Table,
+  options: CsvWriteOptions = {},
+  yieldControl: () => Promise<void> = () => Promise.resolve(),
+): Promise<string> {
   const { delimiter = 'comma', hasHeader = true, lineEnding = 'crlf' } = options;
 
   function formatCell(cell: Value): string {
@@ -139,10 +143,19 @@ export async function formatCsv(table: Table, options: CsvWriteOptions = {}, yie
   const rows = convertTableToGrid(table, options.columnNames).slice(hasHeader ? 0 : 1);
   const papa = await loadPapa();
   const newline = lineEnding === 'crlf' ? '\r\n' : '\n';
-  const config = { delimiter: DELIMITERS[delimiter], newline, quotes: options.isAlwaysQuoted ?? false };
+  const config = {
+    delimiter: DELIMITERS[delimiter],
+    newline,
+    quotes: options.isAlwaysQuoted ?? false,
+  };
   const parts: string[] = [];
   for (const batch of chunk(rows, BATCH_ROW_COUNT)) {
-    parts.push(papa.unparse(batch.map((cells) => cells.map(formatCell)), config));
+    parts.push(
+      papa.unparse(
+        batch.map((cells) => cells.map(formatCell)),
+        config,
+      ),
+    );
     await yieldControl();
   }
   return parts.join(newline);

@@ -13,6 +13,8 @@ const LOCALE_LOADERS = new Map<string, () => Promise<Locale>>([
 
 /** Plain `en` is American. Other English regions and unknown languages get British conventions. */
 export async function loadDateLocale(locale: string): Promise<Locale> {
-  const loadLocale = LOCALE_LOADERS.get(locale === 'en' ? 'en-US' : locale) ?? LOCALE_LOADERS.get(locale.slice(0, 2));
+  const loadLocale =
+    LOCALE_LOADERS.get(locale === 'en' ? 'en-US' : locale) ??
+    LOCALE_LOADERS.get(locale.slice(0, 2));
   return loadLocale ? loadLocale() : (await import('date-fns/locale/en-GB')).enGB;
 }

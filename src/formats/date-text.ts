@@ -43,7 +43,11 @@ function findMonth(text: string, locales: Locale[]): number | undefined {
   return undefined;
 }
 
-function readDateFields(dateText: string, source: string, options: DateTextOptions): DateFields | undefined {
+function readDateFields(
+  dateText: string,
+  source: string,
+  options: DateTextOptions,
+): DateFields | undefined {
   const today = options.today.split('-').map(Number) as DateFields;
   if (dateText.trim() === '') {
     return today;
@@ -70,7 +74,15 @@ function readDateFields(dateText: string, source: string, options: DateTextOptio
   return isDayFirst ? [third, second, first] : [third, first, second];
 }
 
-function formatIsoTime([, hourText, minute = '00', second = '00', period, utcName, offset]: RegExpExecArray): string {
+function formatIsoTime([
+  ,
+  hourText,
+  minute = '00',
+  second = '00',
+  period,
+  utcName,
+  offset,
+]: RegExpExecArray): string {
   const hour = period ? (Number(hourText) % 12) + (/p/i.test(period) ? 12 : 0) : Number(hourText);
   const zone = offset?.replace(/^([+-])(\d)(?=:|$|\d\d$)/, '$10$2') ?? (utcName ? 'Z' : '');
   return `T${padDigits(hour)}:${minute}:${second}${zone}`;

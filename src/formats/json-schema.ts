@@ -17,7 +17,10 @@ export function listSchemaViolations(value: Value, schema: Value): string[] {
     }).validate(value);
     // A failed child also reports each of its parents, which adds nothing.
     return errors
-      .filter(({ keywordLocation }) => !errors.some((other) => other.keywordLocation.startsWith(`${keywordLocation}/`)))
+      .filter(
+        ({ keywordLocation }) =>
+          !errors.some((other) => other.keywordLocation.startsWith(`${keywordLocation}/`)),
+      )
       .map(({ instanceLocation, error }) => `${instanceLocation}: ${error}`);
   } catch (error) {
     throw new UserError('dataError.jsonSchema', { detail: (error as Error).message });

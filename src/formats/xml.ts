@@ -18,7 +18,10 @@ export function parseXml(source: string, options: XmlReadOptions): Value {
   const text = source.trim();
   const validation = XMLValidator.validate(text);
   if (validation !== true) {
-    throw new UserError('dataError.xmlSyntax', { lineNumber: validation.err.line, detail: validation.err.msg });
+    throw new UserError('dataError.xmlSyntax', {
+      lineNumber: validation.err.line,
+      detail: validation.err.msg,
+    });
   }
   const parser = new XMLParser({
     ...NAMING,
@@ -26,7 +29,10 @@ export function parseXml(source: string, options: XmlReadOptions): Value {
     ignoreDeclaration: true,
     ignorePiTags: true,
     htmlEntities: true,
-    processEntities: { maxExpandedLength: LIMITS.valueBytes, maxTotalExpansions: LIMITS.valueBytes },
+    processEntities: {
+      maxExpandedLength: LIMITS.valueBytes,
+      maxTotalExpansions: LIMITS.valueBytes,
+    },
     removeNSPrefix: options.areNamespacesRemoved,
     isArray: (name) => options.listElementNames.includes(name),
   });
@@ -64,7 +70,9 @@ function prepareElement(value: Value, itemName: string): Value {
     if (Object.hasOwn(element, xmlKey)) {
       throw new UserError('dataError.xmlNameClash', { name: xmlKey });
     }
-    const content = Array.isArray(field) ? field.map((item) => prepareElement(item, itemName)) : prepareElement(field, itemName);
+    const content = Array.isArray(field)
+      ? field.map((item) => prepareElement(item, itemName))
+      : prepareElement(field, itemName);
     setField(element, xmlKey, content);
   }
   return element;
@@ -81,7 +89,8 @@ export interface XmlWriteOptions {
 export function formatXml(value: Value, options: XmlWriteOptions): string {
   const content = prepareElement(value, createXmlName(options.itemName));
   const children = isValueObject(value) ? Object.values(value) : [];
-  const isOwnRoot = options.rootName === undefined && children.length === 1 && isValueObject(children[0]);
+  const isOwnRoot =
+    options.rootName === undefined && children.length === 1 && isValueObject(children[0]);
   const xml: string = new XMLBuilder({
     ...NAMING,
     attributeNamePrefix: '@',

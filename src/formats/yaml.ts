@@ -61,5 +61,10 @@ export function parseYaml(source: string): Value {
 
 /** Quotes text such as `no` and `07:30`, which YAML 1.1 readers take for other types. */
 export function formatYaml(value: Value, indentSize: number): string {
-  return stringify(value, { indent: indentSize, lineWidth: 0, aliasDuplicateObjects: false, compat: 'yaml-1.1' });
+  return stringify(value, {
+    indent: indentSize,
+    lineWidth: 0,
+    aliasDuplicateObjects: false,
+    compat: 'yaml-1.1',
+  });
 }

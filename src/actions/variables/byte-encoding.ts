@@ -24,8 +24,12 @@ export function encodeBytes(bytes: Uint8Array, encoding: ByteEncoding): string {
 export function decodeBytes(text: string, encoding: ByteEncoding): Uint8Array {
   const compactText = text.replace(/\s/g, '').replace(/={1,2}$/, '');
   try {
-    return encoding === 'hex' ? hex.decode(compactText.replace(/^0x|:/g, '')) : base64nopad.decode(compactText.replace(/-/g, '+').replace(/_/g, '/'));
+    return encoding === 'hex'
+      ? hex.decode(compactText.replace(/^0x|:/g, ''))
+      : base64nopad.decode(compactText.replace(/-/g, '+').replace(/_/g, '/'));
   } catch {
-    throw new UserError('dataError.notEncoded', { encoding: translate(`data.encoding.${encoding}`) });
+    throw new UserError('dataError.notEncoded', {
+      encoding: translate(`data.encoding.${encoding}`),
+    });
   }
 }

@@ -10,7 +10,14 @@ import { UserError } from '../../i18n/user-error';
 import type { RandomSource } from '../../platform/core';
 import { decodeBytes, decodeUtf8, encodeBytes, encodeUtf8 } from './byte-encoding';
 
-const HASHES = { 'SHA-256': sha256, 'SHA-512': sha512, 'SHA-384': sha384, 'SHA3-256': sha3_256, 'SHA-1': sha1, MD5: md5 };
+const HASHES = {
+  'SHA-256': sha256,
+  'SHA-512': sha512,
+  'SHA-384': sha384,
+  'SHA3-256': sha3_256,
+  'SHA-1': sha1,
+  MD5: md5,
+};
 export type HashName = keyof typeof HASHES;
 
 const HASH_CHUNK_SIZE = 16_384;
@@ -21,7 +28,12 @@ const NONCE_SIZE = 12;
 const SCRYPT_OPTIONS = { N: 2 ** 14, r: 8, p: 1, dkLen: 32 };
 
 /** Returns the hash of bytes, or their HMAC when key is given. */
-export async function computeDigest(bytes: Uint8Array, hashName: HashName, clock: StepClock, key?: Uint8Array): Promise<Uint8Array> {
+export async function computeDigest(
+  bytes: Uint8Array,
+  hashName: HashName,
+  clock: StepClock,
+  key?: Uint8Array,
+): Promise<Uint8Array> {
   const hasher = key ? hmac.create(HASHES[hashName], key) : HASHES[hashName].create();
   for (let offset = 0; offset < bytes.length; offset += HASH_CHUNK_SIZE) {
     hasher.update(bytes.subarray(offset, offset + HASH_CHUNK_SIZE));
@@ -50,7 +62,11 @@ export function decryptMessage(message: string, passphrase: string): string {
   try {
     const bytes = decodeBytes(message.trim().slice(MESSAGE_PREFIX.length), 'base64Url');
     const key = deriveKey(passphrase, bytes.subarray(0, SALT_SIZE));
-    return decodeUtf8(gcm(key, bytes.subarray(SALT_SIZE, SALT_SIZE + NONCE_SIZE)).decrypt(bytes.subarray(SALT_SIZE + NONCE_SIZE)));
+    return decodeUtf8(
+      gcm(key, bytes.subarray(SALT_SIZE, SALT_SIZE + NONCE_SIZE)).decrypt(
+        bytes.subarray(SALT_SIZE + NONCE_SIZE),
+      ),
+    );
   } catch {
     throw new UserError('dataError.decryptionFailed');
   }

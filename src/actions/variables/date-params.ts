@@ -3,7 +3,14 @@ import type { StepClock } from '../../engine/step-context';
 import { UserError } from '../../i18n/user-error';
 import { convertToText, createValueError } from '../../macro/values/conversion';
 import { formatDateTime } from '../../macro/values/date-time';
-import { defineDateTimeParam, defineParam, makeOptional, type DateTimeParam, type TextSettings, type KindOptions } from '../params';
+import {
+  defineDateTimeParam,
+  defineParam,
+  makeOptional,
+  type DateTimeParam,
+  type TextSettings,
+  type KindOptions,
+} from '../params';
 
 const MAX_YEAR = 9999;
 const TIME_ZONE_SETTINGS: KindOptions<TextSettings> = {
@@ -11,9 +18,24 @@ const TIME_ZONE_SETTINGS: KindOptions<TextSettings> = {
   placeholder: 'Europe/Berlin',
   labelKey: 'data.timeZone',
   suggestions: [
-    'UTC', 'Europe/London', 'Europe/Berlin', 'Europe/Paris', 'Europe/Madrid', 'Europe/Rome', 'Europe/Warsaw', 'Europe/Kyiv',
-    'Europe/Moscow', 'America/New_York', 'America/Chicago', 'America/Los_Angeles', 'America/Sao_Paulo', 'Asia/Dubai',
-    'Asia/Kolkata', 'Asia/Shanghai', 'Asia/Tokyo', 'Australia/Sydney',
+    'UTC',
+    'Europe/London',
+    'Europe/Berlin',
+    'Europe/Paris',
+    'Europe/Madrid',
+    'Europe/Rome',
+    'Europe/Warsaw',
+    'Europe/Kyiv',
+    'Europe/Moscow',
+    'America/New_York',
+    'America/Chicago',
+    'America/Los_Angeles',
+    'America/Sao_Paulo',
+    'Asia/Dubai',
+    'Asia/Kolkata',
+    'Asia/Shanghai',
+    'Asia/Tokyo',
+    'Australia/Sydney',
   ],
 };
 
@@ -27,7 +49,11 @@ export const TIME_ZONE_PARAM = defineParam('text', TIME_ZONE_SETTINGS, {
   },
 });
 
-export const OPTIONAL_TIME_ZONE_PARAM = { ...makeOptional(TIME_ZONE_PARAM), isAdvanced: true, labelKey: 'data.optionalTimeZone' as const };
+export const OPTIONAL_TIME_ZONE_PARAM = {
+  ...makeOptional(TIME_ZONE_PARAM),
+  isAdvanced: true,
+  labelKey: 'data.optionalTimeZone' as const,
+};
 
 /** A date that defaults to now, and a time zone that defaults to the phone's. */
 export const DATE_PARAMS = {
@@ -35,9 +61,16 @@ export const DATE_PARAMS = {
   timeZone: OPTIONAL_TIME_ZONE_PARAM,
 };
 
-export const DATE_OUTPUT = { type: 'text', defaultName: 'date', mock: '2027-03-14T09:30:00+01:00' } as const;
+export const DATE_OUTPUT = {
+  type: 'text',
+  defaultName: 'date',
+  mock: '2027-03-14T09:30:00+01:00',
+} as const;
 
-export function resolveDate(params: { date?: DateTimeParam; timeZone?: string }, clock: StepClock): TZDate {
+export function resolveDate(
+  params: { date?: DateTimeParam; timeZone?: string },
+  clock: StepClock,
+): TZDate {
   const timeZone = params.timeZone ?? clock.getTimeZone();
   return new TZDate(params.date?.(timeZone) ?? clock.getEpochMs(), timeZone);
 }

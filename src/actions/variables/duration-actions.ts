@@ -5,12 +5,20 @@ import { UserError } from '../../i18n/user-error';
 import { normalizeNumber } from '../../macro/values/conversion';
 import { isValueObject, type ValueObject } from '../../macro/values/value';
 import { defineAction, defineGroup } from '../define-action';
-import { defineBooleanParam, defineChoiceParam, defineNumberParam, defineTextParam, defineVariableNameParam } from '../params';
+import {
+  defineBooleanParam,
+  defineChoiceParam,
+  defineNumberParam,
+  defineTextParam,
+  defineVariableNameParam,
+} from '../params';
 import { defineLocaleParam } from './data-params';
 
 const UNIT_SECONDS = { days: 86_400, hours: 3600, minutes: 60, seconds: 1 };
 const UNIT_PARAM = defineChoiceParam({
-  options: ['seconds', 'milliseconds', 'minutes', 'hours', 'days'], optionKeyPrefix: 'data.timeUnit', labelKey: 'data.timeUnit',
+  options: ['seconds', 'milliseconds', 'minutes', 'hours', 'days'],
+  optionKeyPrefix: 'data.timeUnit',
+  labelKey: 'data.timeUnit',
 });
 
 function getUnitSeconds(unit: keyof typeof UNIT_SECONDS | 'milliseconds'): number {
@@ -23,7 +31,11 @@ function formatClockDuration(seconds: number): string {
   return parts.map((part, index) => String(part).padStart(index === 0 ? 1 : 2, '0')).join(':');
 }
 
-async function formatWordDuration(seconds: number, maxUnitCount: number, localeTag: string): Promise<string> {
+async function formatWordDuration(
+  seconds: number,
+  maxUnitCount: number,
+  localeTag: string,
+): Promise<string> {
   const { formatDuration: formatParts } = await import('./date-functions');
   let remainingSeconds = seconds;
   const parts = Object.entries(UNIT_SECONDS).flatMap(([unit, unitSeconds]) => {
@@ -31,12 +43,14 @@ async function formatWordDuration(seconds: number, maxUnitCount: number, localeT
     remainingSeconds -= count * unitSeconds;
     return count > 0 ? [[unit, count]] : [];
   });
-  const duration = seconds === 0 ? { seconds: 0 } : Object.fromEntries(parts.slice(0, maxUnitCount));
+  const duration =
+    seconds === 0 ? { seconds: 0 } : Object.fromEntries(parts.slice(0, maxUnitCount));
   return formatParts(duration, { zero: true, locale: await loadDateLocale(localeTag) });
 }
 
 const parseDuration = defineAction({
-  type: 'parseDuration', icon: 'hourglass',
+  type: 'parseDuration',
+  icon: 'hourglass',
   params: {
     text: defineTextParam({ labelKey: 'data.text', placeholder: '1 h 30 min' }),
     unit: UNIT_PARAM,
@@ -45,23 +59,36 @@ const parseDuration = defineAction({
   output: { type: 'number', defaultName: 'duration', mock: 5400 },
   example: { text: '1 h 30 min' },
   executeStep: ({ text, unit, shortClockFormat }) =>
-    normalizeNumber(parseDurationText(text, shortClockFormat === 'hoursMinutes' ? 60 : 1) / getUnitSeconds(unit)),
+    normalizeNumber(
+      parseDurationText(text, shortClockFormat === 'hoursMinutes' ? 60 : 1) / getUnitSeconds(unit),
+    ),
 });
 
 const formatDuration = defineAction({
-  type: 'formatDuration', icon: 'hourglass',
+  type: 'formatDuration',
+  icon: 'hourglass',
   params: {
     duration: defineNumberParam(),
     unit: UNIT_PARAM,
     style: defineChoiceParam({ options: ['words', 'clock'] }),
-    maxUnitCount: defineNumberParam({ min: 1, max: 4, isInteger: true, defaultValue: 4, isAdvanced: true, isVisible: ({ style }) => style === 'words' }),
+    maxUnitCount: defineNumberParam({
+      min: 1,
+      max: 4,
+      isInteger: true,
+      defaultValue: 4,
+      isAdvanced: true,
+      isVisible: ({ style }) => style === 'words',
+    }),
     locale: defineLocaleParam({ isAdvanced: true, isVisible: ({ style }) => style === 'words' }),
   },
   output: { type: 'text', defaultName: 'formattedDuration', mock: '1 hour 30 minutes' },
   example: { duration: 5400 },
   async executeStep({ duration, unit, style, maxUnitCount, locale }) {
     const seconds = Math.round(Math.abs(duration) * getUnitSeconds(unit));
-    const text = style === 'clock' ? formatClockDuration(seconds) : await formatWordDuration(seconds, maxUnitCount, locale.tag);
+    const text =
+      style === 'clock'
+        ? formatClockDuration(seconds)
+        : await formatWordDuration(seconds, maxUnitCount, locale.tag);
     return duration < 0 && seconds > 0 ? `-${text}` : text;
   },
 });
@@ -72,8 +99,12 @@ function createStopwatch(clock: StepClock, isGlobal: boolean): ValueObject {
 }
 
 const startStopwatch = defineAction({
-  type: 'startStopwatch', icon: 'timer',
-  params: { variableName: defineVariableNameParam({ access: 'assign', defaultValue: 'stopwatch' }), isGlobal: defineBooleanParam() },
+  type: 'startStopwatch',
+  icon: 'timer',
+  params: {
+    variableName: defineVariableNameParam({ access: 'assign', defaultValue: 'stopwatch' }),
+    isGlobal: defineBooleanParam(),
+  },
   suggestedNextTypes: ['readStopwatch'],
   example: { variableName: 'stopwatch' },
   executeStep({ variableName, isGlobal }, { variables, clock }) {
@@ -83,7 +114,8 @@ const startStopwatch = defineAction({
 });
 
 const readStopwatch = defineAction({
-  type: 'readStopwatch', icon: 'timer-reset',
+  type: 'readStopwatch',
+  icon: 'timer-reset',
   params: {
     variableName: defineVariableNameParam({ access: 'update', defaultValue: 'stopwatch' }),
     unit: UNIT_PARAM,
@@ -94,7 +126,9 @@ const readStopwatch = defineAction({
   example: { variableName: 'stopwatch' },
   executeStep({ variableName, unit, isRestarted }, { variables, clock }) {
     const stopwatch = variables.findValue(variableName);
-    const { startEpochMs, startElapsedMs } = isValueObject(stopwatch) ? stopwatch : ({} as ValueObject);
+    const { startEpochMs, startElapsedMs } = isValueObject(stopwatch)
+      ? stopwatch
+      : ({} as ValueObject);
     const isGlobal = startEpochMs !== undefined;
     const startMs = startEpochMs ?? startElapsedMs;
     if (typeof startMs !== 'number') {
@@ -108,4 +142,9 @@ const readStopwatch = defineAction({
   },
 });
 
-export const durationActions = defineGroup('variables', 'dates', [parseDuration, formatDuration, startStopwatch, readStopwatch]);
+export const durationActions = defineGroup('variables', 'dates', [
+  parseDuration,
+  formatDuration,
+  startStopwatch,
+  readStopwatch,
+]);

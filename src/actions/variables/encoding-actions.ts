@@ -6,15 +6,32 @@ import { createUuid } from '../../macro/uuid';
 import { formatDateTime } from '../../macro/values/date-time';
 import { isValueObject, type ValueObject } from '../../macro/values/value';
 import { defineAction, defineGroup } from '../define-action';
-import { defineBooleanParam, defineChoiceParam, defineNumberParam, defineSecretParam, defineTextParam } from '../params';
+import {
+  defineBooleanParam,
+  defineChoiceParam,
+  defineNumberParam,
+  defineSecretParam,
+  defineTextParam,
+} from '../params';
 import { decodeBytes, decodeUtf8, encodeBytes, encodeUtf8 } from './byte-encoding';
 import { TEXT_PARAM } from './data-params';
 
 const ENCODING_TEXTS = { optionKeyPrefix: 'data.encoding', labelKey: 'data.encoding' } as const;
-const ENCODING_PARAM = defineChoiceParam({ options: ['base64', 'base64Url', 'hex', 'url', 'form', 'html'], ...ENCODING_TEXTS });
+const ENCODING_PARAM = defineChoiceParam({
+  options: ['base64', 'base64Url', 'hex', 'url', 'form', 'html'],
+  ...ENCODING_TEXTS,
+});
 const DIGEST_PARAMS = {
-  algorithm: defineChoiceParam({ options: ['SHA-256', 'SHA-512', 'SHA-384', 'SHA3-256', 'SHA-1', 'MD5'], isVerbatim: true, labelKey: 'data.algorithm' }),
-  encoding: defineChoiceParam({ options: ['hex', 'base64', 'base64Url'], ...ENCODING_TEXTS, isAdvanced: true }),
+  algorithm: defineChoiceParam({
+    options: ['SHA-256', 'SHA-512', 'SHA-384', 'SHA3-256', 'SHA-1', 'MD5'],
+    isVerbatim: true,
+    labelKey: 'data.algorithm',
+  }),
+  encoding: defineChoiceParam({
+    options: ['hex', 'base64', 'base64Url'],
+    ...ENCODING_TEXTS,
+    isAdvanced: true,
+  }),
 };
 const PASSPHRASE_PARAM = defineSecretParam({ labelKey: 'data.passphrase' });
 const MOCK_DIGEST = '185f8db32271fe25f561a6fc938b2e264306ec304eda518007d1764826381969';
@@ -23,7 +40,10 @@ const MAX_UNIX_SECONDS = 8.64e12;
 
 function encodeUrlComponent(text: string): string {
   // The round trip replaces a lone surrogate, on which encodeURIComponent throws.
-  return encodeURIComponent(decodeUtf8(encodeUtf8(text))).replace(/[!'()*]/g, (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`);
+  return encodeURIComponent(decodeUtf8(encodeUtf8(text))).replace(
+    /[!'()*]/g,
+    (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,
+  );
 }
 
 function decodeUrlComponent(text: string): string {
@@ -54,7 +74,8 @@ function decodeJwtPart(part = ''): ValueObject {
 }
 
 const encodeText = defineAction({
-  type: 'encodeText', icon: 'binary',
+  type: 'encodeText',
+  icon: 'binary',
   params: { text: TEXT_PARAM, encoding: ENCODING_PARAM },
   output: { type: 'text', defaultName: 'encoded', mock: 'SGVsbG8=' },
   example: { text: 'Hello', encoding: 'base64' },
@@ -73,7 +94,8 @@ const encodeText = defineAction({
 });
 
 const decodeText = defineAction({
-  type: 'decodeText', icon: 'text-initial',
+  type: 'decodeText',
+  icon: 'text-initial',
   params: { text: TEXT_PARAM, encoding: ENCODING_PARAM },
   output: { type: 'text', defaultName: 'decoded', mock: 'Hello' },
   example: { text: 'SGVsbG8=', encoding: 'base64' },
@@ -92,7 +114,8 @@ const decodeText = defineAction({
 });
 
 const hashText = defineAction({
-  type: 'hashText', icon: 'hash',
+  type: 'hashText',
+  icon: 'hash',
   params: { text: TEXT_PARAM, ...DIGEST_PARAMS },
   output: { type: 'text', defaultName: 'hash', mock: MOCK_DIGEST },
   example: { text: 'Hello' },
@@ -103,12 +126,17 @@ const hashText = defineAction({
 });
 
 const computeHmac = defineAction({
-  type: 'computeHmac', icon: 'signature',
+  type: 'computeHmac',
+  icon: 'signature',
   params: {
     text: TEXT_PARAM,
     key: defineSecretParam(),
     ...DIGEST_PARAMS,
-    keyEncoding: defineChoiceParam({ options: ['text', 'hex', 'base64'], optionKeyPrefix: 'data.encoding', isAdvanced: true }),
+    keyEncoding: defineChoiceParam({
+      options: ['text', 'hex', 'base64'],
+      optionKeyPrefix: 'data.encoding',
+      isAdvanced: true,
+    }),
   },
   output: { type: 'text', defaultName: 'signature', mock: MOCK_DIGEST },
   example: { text: 'Hello', key: '{{secret.signingKey}}' },
@@ -120,16 +148,23 @@ const computeHmac = defineAction({
 });
 
 const encryptText = defineAction({
-  type: 'encryptText', icon: 'lock',
+  type: 'encryptText',
+  icon: 'lock',
   params: { text: TEXT_PARAM, passphrase: PASSPHRASE_PARAM },
   output: { type: 'text', defaultName: 'encrypted', mock: 'tw1.q83vEjRWeJCrze8SNFZ4kA' },
   example: { text: 'Hello', passphrase: '{{secret.passphrase}}' },
-  executeStep: async ({ text, passphrase }, { random }) => (await import('./cryptography')).encryptMessage(text, assertPassphrase(passphrase), random),
+  executeStep: async ({ text, passphrase }, { random }) =>
+    (await import('./cryptography')).encryptMessage(text, assertPassphrase(passphrase), random),
 });
 
 const decryptText = defineAction({
-  type: 'decryptText', icon: 'lock-open',
-  params: { text: TEXT_PARAM, passphrase: PASSPHRASE_PARAM, isHiddenFromLog: defineBooleanParam({ defaultValue: true, isAdvanced: true }) },
+  type: 'decryptText',
+  icon: 'lock-open',
+  params: {
+    text: TEXT_PARAM,
+    passphrase: PASSPHRASE_PARAM,
+    isHiddenFromLog: defineBooleanParam({ defaultValue: true, isAdvanced: true }),
+  },
   output: { type: 'text', defaultName: 'decrypted', mock: 'Hello' },
   example: { text: '{{encrypted}}', passphrase: '{{secret.passphrase}}' },
   async executeStep({ text, passphrase, isHiddenFromLog }, { run }) {
@@ -142,8 +177,13 @@ const decryptText = defineAction({
 });
 
 const generateUuid = defineAction({
-  type: 'generateUuid', icon: 'id-card', canFail: false,
-  params: { hasHyphens: defineBooleanParam({ defaultValue: true, isAdvanced: true }), isUpperCase: defineBooleanParam({ isAdvanced: true, labelKey: 'data.isUpperCase' }) },
+  type: 'generateUuid',
+  icon: 'id-card',
+  canFail: false,
+  params: {
+    hasHyphens: defineBooleanParam({ defaultValue: true, isAdvanced: true }),
+    isUpperCase: defineBooleanParam({ isAdvanced: true, labelKey: 'data.isUpperCase' }),
+  },
   output: { type: 'text', defaultName: 'uuid', mock: '3f2b8c1e-7a4d-4e9b-9c55-0d1f6a2b7e38' },
   example: {},
   executeStep({ hasHyphens, isUpperCase }, { random }) {
@@ -153,23 +193,49 @@ const generateUuid = defineAction({
 });
 
 const generateTotp = defineAction({
-  type: 'generateTotp', icon: 'shield-check',
+  type: 'generateTotp',
+  icon: 'shield-check',
   params: {
     seed: defineSecretParam(),
     minRemainingSeconds: defineNumberParam({ min: 0, max: 25, defaultValue: 3, isAdvanced: true }),
-    digitCount: defineNumberParam({ min: 6, max: 10, isInteger: true, defaultValue: 6, isAdvanced: true }),
-    periodSeconds: defineNumberParam({ min: 1, max: 3600, isInteger: true, defaultValue: 30, isAdvanced: true }),
-    algorithm: defineChoiceParam({ options: ['SHA1', 'SHA256', 'SHA512'], isVerbatim: true, isAdvanced: true, labelKey: 'data.algorithm' }),
+    digitCount: defineNumberParam({
+      min: 6,
+      max: 10,
+      isInteger: true,
+      defaultValue: 6,
+      isAdvanced: true,
+    }),
+    periodSeconds: defineNumberParam({
+      min: 1,
+      max: 3600,
+      isInteger: true,
+      defaultValue: 30,
+      isAdvanced: true,
+    }),
+    algorithm: defineChoiceParam({
+      options: ['SHA1', 'SHA256', 'SHA512'],
+      isVerbatim: true,
+      isAdvanced: true,
+      labelKey: 'data.algorithm',
+    }),
   },
   output: { type: 'text', defaultName: 'code', mock: '048291' },
   example: { seed: '{{secret.totpSeed}}' },
-  async executeStep({ seed, minRemainingSeconds, digitCount, periodSeconds, algorithm }, { clock }) {
+  async executeStep(
+    { seed, minRemainingSeconds, digitCount, periodSeconds, algorithm },
+    { clock },
+  ) {
     const { TOTP, URI } = await import('otpauth/slim');
     let generator;
     try {
       generator = /^\s*otpauth:/i.test(seed)
         ? URI.parse(seed.trim())
-        : new TOTP({ secret: seed.replace(/[\s-]/g, ''), digits: digitCount, period: periodSeconds, algorithm });
+        : new TOTP({
+            secret: seed.replace(/[\s-]/g, ''),
+            digits: digitCount,
+            period: periodSeconds,
+            algorithm,
+          });
     } catch {
       // Reported below: the library's message quotes the seed.
     }
@@ -185,17 +251,30 @@ const generateTotp = defineAction({
 });
 
 const decodeJwt = defineAction({
-  type: 'decodeJwt', icon: 'key-round',
+  type: 'decodeJwt',
+  icon: 'key-round',
   params: { token: defineTextParam({ isIdentifier: true }) },
   output: {
-    type: 'json', defaultName: 'jwt',
-    mock: { header: { alg: 'HS256' }, payload: { sub: '4821' }, expiresAt: '2027-03-14T09:30:00+01:00', isExpired: false },
+    type: 'json',
+    defaultName: 'jwt',
+    mock: {
+      header: { alg: 'HS256' },
+      payload: { sub: '4821' },
+      expiresAt: '2027-03-14T09:30:00+01:00',
+      isExpired: false,
+    },
   },
   example: { token: 'eyJhbGciOiJub25lIn0.eyJzdWIiOiI0ODIxIn0.' },
   executeStep({ token }, { clock }) {
-    const [headerPart, payloadPart] = token.trim().replace(/^Bearer\s+/i, '').split('.');
+    const [headerPart, payloadPart] = token
+      .trim()
+      .replace(/^Bearer\s+/i, '')
+      .split('.');
     const payload = decodeJwtPart(payloadPart);
-    const expiryMs = typeof payload.exp === 'number' && Math.abs(payload.exp) < MAX_UNIX_SECONDS ? payload.exp * 1000 : null;
+    const expiryMs =
+      typeof payload.exp === 'number' && Math.abs(payload.exp) < MAX_UNIX_SECONDS
+        ? payload.exp * 1000
+        : null;
     return {
       header: decodeJwtPart(headerPart),
       payload,
@@ -206,5 +285,13 @@ const decodeJwt = defineAction({
 });
 
 export const encodingActions = defineGroup('variables', 'encoding', [
-  encodeText, decodeText, hashText, computeHmac, encryptText, decryptText, generateUuid, generateTotp, decodeJwt,
+  encodeText,
+  decodeText,
+  hashText,
+  computeHmac,
+  encryptText,
+  decryptText,
+  generateUuid,
+  generateTotp,
+  decodeJwt,
 ]);

@@ -8,7 +8,8 @@ import { EXAMPLE_TABLE, TABLE_OUTPUT } from './table-access';
 const EXAMPLE_JSON = { order: { id: '4821', item: ['Tea', 'Coffee'] } };
 
 const parseCsv = defineAction({
-  type: 'parseCsv', icon: 'file-spreadsheet',
+  type: 'parseCsv',
+  icon: 'file-spreadsheet',
   params: { text: TEXT_PARAM, ...CSV_READ_PARAMS },
   output: TABLE_OUTPUT,
   suggestedNextTypes: ['filterTable', 'sortTable', 'groupTable'],
@@ -17,24 +18,33 @@ const parseCsv = defineAction({
 });
 
 const formatCsv = defineAction({
-  type: 'formatCsv', icon: 'file-spreadsheet',
+  type: 'formatCsv',
+  icon: 'file-spreadsheet',
   params: { table: TABLE_PARAM, ...CSV_WRITE_PARAMS },
   output: { type: 'text', defaultName: 'csvText', mock: 'name,price\r\nTea,4' },
   example: { table: EXAMPLE_TABLE },
-  executeStep: ({ table, ...options }, { clock }) => formatCsvText(table, options, clock.yieldControl),
+  executeStep: ({ table, ...options }, { clock }) =>
+    formatCsvText(table, options, clock.yieldControl),
 });
 
 const parseXml = defineAction({
-  type: 'parseXml', icon: 'code-xml',
-  params: { text: TEXT_PARAM, listElementNames: NAME_LIST_PARAM, areNamespacesRemoved: defineBooleanParam({ isAdvanced: true }) },
+  type: 'parseXml',
+  icon: 'code-xml',
+  params: {
+    text: TEXT_PARAM,
+    listElementNames: NAME_LIST_PARAM,
+    areNamespacesRemoved: defineBooleanParam({ isAdvanced: true }),
+  },
   output: { type: 'json', defaultName: 'xml', mock: EXAMPLE_JSON },
   suggestedNextTypes: ['getJsonValue'],
   example: { text: '<order id="4821"><item>Tea</item></order>', listElementNames: ['item'] },
-  executeStep: async ({ text, ...options }) => (await import('../../formats/xml')).parseXml(text, options),
+  executeStep: async ({ text, ...options }) =>
+    (await import('../../formats/xml')).parseXml(text, options),
 });
 
 const formatXml = defineAction({
-  type: 'formatXml', icon: 'code-xml',
+  type: 'formatXml',
+  icon: 'code-xml',
   params: {
     json: JSON_PARAM,
     rootName: makeOptional(defineTextParam({ isIdentifier: true })),
@@ -44,11 +54,13 @@ const formatXml = defineAction({
   },
   output: { type: 'text', defaultName: 'xmlText', mock: '<order><id>4821</id></order>' },
   example: { json: EXAMPLE_JSON },
-  executeStep: async ({ json, ...options }) => (await import('../../formats/xml')).formatXml(json, options),
+  executeStep: async ({ json, ...options }) =>
+    (await import('../../formats/xml')).formatXml(json, options),
 });
 
 const parseYaml = defineAction({
-  type: 'parseYaml', icon: 'file-code',
+  type: 'parseYaml',
+  icon: 'file-code',
   params: { text: TEXT_PARAM },
   output: { type: 'json', defaultName: 'yaml', mock: EXAMPLE_JSON },
   suggestedNextTypes: ['getJsonValue'],
@@ -57,19 +69,45 @@ const parseYaml = defineAction({
 });
 
 const formatYaml = defineAction({
-  type: 'formatYaml', icon: 'file-code',
-  params: { json: JSON_PARAM, indentSize: defineNumberParam({ min: 1, max: 8, isInteger: true, defaultValue: 2, isAdvanced: true, labelKey: 'data.indentSize' }) },
+  type: 'formatYaml',
+  icon: 'file-code',
+  params: {
+    json: JSON_PARAM,
+    indentSize: defineNumberParam({
+      min: 1,
+      max: 8,
+      isInteger: true,
+      defaultValue: 2,
+      isAdvanced: true,
+      labelKey: 'data.indentSize',
+    }),
+  },
   output: { type: 'text', defaultName: 'yamlText', mock: 'order:\n  id: 4821\n' },
   example: { json: EXAMPLE_JSON },
-  executeStep: async ({ json, indentSize }) => (await import('../../formats/yaml')).formatYaml(json, indentSize),
+  executeStep: async ({ json, indentSize }) =>
+    (await import('../../formats/yaml')).formatYaml(json, indentSize),
 });
 
 const convertMarkdownToHtml = defineAction({
-  type: 'convertMarkdownToHtml', icon: 'heading',
-  params: { text: TEXT_PARAM, areLineBreaksKept: defineBooleanParam({ defaultValue: true }), isHtmlKept: defineBooleanParam({ isAdvanced: true }) },
+  type: 'convertMarkdownToHtml',
+  icon: 'file-code',
+  params: {
+    text: TEXT_PARAM,
+    areLineBreaksKept: defineBooleanParam({ defaultValue: true }),
+    isHtmlKept: defineBooleanParam({ isAdvanced: true }),
+  },
   output: { type: 'text', defaultName: 'html', mock: '<p><strong>Done</strong></p>' },
   example: { text: '**Done**' },
-  executeStep: async ({ text, ...options }) => (await import('../../formats/markdown')).convertMarkdown(text, options),
+  executeStep: async ({ text, ...options }) =>
+    (await import('../../formats/markdown')).convertMarkdown(text, options),
 });
 
-export const formatActions = defineGroup('variables', 'formats', [parseCsv, formatCsv, parseXml, formatXml, parseYaml, formatYaml, convertMarkdownToHtml]);
+export const formatActions = defineGroup('variables', 'formats', [
+  parseCsv,
+  formatCsv,
+  parseXml,
+  formatXml,
+  parseYaml,
+  formatYaml,
+  convertMarkdownToHtml,
+]);

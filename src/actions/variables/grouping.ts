@@ -12,7 +12,10 @@ export function getEqualityKey(value: Value, ignoreCase: boolean): EqualityKey {
   if (typeof value === 'number') {
     return value;
   }
-  const text = typeof value === 'object' && value !== null ? formatJson(value, { indentSize: 0, areKeysSorted: true }) : String(value ?? '');
+  const text =
+    typeof value === 'object' && value !== null
+      ? formatJson(value, { indentSize: 0, areKeysSorted: true })
+      : String(value ?? '');
   const number = readNumber(text);
   if (number !== undefined && !isIdentifierText(text.trim())) {
     return number;
@@ -21,7 +24,11 @@ export function getEqualityKey(value: Value, ignoreCase: boolean): EqualityKey {
 }
 
 /** Groups keep the order of their first items. */
-export async function groupItems<Item>(items: Item[], clock: StepClock, getKey: (item: Item) => EqualityKey): Promise<Map<EqualityKey, Item[]>> {
+export async function groupItems<Item>(
+  items: Item[],
+  clock: StepClock,
+  getKey: (item: Item) => EqualityKey,
+): Promise<Map<EqualityKey, Item[]>> {
   const groups = new Map<EqualityKey, Item[]>();
   await forEachItem(items, clock, (item) => {
     const key = getKey(item);
@@ -36,7 +43,12 @@ export async function groupItems<Item>(items: Item[], clock: StepClock, getKey: 
 }
 
 /** Keeps one item for each key, in the order of the items that remain. */
-export async function deduplicateItems<Item>(items: Item[], clock: StepClock, getKey: (item: Item) => EqualityKey, keptItem: 'first' | 'last' = 'first'): Promise<Item[]> {
+export async function deduplicateItems<Item>(
+  items: Item[],
+  clock: StepClock,
+  getKey: (item: Item) => EqualityKey,
+  keptItem: 'first' | 'last' = 'first',
+): Promise<Item[]> {
   const seenKeys = new Set<EqualityKey>();
   const uniqueItems: Item[] = [];
   await forEachItem(keptItem === 'first' ? items : [...items].reverse(), clock, (item) => {

@@ -18,8 +18,22 @@ import { textExtractionActions } from './text-extraction-actions';
 import { variableActions } from './variable-actions';
 
 export const variablesActions = [
-  ...variableActions, ...textEditingActions, ...textExtractionActions, ...textAnalysisActions, ...regexActions,
-  ...numberActions, ...measurementActions, ...dateTextActions, ...dateCalculationActions, ...durationActions,
-  ...listItemActions, ...listTransformActions, ...tableRowActions, ...tableQueryActions, ...tableColumnActions,
-  ...jsonActions, ...formatActions, ...encodingActions,
+  ...variableActions,
+  ...textEditingActions,
+  ...textExtractionActions,
+  ...textAnalysisActions,
+  ...regexActions,
+  ...numberActions,
+  ...measurementActions,
+  ...dateTextActions,
+  ...dateCalculationActions,
+  ...durationActions,
+  ...listItemActions,
+  ...listTransformActions,
+  ...tableRowActions,
+  ...tableQueryActions,
+  ...tableColumnActions,
+  ...jsonActions,
+  ...formatActions,
+  ...encodingActions,
 ];

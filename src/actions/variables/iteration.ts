@@ -6,7 +6,11 @@ import { createValueTooLargeError, measureValue } from '../../macro/values/value
 /** The number of items between two chances for Stop and the UI. */
 export const BATCH_SIZE = 256;
 
-export async function forEachItem<Item>(items: readonly Item[], clock: StepClock, visit: (item: Item, index: number) => void): Promise<void> {
+export async function forEachItem<Item>(
+  items: readonly Item[],
+  clock: StepClock,
+  visit: (item: Item, index: number) => void,
+): Promise<void> {
   const visitBatch = (startIndex: number): void => {
     const endIndex = Math.min(items.length, startIndex + BATCH_SIZE);
     for (let index = startIndex; index < endIndex; index++) {
@@ -19,7 +23,11 @@ export async function forEachItem<Item>(items: readonly Item[], clock: StepClock
   }
 }
 
-export async function filterItems<Item>(items: readonly Item[], clock: StepClock, isKept: (item: Item, index: number) => boolean): Promise<Item[]> {
+export async function filterItems<Item>(
+  items: readonly Item[],
+  clock: StepClock,
+  isKept: (item: Item, index: number) => boolean,
+): Promise<Item[]> {
   const keptItems: Item[] = [];
   await forEachItem(items, clock, (item, index) => {
     if (isKept(item, index)) {
@@ -29,7 +37,11 @@ export async function filterItems<Item>(items: readonly Item[], clock: StepClock
   return keptItems;
 }
 
-export async function mapItems<Item, Result>(items: readonly Item[], clock: StepClock, transform: (item: Item, index: number) => Result): Promise<Result[]> {
+export async function mapItems<Item, Result>(
+  items: readonly Item[],
+  clock: StepClock,
+  transform: (item: Item, index: number) => Result,
+): Promise<Result[]> {
   const results: Result[] = [];
   await forEachItem(items, clock, (item, index) => results.push(transform(item, index)));
   return results;

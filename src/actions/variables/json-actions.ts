@@ -5,17 +5,46 @@ import { UserError } from '../../i18n/user-error';
 import { convertToText, createValueError, readNumber } from '../../macro/values/conversion';
 import { isValueObject, type Value } from '../../macro/values/value';
 import { defineAction, defineGroup } from '../define-action';
-import { defineBooleanParam, defineChoiceParam, defineNumberParam, defineParam, defineValueParam, defineVariableNameParam, makeOptional, type KindOptions, type TextSettings } from '../params';
-import { FALLBACK_PARAMS, JSON_PARAM, readJsonValue, resolveFallback, VALUE_PARAM } from './data-params';
+import {
+  defineBooleanParam,
+  defineChoiceParam,
+  defineNumberParam,
+  defineParam,
+  defineValueParam,
+  defineVariableNameParam,
+  makeOptional,
+  type KindOptions,
+  type TextSettings,
+} from '../params';
+import {
+  FALLBACK_PARAMS,
+  JSON_PARAM,
+  readJsonValue,
+  resolveFallback,
+  VALUE_PARAM,
+} from './data-params';
 import { createSizeGuard } from './iteration';
-import { deleteValueAtPath, getValueAtPath, mergeValues, parseJsonPath, setValueAtPath } from './json-editing';
+import {
+  deleteValueAtPath,
+  getValueAtPath,
+  mergeValues,
+  parseJsonPath,
+  setValueAtPath,
+} from './json-editing';
 
 const EXAMPLE_JSON = { order: { id: 4821, items: [{ name: 'Tea', price: 4 }] } };
 const JSON_OUTPUT = { type: 'json' as const, defaultName: 'json', mock: EXAMPLE_JSON };
-const PATH_SETTINGS: KindOptions<TextSettings> = { isIdentifier: true, placeholder: 'order.items[1].name', labelKey: 'data.jsonPath' };
+const PATH_SETTINGS: KindOptions<TextSettings> = {
+  isIdentifier: true,
+  placeholder: 'order.items[1].name',
+  labelKey: 'data.jsonPath',
+};
 const PATH_PARAM = defineParam('text', PATH_SETTINGS, { parseValue: parseJsonPath });
 
-const QUERY_SETTINGS: KindOptions<TextSettings> = { isIdentifier: true, suggestions: ['$.items[*].name', '$..price', '$.items[?@.price < 10]'] };
+const QUERY_SETTINGS: KindOptions<TextSettings> = {
+  isIdentifier: true,
+  suggestions: ['$.items[*].name', '$..price', '$.items[?@.price < 10]'],
+};
 
 function findOpenQuote(query: string): string | undefined {
   let openQuote: string | undefined;
@@ -34,7 +63,9 @@ function formatQueryValue(value: Value, precedingText: string): string {
   const openQuote = findOpenQuote(precedingText);
   const quotedText = JSON.stringify(convertToText(value));
   if (openQuote === undefined) {
-    return typeof value === 'boolean' || readNumber(value) !== undefined ? String(value) : quotedText;
+    return typeof value === 'boolean' || readNumber(value) !== undefined
+      ? String(value)
+      : quotedText;
   }
   const content = quotedText.slice(1, -1);
   return openQuote === '"' ? content : content.replace(/\\"/g, '"').replace(/'/g, "\\'");
@@ -49,7 +80,9 @@ const QUERY_PARAM = defineParam('text', QUERY_SETTINGS, {
           return query + segment.text;
         }
         // A leading variable supplies the query itself.
-        return query === '' ? convertToText(segment.value) : query + formatQueryValue(segment.value, query);
+        return query === ''
+          ? convertToText(segment.value)
+          : query + formatQueryValue(segment.value, query);
       }, '');
   },
 });
@@ -61,7 +94,9 @@ async function listJsonProblems(json: Value, schema: Value | undefined): Promise
   } catch (error) {
     return [(error as UserError).message];
   }
-  return schema === undefined ? [] : (await import('../../formats/json-schema')).listSchemaViolations(value, schema);
+  return schema === undefined
+    ? []
+    : (await import('../../formats/json-schema')).listSchemaViolations(value, schema);
 }
 
 function assertJsonObject(value: Value): void {
@@ -78,7 +113,8 @@ function assertNoPatternFunction(query: string): void {
 }
 
 const parseJson = defineAction({
-  type: 'parseJson', icon: 'braces',
+  type: 'parseJson',
+  icon: 'braces',
   // A response body may have been parsed already.
   params: { text: defineValueParam({ labelKey: 'data.text' }) },
   output: JSON_OUTPUT,
@@ -88,20 +124,29 @@ const parseJson = defineAction({
 });
 
 const formatJson = defineAction({
-  type: 'formatJson', icon: 'file-braces',
+  type: 'formatJson',
+  icon: 'file-braces',
   params: {
     value: VALUE_PARAM,
-    indentSize: defineNumberParam({ min: 0, max: 8, isInteger: true, defaultValue: 2, labelKey: 'data.indentSize' }),
+    indentSize: defineNumberParam({
+      min: 0,
+      max: 8,
+      isInteger: true,
+      defaultValue: 2,
+      labelKey: 'data.indentSize',
+    }),
     areKeysSorted: defineBooleanParam({ isAdvanced: true }),
     isTextParsed: defineBooleanParam({ isAdvanced: true }),
   },
   output: { type: 'text', defaultName: 'jsonText', mock: '{ "id": 4821 }' },
   example: { value: EXAMPLE_JSON },
-  executeStep: ({ value, isTextParsed, ...options }) => formatJsonText(isTextParsed ? readJsonValue(value) : value, options),
+  executeStep: ({ value, isTextParsed, ...options }) =>
+    formatJsonText(isTextParsed ? readJsonValue(value) : value, options),
 });
 
 const getJsonValue = defineAction({
-  type: 'getJsonValue', icon: 'list-tree',
+  type: 'getJsonValue',
+  icon: 'list-tree',
   params: { json: JSON_PARAM, path: PATH_PARAM, ...FALLBACK_PARAMS },
   output: { type: 'any', defaultName: 'value', mock: 'Tea' },
   example: { json: EXAMPLE_JSON, path: 'order.items[1].name' },
@@ -115,7 +160,8 @@ const getJsonValue = defineAction({
 });
 
 const setJsonValue = defineAction({
-  type: 'setJsonValue', icon: 'pencil',
+  type: 'setJsonValue',
+  icon: 'pencil',
   params: { json: { ...JSON_PARAM, defaultValue: {} }, path: PATH_PARAM, value: VALUE_PARAM },
   output: JSON_OUTPUT,
   example: { json: EXAMPLE_JSON, path: 'order.status', value: 'paid' },
@@ -123,8 +169,13 @@ const setJsonValue = defineAction({
 });
 
 const deleteJsonValue = defineAction({
-  type: 'deleteJsonValue', icon: 'eraser',
-  params: { json: JSON_PARAM, path: PATH_PARAM, isMissingIgnored: defineBooleanParam({ defaultValue: true, isAdvanced: true }) },
+  type: 'deleteJsonValue',
+  icon: 'eraser',
+  params: {
+    json: JSON_PARAM,
+    path: PATH_PARAM,
+    isMissingIgnored: defineBooleanParam({ defaultValue: true, isAdvanced: true }),
+  },
   output: JSON_OUTPUT,
   example: { json: EXAMPLE_JSON, path: 'order.id' },
   executeStep({ json, path, isMissingIgnored }) {
@@ -140,7 +191,8 @@ const deleteJsonValue = defineAction({
 });
 
 const queryJsonPath = defineAction({
-  type: 'queryJsonPath', icon: 'search-code',
+  type: 'queryJsonPath',
+  icon: 'search-code',
   params: {
     json: JSON_PARAM,
     query: QUERY_PARAM,
@@ -156,7 +208,9 @@ const queryJsonPath = defineAction({
     try {
       exec(json, query, (match) => matches.push(guardSize(match as Value)));
     } catch (error) {
-      throw error instanceof UserError ? error : new UserError('dataError.jsonPathSyntax', { query });
+      throw error instanceof UserError
+        ? error
+        : new UserError('dataError.jsonPathSyntax', { query });
     }
     if (result === 'first' && matches.length === 0) {
       throw new UserError('dataError.jsonPathNoMatch', { query });
@@ -166,21 +220,33 @@ const queryJsonPath = defineAction({
 });
 
 const getJsonKeys = defineAction({
-  type: 'getJsonKeys', icon: 'key-square',
-  params: { json: JSON_PARAM, result: defineChoiceParam({ options: ['keys', 'values', 'entries'] }) },
+  type: 'getJsonKeys',
+  icon: 'key-square',
+  params: {
+    json: JSON_PARAM,
+    result: defineChoiceParam({ options: ['keys', 'values', 'entries'] }),
+  },
   output: { type: 'list', defaultName: 'keys', mock: ['order'] },
   example: { json: EXAMPLE_JSON },
   executeStep({ json, result }) {
     if (!isValueObject(json)) {
       throw createValueError('dataError.notJsonObject', json);
     }
-    return Object.entries(json).map(([key, value]) => ({ keys: key, values: value, entries: { key, value } })[result]);
+    return Object.entries(json).map(
+      ([key, value]) => ({ keys: key, values: value, entries: { key, value } })[result],
+    );
   },
 });
 
 const mergeJson = defineAction({
-  type: 'mergeJson', icon: 'merge',
-  params: { json: JSON_PARAM, otherJson: JSON_PARAM, isDeep: defineBooleanParam({ defaultValue: true, isAdvanced: true }), areListsJoined: defineBooleanParam({ isAdvanced: true }) },
+  type: 'mergeJson',
+  icon: 'merge',
+  params: {
+    json: JSON_PARAM,
+    otherJson: JSON_PARAM,
+    isDeep: defineBooleanParam({ defaultValue: true, isAdvanced: true }),
+    areListsJoined: defineBooleanParam({ isAdvanced: true }),
+  },
   output: JSON_OUTPUT,
   example: { json: EXAMPLE_JSON, otherJson: { order: { status: 'paid' } } },
   executeStep({ json, otherJson, ...options }) {
@@ -190,11 +256,15 @@ const mergeJson = defineAction({
 });
 
 const validateJson = defineAction({
-  type: 'validateJson', icon: 'badge-check', isCondition: true,
+  type: 'validateJson',
+  icon: 'badge-check',
+  isCondition: true,
   params: {
     json: { ...VALUE_PARAM, labelKey: 'data.json' as const },
     schema: makeOptional(JSON_PARAM),
-    problemsVariableName: makeOptional(defineVariableNameParam({ access: 'assign', isAdvanced: true })),
+    problemsVariableName: makeOptional(
+      defineVariableNameParam({ access: 'assign', isAdvanced: true }),
+    ),
   },
   output: { type: 'bool', defaultName: 'isValid', mock: true },
   example: { json: EXAMPLE_JSON, schema: { type: 'object', required: ['order'] } },
@@ -209,5 +279,13 @@ const validateJson = defineAction({
 });
 
 export const jsonActions = defineGroup('variables', 'formats', [
-  parseJson, getJsonValue, setJsonValue, deleteJsonValue, formatJson, queryJsonPath, getJsonKeys, mergeJson, validateJson,
+  parseJson,
+  getJsonValue,
+  setJsonValue,
+  deleteJsonValue,
+  formatJson,
+  queryJsonPath,
+  getJsonKeys,
+  mergeJson,
+  validateJson,
 ]);

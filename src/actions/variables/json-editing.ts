@@ -12,11 +12,16 @@ const SEGMENT_PATTERN = /\[(-?\d+)\]|\["([^"]*)"\]|\['([^']*)'\]|\.?([^.[\]]+)|\
 export function parseJsonPath(value: Value): JsonPath {
   const text = convertToText(value).trim();
   const matches = [...text.matchAll(SEGMENT_PATTERN)];
-  if (matches.length === 0 || matches.length > LIMITS.valueDepth || matches.map(([match]) => match).join('') !== text) {
+  if (
+    matches.length === 0 ||
+    matches.length > LIMITS.valueDepth ||
+    matches.map(([match]) => match).join('') !== text
+  ) {
     throw createValueError('dataError.notJsonPath', value);
   }
   return matches.flatMap<string | number>(([, position, doubleQuoted, singleQuoted, name]) =>
-    position ? Number(position) : (doubleQuoted ?? singleQuoted ?? name ?? []));
+    position ? Number(position) : (doubleQuoted ?? singleQuoted ?? name ?? []),
+  );
 }
 
 export function getValueAtPath(root: Value, path: JsonPath): Value {
@@ -24,13 +29,18 @@ export function getValueAtPath(root: Value, path: JsonPath): Value {
 }
 
 /** Returns a changed copy of container. Missing levels are created, and a list grows by its next position. */
-export function setValueAtPath(container: Value | undefined, [key, ...rest]: JsonPath, value: Value): Value {
+export function setValueAtPath(
+  container: Value | undefined,
+  [key, ...rest]: JsonPath,
+  value: Value,
+): Value {
   if (key === undefined) {
     return value;
   }
   const target = container ?? (typeof key === 'number' ? [] : {});
   if (Array.isArray(target) && Number.isInteger(Number(key))) {
-    const index = Number(key) === target.length + 1 ? target.length : getArrayIndex(Number(key), target.length);
+    const index =
+      Number(key) === target.length + 1 ? target.length : getArrayIndex(Number(key), target.length);
     const list = [...target];
     list[index] = setValueAtPath(target[index], rest, value);
     return list;
@@ -51,14 +61,27 @@ export function deleteValueAtPath(root: Value, path: JsonPath): Value {
   getMember(parent, key);
   if (Array.isArray(parent)) {
     const deletedIndex = getArrayIndex(Number(key), parent.length);
-    return setValueAtPath(root, parentPath, parent.filter((_item, index) => index !== deletedIndex));
+    return setValueAtPath(
+      root,
+      parentPath,
+      parent.filter((_item, index) => index !== deletedIndex),
+    );
   }
   return isValueObject(parent)
-    ? setValueAtPath(root, parentPath, Object.fromEntries(Object.entries(parent).filter(([name]) => name !== String(key))))
+    ? setValueAtPath(
+        root,
+        parentPath,
+        Object.fromEntries(Object.entries(parent).filter(([name]) => name !== String(key))),
+      )
     : root;
 }
 
-export function mergeValues(base: Value | undefined, override: Value, options: { isDeep: boolean; areListsJoined: boolean }, depth = 0): Value {
+export function mergeValues(
+  base: Value | undefined,
+  override: Value,
+  options: { isDeep: boolean; areListsJoined: boolean },
+  depth = 0,
+): Value {
   if (Array.isArray(base) && Array.isArray(override) && options.areListsJoined) {
     return base.concat(override);
   }

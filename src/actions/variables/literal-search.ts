@@ -10,7 +10,11 @@ export function compileLiteralSearch(searchText: string, ignoreCase: boolean): R
 }
 
 /** Returns the first match that starts at or after startIndex. */
-export function findMatchFrom(pattern: RegExp, text: string, startIndex: number): RegExpExecArray | null {
+export function findMatchFrom(
+  pattern: RegExp,
+  text: string,
+  startIndex: number,
+): RegExpExecArray | null {
   pattern.lastIndex = startIndex;
   return pattern.exec(text);
 }

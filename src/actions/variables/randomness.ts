@@ -11,7 +11,9 @@ export function createIntegerSampler(random: RandomSource): (bound: number) => n
   function drawSample(): number {
     if (offset === buffer.byteLength) {
       // Each refill crosses to native code, so the buffer grows with demand.
-      const bytes = random.getRandomBytes(Math.min(MAX_BUFFERED_BYTE_COUNT, buffer.byteLength * 2 + 8));
+      const bytes = random.getRandomBytes(
+        Math.min(MAX_BUFFERED_BYTE_COUNT, buffer.byteLength * 2 + 8),
+      );
       buffer = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
       offset = 0;
     }
@@ -30,7 +32,11 @@ export function createIntegerSampler(random: RandomSource): (bound: number) => n
 }
 
 /** Returns count items from distinct positions, in random order. */
-export function sampleItems<Item>(items: readonly Item[], count: number, random: RandomSource): Item[] {
+export function sampleItems<Item>(
+  items: readonly Item[],
+  count: number,
+  random: RandomSource,
+): Item[] {
   const drawInteger = createIntegerSampler(random);
   const pool = [...items];
   for (let index = 0; index < count; index++) {

@@ -5,7 +5,12 @@ import type { StepClock } from '../../engine/step-context';
 import { convertToText, createValueError } from '../../macro/values/conversion';
 import type { Value, ValueObject } from '../../macro/values/value';
 import { defineAction, defineGroup, type ResolvedParams } from '../define-action';
-import { defineBooleanParam, defineChoiceParam, defineDeferredValueParam, definePatternParam } from '../params';
+import {
+  defineBooleanParam,
+  defineChoiceParam,
+  defineDeferredValueParam,
+  definePatternParam,
+} from '../params';
 import { FALLBACK_PARAMS, IGNORE_CASE_PARAM, resolveFallback, TEXT_PARAM } from './data-params';
 import { createSizeGuard } from './iteration';
 
@@ -29,13 +34,22 @@ function createMatcher(search: Search): Matcher {
 function describeMatch(matcher: Matcher): ValueObject {
   return {
     text: matcher.group() ?? '',
-    groups: Array.from({ length: matcher.groupCount() }, (_item, index) => matcher.group(index + 1) ?? ''),
-    named: Object.fromEntries(Object.entries(matcher.getNamedGroups()).map(([name, text]) => [name, text ?? ''])),
+    groups: Array.from(
+      { length: matcher.groupCount() },
+      (_item, index) => matcher.group(index + 1) ?? '',
+    ),
+    named: Object.fromEntries(
+      Object.entries(matcher.getNamedGroups()).map(([name, text]) => [name, text ?? '']),
+    ),
   };
 }
 
 /** Visits each match until visit returns false. */
-async function forEachMatch(search: Search, clock: StepClock, visit: (matcher: Matcher) => boolean | void): Promise<void> {
+async function forEachMatch(
+  search: Search,
+  clock: StepClock,
+  visit: (matcher: Matcher) => boolean | void,
+): Promise<void> {
   const matcher = createMatcher(search);
   while (matcher.find() && visit(matcher) !== false) {
     await clock.yieldControl();
@@ -44,39 +58,62 @@ async function forEachMatch(search: Search, clock: StepClock, visit: (matcher: M
 
 /** Rewrites `$1` and `$<name>` as templates. A `$` inside a variable's value stays text. */
 function expandGroupReferences(stored: Value): string {
-  const expandReference = (_reference: string, dollar?: string, number?: string, name?: string): string => {
+  const expandReference = (
+    _reference: string,
+    dollar?: string,
+    number?: string,
+    name?: string,
+  ): string => {
     const field = number ? `groups[${number}]` : name ? `named["${name}"]` : 'text';
     return dollar ?? `{{match.${field}}}`;
   };
   return parseTemplate(convertToText(stored))
-    .map((segment) => (segment.type === 'literal' ? segment.text.replace(GROUP_REFERENCE_PATTERN, expandReference) : `{{${segment.source}}}`))
+    .map((segment) =>
+      segment.type === 'literal'
+        ? segment.text.replace(GROUP_REFERENCE_PATTERN, expandReference)
+        : `{{${segment.source}}}`,
+    )
     .join('');
 }
 
-const DEFERRED_REPLACEMENT_PARAM = defineDeferredValueParam({ localNames: ['match'], defaultValue: '', labelKey: 'data.replacement' });
+const DEFERRED_REPLACEMENT_PARAM = defineDeferredValueParam({
+  localNames: ['match'],
+  defaultValue: '',
+  labelKey: 'data.replacement',
+});
 
 const testRegex = defineAction({
-  type: 'testRegex', icon: 'regex', isCondition: true,
+  type: 'testRegex',
+  icon: 'regex',
+  isCondition: true,
   params: { ...SEARCH_PARAMS, isWholeText: defineBooleanParam() },
   output: { type: 'bool', defaultName: 'isMatch', mock: true },
   example: { text: 'Order 4821', pattern: '\\d+' },
-  executeStep: (params) => (params.isWholeText ? createMatcher(params).matches() : createMatcher(params).find()),
+  executeStep: (params) =>
+    params.isWholeText ? createMatcher(params).matches() : createMatcher(params).find(),
 });
 
 const matchRegex = defineAction({
-  type: 'matchRegex', icon: 'regex',
+  type: 'matchRegex',
+  icon: 'regex',
   params: { ...SEARCH_PARAMS, ...FALLBACK_PARAMS },
   output: { type: 'json', defaultName: 'match', mock: MATCH_MOCK },
   example: { text: 'Order 4821', pattern: 'Order (?<id>\\d+)' },
   executeStep(params) {
     const matcher = createMatcher(params);
-    return matcher.find() ? describeMatch(matcher) : resolveFallback(params, createValueError('dataError.noMatch', params.text));
+    return matcher.find()
+      ? describeMatch(matcher)
+      : resolveFallback(params, createValueError('dataError.noMatch', params.text));
   },
 });
 
 const matchAllRegex = defineAction({
-  type: 'matchAllRegex', icon: 'regex',
-  params: { ...SEARCH_PARAMS, result: defineChoiceParam({ options: ['text', 'firstGroup', 'details'] }) },
+  type: 'matchAllRegex',
+  icon: 'regex',
+  params: {
+    ...SEARCH_PARAMS,
+    result: defineChoiceParam({ options: ['text', 'firstGroup', 'details'] }),
+  },
   output: { type: 'list', defaultName: 'matches', mock: ['4821', '4822'] },
   suggestedNextTypes: ['getListItem', 'joinText'],
   example: { text: 'Orders 4821 and 4822', pattern: '\\d+' },
@@ -85,19 +122,25 @@ const matchAllRegex = defineAction({
     const matches: Value[] = [];
     await forEachMatch(params, clock, (matcher) => {
       const groupNumber = params.result === 'firstGroup' ? Math.min(1, matcher.groupCount()) : 0;
-      matches.push(guardSize(params.result === 'details' ? describeMatch(matcher) : (matcher.group(groupNumber) ?? '')));
+      matches.push(
+        guardSize(
+          params.result === 'details' ? describeMatch(matcher) : (matcher.group(groupNumber) ?? ''),
+        ),
+      );
     });
     return matches;
   },
 });
 
 const replaceRegex = defineAction({
-  type: 'replaceRegex', icon: 'replace-all',
+  type: 'replaceRegex',
+  icon: 'replace-all',
   params: {
     ...SEARCH_PARAMS,
     replacement: {
       ...DEFERRED_REPLACEMENT_PARAM,
-      compileValue: (stored: Value) => DEFERRED_REPLACEMENT_PARAM.compileValue(expandGroupReferences(stored)),
+      compileValue: (stored: Value) =>
+        DEFERRED_REPLACEMENT_PARAM.compileValue(expandGroupReferences(stored)),
     },
     isFirstOnly: defineBooleanParam({ isAdvanced: true, labelKey: 'data.isFirstOnly' }),
   },
@@ -118,8 +161,15 @@ const replaceRegex = defineAction({
 });
 
 const splitByRegex = defineAction({
-  type: 'splitByRegex', icon: 'split',
-  params: { ...SEARCH_PARAMS, areEmptyPartsRemoved: defineBooleanParam({ defaultValue: true, labelKey: 'data.areEmptyPartsRemoved' }) },
+  type: 'splitByRegex',
+  icon: 'split',
+  params: {
+    ...SEARCH_PARAMS,
+    areEmptyPartsRemoved: defineBooleanParam({
+      defaultValue: true,
+      labelKey: 'data.areEmptyPartsRemoved',
+    }),
+  },
   output: { type: 'list', defaultName: 'parts', mock: ['milk', 'eggs'] },
   suggestedNextTypes: ['getListItem'],
   example: { text: 'milk, eggs; bread', pattern: '[,;]\\s*' },
@@ -130,8 +180,16 @@ const splitByRegex = defineAction({
       parts.push(params.text.slice(index, matcher.start()));
       index = matcher.end();
     });
-    return [...parts, params.text.slice(index)].filter((part) => part !== '' || !params.areEmptyPartsRemoved);
+    return [...parts, params.text.slice(index)].filter(
+      (part) => part !== '' || !params.areEmptyPartsRemoved,
+    );
   },
 });
 
-export const regexActions = defineGroup('variables', 'regex', [testRegex, matchRegex, matchAllRegex, replaceRegex, splitByRegex]);
+export const regexActions = defineGroup('variables', 'regex', [
+  testRegex,
+  matchRegex,
+  matchAllRegex,
+  replaceRegex,
+  splitByRegex,
+]);

@@ -8,7 +8,10 @@ const SORT_ORDERS = ['natural', 'numeric', 'locale'] as const;
 type SortOrder = (typeof SORT_ORDERS)[number];
 
 export const SORT_ORDER_PARAM = defineChoiceParam({
-  options: SORT_ORDERS, optionKeyPrefix: 'data.sortOrder', labelKey: 'data.sortOrder', isAdvanced: true,
+  options: SORT_ORDERS,
+  optionKeyPrefix: 'data.sortOrder',
+  labelKey: 'data.sortOrder',
+  isAdvanced: true,
 });
 
 export interface SortCriterion<Item> {
@@ -56,7 +59,11 @@ function createSortKey(value: Value, sortOrder: SortOrder): SortKey {
 }
 
 /** Numbers precede text, and blank values come last in both directions. */
-function createComparator(keys: SortKey[], sign: number, collator?: Intl.Collator): IndexComparator {
+function createComparator(
+  keys: SortKey[],
+  sign: number,
+  collator?: Intl.Collator,
+): IndexComparator {
   return (leftIndex, rightIndex) => {
     const left = keys[leftIndex] as SortKey;
     const right = keys[rightIndex] as SortKey;
@@ -76,7 +83,12 @@ function createComparator(keys: SortKey[], sign: number, collator?: Intl.Collato
   };
 }
 
-async function mergeRuns(left: number[], right: number[], compare: IndexComparator, clock: StepClock): Promise<number[]> {
+async function mergeRuns(
+  left: number[],
+  right: number[],
+  compare: IndexComparator,
+  clock: StepClock,
+): Promise<number[]> {
   const merged: number[] = [];
   let leftIndex = 0;
   let rightIndex = 0;
@@ -92,7 +104,11 @@ async function mergeRuns(left: number[], right: number[], compare: IndexComparat
 }
 
 /** A stable merge sort. Array.prototype.sort cannot pause for Stop, so it sorts only short runs. */
-async function sortIndexes(indexes: number[], compare: IndexComparator, clock: StepClock): Promise<number[]> {
+async function sortIndexes(
+  indexes: number[],
+  compare: IndexComparator,
+  clock: StepClock,
+): Promise<number[]> {
   if (indexes.length <= RUN_LENGTH) {
     await clock.yieldControl();
     return indexes.sort(compare);
@@ -104,14 +120,27 @@ async function sortIndexes(indexes: number[], compare: IndexComparator, clock: S
 }
 
 /** Returns a sorted copy. Each later criterion breaks the ties of the earlier ones. */
-export async function sortItems<Item>(items: Item[], criteria: SortCriterion<Item>[], locale: string, clock: StepClock): Promise<Item[]> {
+export async function sortItems<Item>(
+  items: Item[],
+  criteria: SortCriterion<Item>[],
+  locale: string,
+  clock: StepClock,
+): Promise<Item[]> {
   const comparators: IndexComparator[] = [];
   for (const { getValue, direction, sortOrder } of criteria) {
     const keys = await mapItems(items, clock, (item) => createSortKey(getValue(item), sortOrder));
-    const collator = sortOrder === 'locale' ? new Intl.Collator(locale, { numeric: true }) : undefined;
+    const collator =
+      sortOrder === 'locale' ? new Intl.Collator(locale, { numeric: true }) : undefined;
     comparators.push(createComparator(keys, direction === 'ascending' ? 1 : -1, collator));
   }
-  const compare = comparators.reduce((compareFirst, compareNext) => (left, right) => compareFirst(left, right) || compareNext(left, right));
-  const indexes = await sortIndexes(items.map((_item, index) => index), compare, clock);
+  const compare = comparators.reduce(
+    (compareFirst, compareNext) => (left, right) =>
+      compareFirst(left, right) || compareNext(left, right),
+  );
+  const indexes = await sortIndexes(
+    items.map((_item, index) => index),
+    compare,
+    clock,
+  );
   return indexes.map((index) => items[index]!);
 }

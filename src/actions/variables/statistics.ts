@@ -13,7 +13,8 @@ function calculateSum(numbers: number[]): number {
   let compensation = 0;
   for (const number of numbers) {
     const nextSum = sum + number;
-    compensation += Math.abs(sum) >= Math.abs(number) ? sum - nextSum + number : number - nextSum + sum;
+    compensation +=
+      Math.abs(sum) >= Math.abs(number) ? sum - nextSum + number : number - nextSum + sum;
     sum = nextSum;
   }
   return normalizeNumber(sum + compensation);

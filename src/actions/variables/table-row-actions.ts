@@ -1,25 +1,63 @@
 import { getArrayIndex } from '../../engine/expressions/member-access';
 import { UserError } from '../../i18n/user-error';
-import { createTable as declareTable, getColumnNames, getDeclaredColumnNames } from '../../macro/values/table';
+import {
+  createTable as declareTable,
+  getColumnNames,
+  getDeclaredColumnNames,
+} from '../../macro/values/table';
 import { setField, type ValueObject } from '../../macro/values/value';
 import { defineAction, defineGroup } from '../define-action';
 import {
-  defineBooleanParam, defineChoiceParam, defineDeferredValueParam, defineKeyValueParam, defineRowsParam, defineTableParam, defineVariableNameParam,
+  defineBooleanParam,
+  defineChoiceParam,
+  defineDeferredValueParam,
+  defineKeyValueParam,
+  defineRowsParam,
+  defineTableParam,
+  defineVariableNameParam,
 } from '../params';
-import { COLUMN_PARAM, FALLBACK_PARAMS, NAME_LIST_PARAM, POSITION_PARAM, resolveFallback, TABLE_PARAM, VALUE_PARAM } from './data-params';
+import {
+  COLUMN_PARAM,
+  FALLBACK_PARAMS,
+  NAME_LIST_PARAM,
+  POSITION_PARAM,
+  resolveFallback,
+  TABLE_PARAM,
+  VALUE_PARAM,
+} from './data-params';
 import { BATCH_SIZE, createSizeGuard, replaceItems } from './iteration';
 import {
-  assertColumns, assertDistinctColumns, createRow, createRowNotFoundError, createRowTest, EXAMPLE_CONDITIONS, EXAMPLE_TABLE, findRow,
-  getCell, getTableVariable, INDEXED_TABLE_PARAM, ROW_CONDITION_PARAMS, ROW_NAMES, TABLE_OUTPUT,
+  assertColumns,
+  assertDistinctColumns,
+  createRow,
+  createRowNotFoundError,
+  createRowTest,
+  EXAMPLE_CONDITIONS,
+  EXAMPLE_TABLE,
+  findRow,
+  getCell,
+  getTableVariable,
+  INDEXED_TABLE_PARAM,
+  ROW_CONDITION_PARAMS,
+  ROW_NAMES,
+  TABLE_OUTPUT,
 } from './table-access';
 import { isEmptyValue } from '../../macro/values/comparison';
 
-const TABLE_NAME_PARAM = defineVariableNameParam({ access: 'update', labelKey: 'data.tableVariable' });
+const TABLE_NAME_PARAM = defineVariableNameParam({
+  access: 'update',
+  labelKey: 'data.tableVariable',
+});
 const ROW_POSITION_PARAM = { ...POSITION_PARAM, labelKey: 'data.rowPosition' as const };
-const ROW_OUTPUT = { type: 'json' as const, defaultName: 'foundRow', mock: { name: 'Coffee', price: 9 } };
+const ROW_OUTPUT = {
+  type: 'json' as const,
+  defaultName: 'foundRow',
+  mock: { name: 'Coffee', price: 9 },
+};
 
 const createTable = defineAction({
-  type: 'createTable', icon: 'table',
+  type: 'createTable',
+  icon: 'table',
   params: { columnNames: NAME_LIST_PARAM, rows: defineTableParam({ defaultValue: [] }) },
   output: TABLE_OUTPUT,
   suggestedNextTypes: ['addTableRow'],
@@ -27,19 +65,38 @@ const createTable = defineAction({
   executeStep({ columnNames, rows }) {
     assertDistinctColumns(columnNames);
     const allNames = [...new Set([...columnNames, ...getColumnNames(rows)])];
-    return declareTable(allNames, rows.map((row) => createRow(allNames, (name) => getCell(row, name))));
+    return declareTable(
+      allNames,
+      rows.map((row) => createRow(allNames, (name) => getCell(row, name))),
+    );
   },
 });
 
 const addTableRow = defineAction({
-  type: 'addTableRow', icon: 'between-horizontal-end',
+  type: 'addTableRow',
+  icon: 'between-horizontal-end',
   params: {
     variableName: defineVariableNameParam({ access: 'upsert', labelKey: 'data.tableVariable' }),
     cells: defineKeyValueParam(),
-    placement: defineChoiceParam({ options: ['end', 'start', 'position'], optionKeyPrefix: 'data.placement', labelKey: 'data.placement', isAdvanced: true }),
-    position: { ...ROW_POSITION_PARAM, isAdvanced: true, isVisible: ({ placement }) => placement === 'position' },
+    placement: defineChoiceParam({
+      options: ['end', 'start', 'position'],
+      optionKeyPrefix: 'data.placement',
+      labelKey: 'data.placement',
+      isAdvanced: true,
+    }),
+    position: {
+      ...ROW_POSITION_PARAM,
+      isAdvanced: true,
+      isVisible: ({ placement }) => placement === 'position',
+    },
   },
-  example: { variableName: 'table', cells: [{ key: 'name', value: 'Juice' }, { key: 'price', value: 3 }] },
+  example: {
+    variableName: 'table',
+    cells: [
+      { key: 'name', value: 'Juice' },
+      { key: 'price', value: 3 },
+    ],
+  },
   executeStep({ variableName, cells, placement, position }, { variables }) {
     if (variables.findValue(variableName) === undefined) {
       variables.setValue(variableName, declareTable([], []));
@@ -49,50 +106,79 @@ const addTableRow = defineAction({
     const columnNames = [...new Set([...knownNames, ...cells.map(([name]) => name)])];
     const values: ValueObject = Object.fromEntries(cells);
     const index = placement === 'position' ? getArrayIndex(position, table.length + 1) : 0;
-    variables.mutateValue(variableName, createRow(columnNames, (name) => getCell(values, name)), (_table, row) => {
-      table.splice(placement === 'end' ? table.length : index, 0, row);
-      // A new column is filled in once, so that `{{row.name}}` works on the earlier rows too.
-      for (const name of columnNames.slice(knownNames.length)) {
-        table.forEach((otherRow) => setField(otherRow, name, getCell(otherRow, name)));
-      }
-      declareTable(columnNames, table);
-    });
+    variables.mutateValue(
+      variableName,
+      createRow(columnNames, (name) => getCell(values, name)),
+      (_table, row) => {
+        table.splice(placement === 'end' ? table.length : index, 0, row);
+        // A new column is filled in once, so that `{{row.name}}` works on the earlier rows too.
+        for (const name of columnNames.slice(knownNames.length)) {
+          table.forEach((otherRow) => setField(otherRow, name, getCell(otherRow, name)));
+        }
+        declareTable(columnNames, table);
+      },
+    );
   },
 });
 
 const updateTableRows = defineAction({
-  type: 'updateTableRows', icon: 'table-properties',
+  type: 'updateTableRows',
+  icon: 'table-properties',
   params: {
     variableName: TABLE_NAME_PARAM,
     ...ROW_CONDITION_PARAMS,
     changes: defineRowsParam({
-      fields: { columnName: COLUMN_PARAM, value: defineDeferredValueParam({ localNames: ROW_NAMES, defaultValue: '', labelKey: 'data.value' }) },
+      fields: {
+        columnName: COLUMN_PARAM,
+        value: defineDeferredValueParam({
+          localNames: ROW_NAMES,
+          defaultValue: '',
+          labelKey: 'data.value',
+        }),
+      },
       minRowCount: 1,
     }),
   },
   output: { type: 'number', defaultName: 'updatedCount', mock: 1 },
-  example: { variableName: 'table', conditions: EXAMPLE_CONDITIONS, changes: [{ columnName: 'price', value: '{{row.price - 1}}' }] },
+  example: {
+    variableName: 'table',
+    conditions: EXAMPLE_CONDITIONS,
+    changes: [{ columnName: 'price', value: '{{row.price - 1}}' }],
+  },
   executeStep({ variableName, changes, ...filter }, { variables }) {
     const table = getTableVariable(variables, variableName);
-    assertColumns(table, changes.map(({ columnName }) => columnName));
+    assertColumns(
+      table,
+      changes.map(({ columnName }) => columnName),
+    );
     const isMatch = createRowTest(filter);
     const guardSize = createSizeGuard();
     // Every value is computed before the first write, so a failure leaves the table unchanged.
-    const matches = table.flatMap((row, index) => (isMatch(row, index) ? [{ row, index: index + 1 }] : []));
+    const matches = table.flatMap((row, index) =>
+      isMatch(row, index) ? [{ row, index: index + 1 }] : [],
+    );
     const newValues = matches.map((match) => changes.map(({ value }) => guardSize(value(match))));
     variables.mutateValue(variableName, newValues, (_table, copies) =>
       matches.forEach(({ row }, matchIndex) =>
-        changes.forEach(({ columnName }, changeIndex) => setField(row, columnName, copies[matchIndex]![changeIndex] ?? null))));
+        changes.forEach(({ columnName }, changeIndex) =>
+          setField(row, columnName, copies[matchIndex]![changeIndex] ?? null),
+        ),
+      ),
+    );
     return matches.length;
   },
 });
 
 const deleteTableRows = defineAction({
-  type: 'deleteTableRows', icon: 'list-x',
+  type: 'deleteTableRows',
+  icon: 'list-x',
   params: {
     variableName: TABLE_NAME_PARAM,
     mode: defineChoiceParam({ options: ['conditions', 'position', 'all'] }),
-    conditions: { ...ROW_CONDITION_PARAMS.conditions, isVisible: ({ mode }) => mode === 'conditions' },
+    conditions: {
+      ...ROW_CONDITION_PARAMS.conditions,
+      isVisible: ({ mode }) => mode === 'conditions',
+    },
     matchMode: ROW_CONDITION_PARAMS.matchMode,
     position: { ...ROW_POSITION_PARAM, isVisible: ({ mode }) => mode === 'position' },
   },
@@ -106,37 +192,56 @@ const deleteTableRows = defineAction({
       throw createRowNotFoundError(table, position);
     }
     const isMatch = createRowTest(filter);
-    const keptRows = mode === 'conditions' ? table.filter((row, index) => !isMatch(row, index)) : [];
+    const keptRows =
+      mode === 'conditions' ? table.filter((row, index) => !isMatch(row, index)) : [];
     return variables.mutateValue(variableName, null, () => {
       declareTable(columnNames, table);
-      return mode === 'position' ? table.splice(getArrayIndex(position, table.length), 1).length : replaceItems(table, keptRows);
+      return mode === 'position'
+        ? table.splice(getArrayIndex(position, table.length), 1).length
+        : replaceItems(table, keptRows);
     });
   },
 });
 
 const getTableRow = defineAction({
-  type: 'getTableRow', icon: 'rows-3',
+  type: 'getTableRow',
+  icon: 'rows-3',
   params: { table: INDEXED_TABLE_PARAM, position: ROW_POSITION_PARAM, ...FALLBACK_PARAMS },
   output: ROW_OUTPUT,
   example: { table: EXAMPLE_TABLE, position: 2 },
-  executeStep: ({ table, position, ...fallback }) => findRow(table, position) ?? resolveFallback(fallback, createRowNotFoundError(table, position)),
+  executeStep: ({ table, position, ...fallback }) =>
+    findRow(table, position) ?? resolveFallback(fallback, createRowNotFoundError(table, position)),
 });
 
 const getTableCell = defineAction({
-  type: 'getTableCell', icon: 'grid-2x2',
-  params: { table: INDEXED_TABLE_PARAM, position: ROW_POSITION_PARAM, columnName: COLUMN_PARAM, ...FALLBACK_PARAMS },
+  type: 'getTableCell',
+  icon: 'grid-2x2',
+  params: {
+    table: INDEXED_TABLE_PARAM,
+    position: ROW_POSITION_PARAM,
+    columnName: COLUMN_PARAM,
+    ...FALLBACK_PARAMS,
+  },
   output: { type: 'any', defaultName: 'cell', mock: 9 },
   example: { table: EXAMPLE_TABLE, position: 2, columnName: 'price' },
   executeStep({ table, position, columnName, ...fallback }) {
     assertColumns(table, [columnName]);
     const row = findRow(table, position);
-    return row ? getCell(row, columnName) : resolveFallback(fallback, createRowNotFoundError(table, position));
+    return row
+      ? getCell(row, columnName)
+      : resolveFallback(fallback, createRowNotFoundError(table, position));
   },
 });
 
 const setTableCell = defineAction({
-  type: 'setTableCell', icon: 'square-pen',
-  params: { variableName: TABLE_NAME_PARAM, position: ROW_POSITION_PARAM, columnName: COLUMN_PARAM, value: VALUE_PARAM },
+  type: 'setTableCell',
+  icon: 'square-pen',
+  params: {
+    variableName: TABLE_NAME_PARAM,
+    position: ROW_POSITION_PARAM,
+    columnName: COLUMN_PARAM,
+    value: VALUE_PARAM,
+  },
   example: { variableName: 'table', position: 1, columnName: 'price', value: 5 },
   executeStep({ variableName, position, columnName, value }, { variables }) {
     const table = getTableVariable(variables, variableName);
@@ -150,20 +255,31 @@ const setTableCell = defineAction({
 });
 
 const getTableColumn = defineAction({
-  type: 'getTableColumn', icon: 'columns-3',
-  params: { table: TABLE_PARAM, columnName: COLUMN_PARAM, areEmptyCellsSkipped: defineBooleanParam({ isAdvanced: true }) },
+  type: 'getTableColumn',
+  icon: 'columns-3',
+  params: {
+    table: TABLE_PARAM,
+    columnName: COLUMN_PARAM,
+    areEmptyCellsSkipped: defineBooleanParam({ isAdvanced: true }),
+  },
   output: { type: 'list', defaultName: 'column', mock: [4, 9] },
   suggestedNextTypes: ['calculateStatistics', 'joinText'],
   example: { table: EXAMPLE_TABLE, columnName: 'price' },
   executeStep({ table, columnName, areEmptyCellsSkipped }) {
     assertColumns(table, [columnName]);
-    return table.map((row) => getCell(row, columnName)).filter((cell) => !areEmptyCellsSkipped || !isEmptyValue(cell));
+    return table
+      .map((row) => getCell(row, columnName))
+      .filter((cell) => !areEmptyCellsSkipped || !isEmptyValue(cell));
   },
 });
 
 const getTableSize = defineAction({
-  type: 'getTableSize', icon: 'ruler',
-  params: { table: INDEXED_TABLE_PARAM, result: defineChoiceParam({ options: ['rowCount', 'columnCount', 'columnNames'] }) },
+  type: 'getTableSize',
+  icon: 'ruler',
+  params: {
+    table: INDEXED_TABLE_PARAM,
+    result: defineChoiceParam({ options: ['rowCount', 'columnCount', 'columnNames'] }),
+  },
   output: { type: 'any', defaultName: 'tableSize', mock: 2 },
   example: { table: EXAMPLE_TABLE },
   executeStep({ table, result }) {
@@ -175,7 +291,8 @@ const getTableSize = defineAction({
 });
 
 const findTableRow = defineAction({
-  type: 'findTableRow', icon: 'search',
+  type: 'findTableRow',
+  icon: 'search',
   params: {
     table: INDEXED_TABLE_PARAM,
     ...ROW_CONDITION_PARAMS,
@@ -202,5 +319,14 @@ const findTableRow = defineAction({
 });
 
 export const tableRowActions = defineGroup('variables', 'tables', [
-  createTable, addTableRow, findTableRow, updateTableRows, deleteTableRows, getTableRow, getTableCell, setTableCell, getTableColumn, getTableSize,
+  createTable,
+  addTableRow,
+  findTableRow,
+  updateTableRows,
+  deleteTableRows,
+  getTableRow,
+  getTableCell,
+  setTableCell,
+  getTableColumn,
+  getTableSize,
 ]);

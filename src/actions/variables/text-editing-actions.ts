@@ -1,28 +1,58 @@
 import { deburr } from 'es-toolkit';
 import { convertToText } from '../../macro/values/conversion';
 import { defineAction, defineGroup } from '../define-action';
-import { defineBooleanParam, defineChoiceParam, defineNumberParam, defineTextParam, makeOptional } from '../params';
+import {
+  defineBooleanParam,
+  defineChoiceParam,
+  defineNumberParam,
+  defineTextParam,
+  makeOptional,
+} from '../params';
 import { splitCharacters, splitLines, splitWords } from './characters';
-import { IGNORE_CASE_PARAM, LIST_PARAM, RANGE_PARAMS, SEARCH_TEXT_PARAM, sliceRange, TEXT_PARAM } from './data-params';
+import {
+  IGNORE_CASE_PARAM,
+  LIST_PARAM,
+  RANGE_PARAMS,
+  SEARCH_TEXT_PARAM,
+  sliceRange,
+  TEXT_PARAM,
+} from './data-params';
 import { assertSize } from './iteration';
 import { compileLiteralSearch } from './literal-search';
 
-const SEPARATORS = { comma: ',', commaSpace: ', ', lineBreak: '\n', space: ' ', semicolon: ';', tab: '\t', none: '' };
+const SEPARATORS = {
+  comma: ',',
+  commaSpace: ', ',
+  lineBreak: '\n',
+  space: ' ',
+  semicolon: ';',
+  tab: '\t',
+  none: '',
+};
 const CUSTOM_SEPARATOR_PARAM = defineTextParam({
-  defaultValue: '', labelKey: 'data.customSeparator', isVisible: ({ separator }) => separator === 'custom',
+  defaultValue: '',
+  labelKey: 'data.customSeparator',
+  isVisible: ({ separator }) => separator === 'custom',
 });
 const SEPARATOR_TEXTS = { optionKeyPrefix: 'data.separator', labelKey: 'data.separator' } as const;
 const LENGTH_PARAM = defineNumberParam({ min: 1, isInteger: true, labelKey: 'data.length' });
 const TEXT_OUTPUT = { type: 'text', defaultName: 'text', mock: 'Hello' } as const;
 
 const splitText = defineAction({
-  type: 'splitText', icon: 'split',
+  type: 'splitText',
+  icon: 'split',
   params: {
     text: TEXT_PARAM,
-    separator: defineChoiceParam({ options: ['comma', 'lineBreak', 'space', 'semicolon', 'tab', 'none', 'custom'], ...SEPARATOR_TEXTS }),
+    separator: defineChoiceParam({
+      options: ['comma', 'lineBreak', 'space', 'semicolon', 'tab', 'none', 'custom'],
+      ...SEPARATOR_TEXTS,
+    }),
     customSeparator: CUSTOM_SEPARATOR_PARAM,
     isTrimmed: defineBooleanParam({ defaultValue: true, isAdvanced: true }),
-    areEmptyPartsRemoved: defineBooleanParam({ isAdvanced: true, labelKey: 'data.areEmptyPartsRemoved' }),
+    areEmptyPartsRemoved: defineBooleanParam({
+      isAdvanced: true,
+      labelKey: 'data.areEmptyPartsRemoved',
+    }),
   },
   output: { type: 'list', defaultName: 'parts', mock: ['milk', 'eggs'] },
   suggestedNextTypes: ['getListItem', 'filterList'],
@@ -42,12 +72,19 @@ const splitText = defineAction({
 });
 
 const joinText = defineAction({
-  type: 'joinText', icon: 'merge',
+  type: 'joinText',
+  icon: 'merge',
   params: {
     list: LIST_PARAM,
-    separator: defineChoiceParam({ options: ['commaSpace', 'lineBreak', 'space', 'comma', 'semicolon', 'tab', 'none', 'custom'], ...SEPARATOR_TEXTS }),
+    separator: defineChoiceParam({
+      options: ['commaSpace', 'lineBreak', 'space', 'comma', 'semicolon', 'tab', 'none', 'custom'],
+      ...SEPARATOR_TEXTS,
+    }),
     customSeparator: CUSTOM_SEPARATOR_PARAM,
-    areEmptyPartsRemoved: defineBooleanParam({ isAdvanced: true, labelKey: 'data.areEmptyPartsRemoved' }),
+    areEmptyPartsRemoved: defineBooleanParam({
+      isAdvanced: true,
+      labelKey: 'data.areEmptyPartsRemoved',
+    }),
   },
   output: TEXT_OUTPUT,
   example: { list: ['milk', 'eggs'] },
@@ -60,11 +97,16 @@ const joinText = defineAction({
 });
 
 const replaceText = defineAction({
-  type: 'replaceText', icon: 'replace-all',
+  type: 'replaceText',
+  icon: 'replace-all',
   params: {
     text: TEXT_PARAM,
     searchText: SEARCH_TEXT_PARAM,
-    replacement: defineTextParam({ defaultValue: '', isMultiline: true, labelKey: 'data.replacement' }),
+    replacement: defineTextParam({
+      defaultValue: '',
+      isMultiline: true,
+      labelKey: 'data.replacement',
+    }),
     isFirstOnly: defineBooleanParam({ isAdvanced: true, labelKey: 'data.isFirstOnly' }),
     ignoreCase: IGNORE_CASE_PARAM,
   },
@@ -73,27 +115,37 @@ const replaceText = defineAction({
   executeStep({ text, searchText, replacement, isFirstOnly, ignoreCase }) {
     const pattern = compileLiteralSearch(searchText, ignoreCase);
     let size = text.length;
-    return text.replace(isFirstOnly ? new RegExp(pattern.source, pattern.flags.replace('g', '')) : pattern, (match) => {
-      size += replacement.length - match.length;
-      assertSize(size);
-      return replacement;
-    });
+    return text.replace(
+      isFirstOnly ? new RegExp(pattern.source, pattern.flags.replace('g', '')) : pattern,
+      (match) => {
+        size += replacement.length - match.length;
+        assertSize(size);
+        return replacement;
+      },
+    );
   },
 });
 
 const sliceText = defineAction({
-  type: 'sliceText', icon: 'scissors',
+  type: 'sliceText',
+  icon: 'scissors',
   params: { text: TEXT_PARAM, ...RANGE_PARAMS },
   output: TEXT_OUTPUT,
   example: { text: 'Hello world', startPosition: 1, endPosition: 5 },
-  executeStep: async ({ text, ...range }, { clock }) => sliceRange(await splitCharacters(text, clock), range).join(''),
+  executeStep: async ({ text, ...range }, { clock }) =>
+    sliceRange(await splitCharacters(text, clock), range).join(''),
 });
 
 const trimText = defineAction({
-  type: 'trimText', icon: 'fold-horizontal',
+  type: 'trimText',
+  icon: 'chevrons-right-left',
   params: {
     text: TEXT_PARAM,
-    side: defineChoiceParam({ options: ['both', 'start', 'end'], optionKeyPrefix: 'data.side', labelKey: 'data.side' }),
+    side: defineChoiceParam({
+      options: ['both', 'start', 'end'],
+      optionKeyPrefix: 'data.side',
+      labelKey: 'data.side',
+    }),
     characters: makeOptional(defineTextParam({ isAdvanced: true })),
   },
   output: TEXT_OUTPUT,
@@ -113,12 +165,17 @@ const trimText = defineAction({
 });
 
 const padText = defineAction({
-  type: 'padText', icon: 'unfold-horizontal',
+  type: 'padText',
+  icon: 'ruler',
   params: {
     text: TEXT_PARAM,
     length: LENGTH_PARAM,
     padding: defineTextParam({ defaultValue: '0' }),
-    side: defineChoiceParam({ options: ['start', 'end', 'both'], optionKeyPrefix: 'data.side', labelKey: 'data.side' }),
+    side: defineChoiceParam({
+      options: ['start', 'end', 'both'],
+      optionKeyPrefix: 'data.side',
+      labelKey: 'data.side',
+    }),
   },
   output: { ...TEXT_OUTPUT, mock: '007' },
   example: { text: '7', length: 3 },
@@ -127,14 +184,16 @@ const padText = defineAction({
     const missingCount = Math.max(0, length - (await splitCharacters(text, clock)).length);
     assertSize((missingCount * unit.join('').length) / unit.length);
     const createPadding = (count: number): string =>
-      unit.join('').repeat(Math.floor(count / unit.length)) + unit.slice(0, count % unit.length).join('');
+      unit.join('').repeat(Math.floor(count / unit.length)) +
+      unit.slice(0, count % unit.length).join('');
     const startCount = { start: missingCount, end: 0, both: Math.floor(missingCount / 2) }[side];
     return createPadding(startCount) + text + createPadding(missingCount - startCount);
   },
 });
 
 const truncateText = defineAction({
-  type: 'truncateText', icon: 'ellipsis',
+  type: 'truncateText',
+  icon: 'ellipsis',
   params: {
     text: TEXT_PARAM,
     length: LENGTH_PARAM,
@@ -153,12 +212,22 @@ const truncateText = defineAction({
       return characters.slice(0, length).join('');
     }
     const spaceIndex = areWordsKept ? characters.lastIndexOf(' ', keptCount) : -1;
-    return characters.slice(0, spaceIndex > 0 ? spaceIndex : keptCount).join('').trimEnd() + ending;
+    return (
+      characters
+        .slice(0, spaceIndex > 0 ? spaceIndex : keptCount)
+        .join('')
+        .trimEnd() + ending
+    );
   },
 });
 
 function listIdentifierWords(text: string): string[] {
-  return text.replace(/([\p{Ll}\d])(\p{Lu})/gu, '$1 $2').toLowerCase().match(/[\p{L}\p{M}\d]+/gu) ?? [];
+  return (
+    text
+      .replace(/([\p{Ll}\d])(\p{Lu})/gu, '$1 $2')
+      .toLowerCase()
+      .match(/[\p{L}\p{M}\d]+/gu) ?? []
+  );
 }
 
 function capitalizeWord(word: string): string {
@@ -169,36 +238,63 @@ const CASE_CONVERTERS = {
   upper: (text) => text.toUpperCase(),
   lower: (text) => text.toLowerCase(),
   title: (text) => text.toLowerCase().replace(/[^\s-]+/g, capitalizeWord),
-  sentence: (text) => text.toLowerCase().split(/([.!?]\s|\n)/).map(capitalizeWord).join(''),
-  camel: (text) => listIdentifierWords(text).map((word, index) => (index === 0 ? word : capitalizeWord(word))).join(''),
+  sentence: (text) =>
+    text
+      .toLowerCase()
+      .split(/([.!?]\s|\n)/)
+      .map(capitalizeWord)
+      .join(''),
+  camel: (text) =>
+    listIdentifierWords(text)
+      .map((word, index) => (index === 0 ? word : capitalizeWord(word)))
+      .join(''),
   snake: (text) => listIdentifierWords(text).join('_'),
   kebab: (text) => listIdentifierWords(text).join('-'),
 } satisfies Record<string, (text: string) => string>;
 
 const changeTextCase = defineAction({
-  type: 'changeTextCase', icon: 'case-sensitive',
-  params: { text: TEXT_PARAM, textCase: defineChoiceParam({ options: ['upper', 'lower', 'title', 'sentence', 'camel', 'snake', 'kebab'] }) },
+  type: 'changeTextCase',
+  icon: 'case-sensitive',
+  params: {
+    text: TEXT_PARAM,
+    textCase: defineChoiceParam({
+      options: ['upper', 'lower', 'title', 'sentence', 'camel', 'snake', 'kebab'],
+    }),
+  },
   output: { ...TEXT_OUTPUT, mock: 'HELLO' },
   example: { text: 'hello world', textCase: 'title' },
   executeStep: ({ text, textCase }) => CASE_CONVERTERS[textCase](text),
 });
 
 const normalizeText = defineAction({
-  type: 'normalizeText', icon: 'remove-formatting',
+  type: 'normalizeText',
+  icon: 'remove-formatting',
   params: {
     text: TEXT_PARAM,
     whitespace: defineChoiceParam({ options: ['keepLines', 'oneLine', 'remove', 'keep'] }),
     areAccentsRemoved: defineBooleanParam(),
-    unicodeForm: defineChoiceParam({ options: ['NFC', 'NFKC', 'NFD', 'NFKD'], isVerbatim: true, isAdvanced: true }),
+    unicodeForm: defineChoiceParam({
+      options: ['NFC', 'NFKC', 'NFD', 'NFKD'],
+      isVerbatim: true,
+      isAdvanced: true,
+    }),
   },
   output: TEXT_OUTPUT,
   example: { text: 'Café   au  lait', areAccentsRemoved: true },
   executeStep({ text, whitespace, areAccentsRemoved, unicodeForm }) {
-    const visibleText = text.replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g, '').normalize('NFC');
+    const visibleText = text
+      .replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g, '')
+      .normalize('NFC');
     // Only Latin letters lose their accents: й and ї are letters of their own.
-    const plainText = areAccentsRemoved ? visibleText.replace(/[\u00C0-\u024F\u1E00-\u1EFF]+/g, deburr) : visibleText;
+    const plainText = areAccentsRemoved
+      ? visibleText.replace(/[\u00C0-\u024F\u1E00-\u1EFF]+/g, deburr)
+      : visibleText;
     const formatWhitespace = {
-      keepLines: () => splitLines(plainText).map((line) => splitWords(line).join(' ')).filter(Boolean).join('\n'),
+      keepLines: () =>
+        splitLines(plainText)
+          .map((line) => splitWords(line).join(' '))
+          .filter(Boolean)
+          .join('\n'),
       oneLine: () => splitWords(plainText).join(' '),
       remove: () => splitWords(plainText).join(''),
       keep: () => plainText,
@@ -207,32 +303,57 @@ const normalizeText = defineAction({
   },
 });
 
-const ALPHABET_PARAM = defineChoiceParam({ options: ['any', 'ukrainian'], optionKeyPrefix: 'data.alphabet', labelKey: 'data.alphabet' });
+const ALPHABET_PARAM = defineChoiceParam({
+  options: ['any', 'ukrainian'],
+  optionKeyPrefix: 'data.alphabet',
+  labelKey: 'data.alphabet',
+});
 
 const transliterateText = defineAction({
-  type: 'transliterateText', icon: 'languages',
+  type: 'transliterateText',
+  icon: 'languages',
   params: { text: TEXT_PARAM, alphabet: ALPHABET_PARAM },
   output: { ...TEXT_OUTPUT, mock: 'Privet' },
   example: { text: 'Привет' },
-  executeStep: async ({ text, alphabet }) => (await import('./transliteration')).transliterate(text, alphabet),
+  executeStep: async ({ text, alphabet }) =>
+    (await import('./transliteration')).transliterate(text, alphabet),
 });
 
 const slugifyText = defineAction({
-  type: 'slugifyText', icon: 'link-2',
+  type: 'slugifyText',
+  icon: 'link',
   params: {
     text: TEXT_PARAM,
-    separator: defineChoiceParam({ options: ['-', '_', '.'], isVerbatim: true, labelKey: 'data.separator' }),
+    separator: defineChoiceParam({
+      options: ['-', '_', '.'],
+      isVerbatim: true,
+      labelKey: 'data.separator',
+    }),
     alphabet: { ...ALPHABET_PARAM, isAdvanced: true },
   },
   output: { type: 'text', defaultName: 'slug', mock: 'weekly-report' },
   example: { text: 'Weekly report: März' },
   async executeStep({ text, separator, alphabet }) {
     const latinText = (await import('./transliteration')).transliterate(text, alphabet);
-    return (latinText.toLowerCase().replace(/'/g, '').match(/[a-z\d]+/g) ?? []).join(separator);
+    return (
+      latinText
+        .toLowerCase()
+        .replace(/'/g, '')
+        .match(/[a-z\d]+/g) ?? []
+    ).join(separator);
   },
 });
 
 export const textEditingActions = defineGroup('variables', 'text', [
-  splitText, joinText, replaceText, sliceText, trimText, padText, truncateText, changeTextCase,
-  normalizeText, transliterateText, slugifyText,
+  splitText,
+  joinText,
+  replaceText,
+  sliceText,
+  trimText,
+  padText,
+  truncateText,
+  changeTextCase,
+  normalizeText,
+  transliterateText,
+  slugifyText,
 ]);

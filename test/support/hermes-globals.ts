@@ -1,0 +1,17 @@
+// A Jest setup file: action tests run without the globals that Hermes lacks, and with the app's
+// polyfills. WebAssembly, Buffer, ReadableStream and crypto stay, because the stand-ins need them.
+import path from 'node:path';
+
+const MISSING_MEMBERS: [owner: object, names: string[]][] = [
+  [globalThis, ['TextDecoder', 'structuredClone', 'Iterator']],
+  [Array.prototype, ['toSorted']],
+  [Object, ['groupBy']],
+  [Intl, ['PluralRules', 'RelativeTimeFormat', 'Segmenter', 'ListFormat', 'DisplayNames']],
+];
+
+if (expect.getState().testPath?.includes(path.join('src', 'actions', path.sep))) {
+  for (const [owner, names] of MISSING_MEMBERS) {
+    names.forEach((name) => Reflect.deleteProperty(owner, name));
+  }
+  jest.requireActual('../../src/native/language-polyfills');
+}
