@@ -7,6 +7,9 @@ module.exports = {
       testEnvironment: 'node',
       roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
       testMatch: ['**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/hermes-globals.ts'],
+      // The package has an `import` export only, which Jest's CommonJS resolver cannot find.
+      moduleNameMapper: { '^convert$': '<rootDir>/node_modules/convert/dist/index.cjs' },
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/browser/'],
       transform: { '\\.(ts|m?js)$': swcTransform },
       // Most libraries ship ES modules only. The excluded ones are large CommonJS builds.
