@@ -16,8 +16,10 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { getErrorMessage } from '../../i18n/user-error';
 import type { ImportPlan } from '../../library/macro-import';
+import type { Macro } from '../../macro/macro';
 import type { RouteProps } from '../../navigation/route-types';
 import { MacroReview } from './MacroReview';
+import { StepsSheet } from './StepsSheet';
 import { useFileTransfer } from './useFileTransfer';
 
 function GlobalsReview({ plan }: { plan: ImportPlan }): JSX.Element | null {
@@ -69,6 +71,7 @@ export function ImportScreen({ navigation, route: { params } }: RouteProps<'Impo
   const translate = useTranslate();
   const { library } = useRuntime();
   const { importFile } = useFileTransfer();
+  const [openMacro, setOpenMacro] = useState<Macro | null>(null);
   const {
     data: plan,
     error,
@@ -115,12 +118,13 @@ export function ImportScreen({ navigation, route: { params } }: RouteProps<'Impo
       <ScreenList
         data={plan.macros}
         keyExtractor={({ macro }) => macro.id}
-        renderItem={({ item }) => <MacroReview {...item} />}
+        renderItem={({ item }) => <MacroReview {...item} onShowSteps={() => setOpenMacro(item.macro)} />}
         ListHeaderComponent={
           <Notice tone="info" icon="shield-check" message={translate('import.arrivesOff')} />
         }
         ListFooterComponent={<GlobalsReview plan={plan} />}
       />
+{openMacro && <StepsSheet macro={openMacro} onClose={() => setOpenMacro(null)} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type JSX } from 'react';
+import { useMemo, type JSX } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
@@ -10,7 +10,6 @@ import { useTranslate } from '../../hooks/useTranslate';
 import { listCapabilities, type CapabilityType } from '../../library/macro-capabilities';
 import type { PlannedMacro } from '../../library/macro-import';
 import type { ColorToken, IconName } from '../../theme/tokens';
-import { StepsSheet } from './StepsSheet';
 
 const MAX_WARNING_COUNT = 5;
 
@@ -56,18 +55,20 @@ function Finding({ icon, color, title, detail }: FindingProps): JSX.Element {
   );
 }
 
+export interface MacroReviewProps extends PlannedMacro {
+  onShowSteps: () => void;
+}
+
 /** One macro of an import: its warnings and what it can do. */
-export function MacroReview({ macro, warnings }: PlannedMacro): JSX.Element {
+export function MacroReview({ macro, warnings, onShowSteps }: MacroReviewProps): JSX.Element {
   const translate = useTranslate();
   const { registry } = useRuntime();
-  const [isShowingSteps, setIsShowingSteps] = useState(false);
   const capabilities = useMemo(() => listCapabilities(registry, macro), [registry, macro]);
   const counts = [
     translate('macros.stepCount', { count: macro.graph.steps.length }),
     macro.triggers.length > 0 && translate('macros.triggerCount', { count: macro.triggers.length }),
   ];
   return (
-    <>
       <RowGroup>
         <ListRow
           leading={<IconTile icon={macro.icon} color={macro.color} size="large" />}
@@ -119,11 +120,9 @@ export function MacroReview({ macro, warnings }: PlannedMacro): JSX.Element {
             title={translate('import.showSteps')}
             titleColor="link"
             hasChevron
-            onPress={() => setIsShowingSteps(true)}
+            onPress={onShowSteps}
           />
         )}
       </RowGroup>
-      {isShowingSteps && <StepsSheet macro={macro} onClose={() => setIsShowingSteps(false)} />}
-    </>
   );
 }

@@ -5,7 +5,7 @@ import { StepSentence } from '../../components/StepSentence';
 import { Text } from '../../components/Text';
 import { VariableChip } from '../../components/VariableChip';
 import { useTranslate } from '../../hooks/useTranslate';
-import { formatDuration, formatNumber, formatTime } from '../../i18n/format';
+import { formatDuration, formatTime } from '../../i18n/format';
 import type { LogRow } from '../../library/log-rows';
 import type { RunStepLog } from '../../macro/run';
 import { StatusIcon } from './StatusIcon';
@@ -135,7 +135,7 @@ export function LogRowContent({
         >
           <Text color={row.hasFailure ? 'danger' : 'muted'}>
             {translate(row.hasFailure ? 'logs.iterationWithError' : 'logs.iteration', {
-              position: formatNumber(row.iterationIndex),
+              position: row.iterationIndex,
             })}
           </Text>
         </RowFrame>

@@ -14,7 +14,7 @@ export function StatusIcon({ status, size = 20 }: StatusIconProps): JSX.Element 
   const { colors } = useTheme();
   const { icon, tone } = STATUS_STYLES[status];
   return status === 'running' ? (
-    <ActivityIndicator aria-hidden size={size} color={colors.link} />
+    <ActivityIndicator aria-hidden size={size} color={colors.link} style={{ height: size }} />
   ) : (
     <Icon name={icon} color={TONES[tone].color} size={size} />
   );
