@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import fc from 'fast-check';
 import { buildStep, createTestRuntime } from '../../test/support/test-runtime';
+import { defineChoiceParam } from '../actions/params/choice-params';
 import { defineRowsParam } from '../actions/params/row-params';
 import { defineSecretParam } from '../actions/params/text-params';
 import { createTable, getDeclaredColumnNames } from '../macro/values/table';
@@ -227,6 +228,11 @@ describe('no secret is exported', () => {
   test('from a global variable', async () => {
     runtime.globals.store.setValue('apiKey', 'hunter2');
     expect((await runtime.library.exportBackup()).text).not.toContain('hunter2');
+  });
+
+  test('but a choice that is named like a credential is kept', async () => {
+    registerAction('signIn', { params: { auth: defineChoiceParam({ options: ['basic'] }) } });
+    expect((await exportSteps([buildStep('signIn', { auth: 'basic' })])).redactedNames).toEqual([]);
   });
 
   test('but a reference to a saved secret is kept', async () => {

@@ -1,4 +1,4 @@
-import { omitBy } from 'es-toolkit';
+import { omitBy, pickBy } from 'es-toolkit';
 import type { ActionRegistry } from '../engine/action-definition';
 import type { MacroWithTriggers } from '../macro/file-format/macro-file';
 import {
@@ -16,6 +16,8 @@ import { listStrings, mapStepParams } from './param-traversal';
 const NAME_FIELDS = ['key', 'name', 'variableName'];
 const TARGET_FIELDS = ['selector', 'element', 'field', 'label', 'target'];
 const CONTENT_FIELDS = ['value', 'text'];
+/** A parameter of these kinds holds no credential, even when it is named like one. */
+const NON_SECRET_KINDS = ['choice', 'multiChoice', 'boolean', 'variableName', 'macro', 'path'];
 const TYPING_ACTION = /^(type|append|paste|set)\w*Text$/;
 
 /** A keystore alias would give the step the credentials of the phone that imports it. */
@@ -91,7 +93,9 @@ export function removeSecretsFromMacro(
     );
     const isContentSecret =
       hasSecretContent(params) || isTypingAfterPasswordTap(step, allSteps[index - 1]);
-    return { ...step, params: removeSecretsFromObject(params, isContentSecret) };
+    const definitions = registry.get(step.actionType)?.params ?? {};
+    const keptParams = pickBy(params, (_stored, name) => NON_SECRET_KINDS.includes(definitions[name]?.kind ?? ''));
+    return { ...step, params: { ...removeSecretsFromObject(params, isContentSecret), ...keptParams } };
   });
   const triggers = macro.triggers.map((trigger) => {
     const config = removeSecretsFromObject(removeAliases(trigger.config));

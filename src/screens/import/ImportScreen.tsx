@@ -118,13 +118,15 @@ export function ImportScreen({ navigation, route: { params } }: RouteProps<'Impo
       <ScreenList
         data={plan.macros}
         keyExtractor={({ macro }) => macro.id}
-        renderItem={({ item }) => <MacroReview {...item} onShowSteps={() => setOpenMacro(item.macro)} />}
+        renderItem={({ item }) => (
+          <MacroReview {...item} onShowSteps={() => setOpenMacro(item.macro)} />
+        )}
         ListHeaderComponent={
           <Notice tone="info" icon="shield-check" message={translate('import.arrivesOff')} />
         }
         ListFooterComponent={<GlobalsReview plan={plan} />}
       />
-{openMacro && <StepsSheet macro={openMacro} onClose={() => setOpenMacro(null)} />}
+      {openMacro && <StepsSheet macro={openMacro} onClose={() => setOpenMacro(null)} />}
     </Screen>
   );
 }

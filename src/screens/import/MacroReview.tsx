@@ -69,60 +69,56 @@ export function MacroReview({ macro, warnings, onShowSteps }: MacroReviewProps):
     macro.triggers.length > 0 && translate('macros.triggerCount', { count: macro.triggers.length }),
   ];
   return (
-      <RowGroup>
-        <ListRow
-          leading={<IconTile icon={macro.icon} color={macro.color} size="large" />}
-          title={macro.name}
-          subtitle={counts.filter(Boolean).join(' · ')}
-        />
-        {warnings.length > 0 && (
-          <RowContent className="bg-warning/10">
-            {warnings.slice(0, MAX_WARNING_COUNT).map((warning) => (
-              <Finding
-                key={warning}
-                icon="triangle-exclamation-point"
-                color="warning"
-                detail={warning}
-              />
-            ))}
-            {warnings.length > MAX_WARNING_COUNT && (
-              <Text variant="caption" color="warning" className="ml-8">
-                {translate('import.more', { count: warnings.length - MAX_WARNING_COUNT })}
-              </Text>
-            )}
-          </RowContent>
-        )}
-        <RowContent>
-          <Text variant="caption" color="muted">
-            {translate('import.can')}
-          </Text>
-          {capabilities.length === 0 && (
+    <RowGroup>
+      <ListRow
+        leading={<IconTile icon={macro.icon} color={macro.color} size="large" />}
+        title={macro.name}
+        subtitle={counts.filter(Boolean).join(' · ')}
+      />
+      {warnings.length > 0 && (
+        <RowContent className="bg-warning/10">
+          {warnings.slice(0, MAX_WARNING_COUNT).map((warning) => (
             <Finding
-              icon="circle-check"
-              color="success"
-              title={translate('import.noCapabilities')}
-            />
-          )}
-          {capabilities.map(({ type, details }) => (
-            <Finding
-              key={type}
-              {...CAPABILITY_STYLES[type]}
-              title={translate(`capability.${type}`)}
-              detail={
-                details.join(', ') +
-                (type === 'runsCode' ? `\n${translate('capability.runsCode.hint')}` : '')
-              }
+              key={warning}
+              icon="triangle-exclamation-point"
+              color="warning"
+              detail={warning}
             />
           ))}
+          {warnings.length > MAX_WARNING_COUNT && (
+            <Text variant="caption" color="warning" className="ml-8">
+              {translate('import.more', { count: warnings.length - MAX_WARNING_COUNT })}
+            </Text>
+          )}
         </RowContent>
-        {macro.graph.steps.length > 0 && (
-          <ListRow
-            title={translate('import.showSteps')}
-            titleColor="link"
-            hasChevron
-            onPress={onShowSteps}
-          />
+      )}
+      <RowContent>
+        <Text variant="caption" color="muted">
+          {translate('import.can')}
+        </Text>
+        {capabilities.length === 0 && (
+          <Finding icon="circle-check" color="success" title={translate('import.noCapabilities')} />
         )}
-      </RowGroup>
+        {capabilities.map(({ type, details }) => (
+          <Finding
+            key={type}
+            {...CAPABILITY_STYLES[type]}
+            title={translate(`capability.${type}`)}
+            detail={
+              details.join(', ') +
+              (type === 'runsCode' ? `\n${translate('capability.runsCode.hint')}` : '')
+            }
+          />
+        ))}
+      </RowContent>
+      {macro.graph.steps.length > 0 && (
+        <ListRow
+          title={translate('import.showSteps')}
+          titleColor="link"
+          hasChevron
+          onPress={onShowSteps}
+        />
+      )}
+    </RowGroup>
   );
 }
