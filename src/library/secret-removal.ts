@@ -94,8 +94,13 @@ export function removeSecretsFromMacro(
     const isContentSecret =
       hasSecretContent(params) || isTypingAfterPasswordTap(step, allSteps[index - 1]);
     const definitions = registry.get(step.actionType)?.params ?? {};
-    const keptParams = pickBy(params, (_stored, name) => NON_SECRET_KINDS.includes(definitions[name]?.kind ?? ''));
-    return { ...step, params: { ...removeSecretsFromObject(params, isContentSecret), ...keptParams } };
+    const keptParams = pickBy(params, (_stored, name) =>
+      NON_SECRET_KINDS.includes(definitions[name]?.kind ?? ''),
+    );
+    return {
+      ...step,
+      params: { ...removeSecretsFromObject(params, isContentSecret), ...keptParams },
+    };
   });
   const triggers = macro.triggers.map((trigger) => {
     const config = removeSecretsFromObject(removeAliases(trigger.config));
