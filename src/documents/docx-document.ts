@@ -22,7 +22,13 @@ import {
   replaceInParagraph,
 } from './docx-text';
 import type { ImageInfo } from './image-info';
-import { listChildren, listDescendants, OfficePackage, parseXml, unzipPackage } from './office-package';
+import {
+  listChildren,
+  listDescendants,
+  OfficePackage,
+  parseXml,
+  unzipPackage,
+} from './office-package';
 import type { PageSetup, TextBlock } from './text-blocks';
 
 const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.wordprocessingml';
@@ -182,7 +188,11 @@ export class DocxDocument {
       this.officePackage
         .listRelatedParts(this.partName, type)
         .map(({ name }) => this.officePackage.openPart(name));
-    return [...openParts('header'), this.body, ...['footnotes', 'endnotes', 'footer'].flatMap(openParts)];
+    return [
+      ...openParts('header'),
+      this.body,
+      ...['footnotes', 'endnotes', 'footer'].flatMap(openParts),
+    ];
   }
 
   private listParagraphs(): Element[] {
@@ -194,7 +204,9 @@ export class DocxDocument {
     const style = this.officePackage
       .listRelatedParts(this.partName, 'styles')
       .flatMap(({ name }) => listChildren(this.officePackage.openPart(name), 'style'))
-      .find((child) => getAttribute(listChildren(child, 'name')[0], 'val').toLowerCase() === styleName);
+      .find(
+        (child) => getAttribute(listChildren(child, 'name')[0], 'val').toLowerCase() === styleName,
+      );
     return style && getAttribute(style, 'styleId');
   }
 
@@ -210,7 +222,9 @@ export class DocxDocument {
 
   private parseMarkup(markup: string): Element[] {
     const namespace = this.body.namespaceURI ?? WORD_NAMESPACE;
-    const container = parseXml(`<w:body xmlns:w="${namespace}">${markup}</w:body>`).documentElement!;
+    const container = parseXml(
+      `<w:body xmlns:w="${namespace}">${markup}</w:body>`,
+    ).documentElement!;
     return listChildren(container).map((child) => this.body.ownerDocument!.importNode(child, true));
   }
 

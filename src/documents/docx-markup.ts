@@ -46,7 +46,10 @@ export function buildParagraph(content: ParagraphContent): string {
     content.isItalic && '<w:i/>',
     halfPoints > 0 && `<w:sz w:val="${halfPoints}"/>`,
   ];
-  const run = buildRun(style === 'bullet' ? `•\t${text}` : text, runProperties.filter(Boolean).join(''));
+  const run = buildRun(
+    style === 'bullet' ? `•\t${text}` : text,
+    runProperties.filter(Boolean).join(''),
+  );
   return `<w:p><w:pPr>${paragraphProperties.filter(Boolean).join('')}</w:pPr>${run}</w:p>`;
 }
 
@@ -72,7 +75,11 @@ export function buildTable(rows: Value[][], hasHeader: boolean, widthTwips: numb
 
 export function buildImageRun(
   info: ImageInfo,
-  { relationshipId, drawingId, widthPoints }: { relationshipId: string; drawingId: number; widthPoints: number },
+  {
+    relationshipId,
+    drawingId,
+    widthPoints,
+  }: { relationshipId: string; drawingId: number; widthPoints: number },
 ): string {
   const scale = (widthPoints * EMUS_PER_POINT) / getUprightSize(info)[0];
   const size = `cx="${Math.round(info.width * scale)}" cy="${Math.round(info.height * scale)}"`;
@@ -82,7 +89,9 @@ export function buildImageRun(
 }
 
 export function buildEmptyDocument(setup: PageSetup): string {
-  const [width, height] = getPageDimensions(setup).map((points) => Math.round(points * TWIPS_PER_POINT));
+  const [width, height] = getPageDimensions(setup).map((points) =>
+    Math.round(points * TWIPS_PER_POINT),
+  );
   const orientation = setup.isLandscape ? 'landscape' : 'portrait';
   const margins = ['top', 'right', 'bottom', 'left'].map((side) => `w:${side}="${MARGIN_TWIPS}"`);
   return `<w:document xmlns:w="${WORD_NAMESPACE}"><w:body><w:sectPr><w:pgSz w:w="${width}" w:h="${height}" w:orient="${orientation}"/><w:pgMar ${margins.join(' ')} w:header="567" w:footer="567" w:gutter="0"/></w:sectPr></w:body></w:document>`;

@@ -50,7 +50,11 @@ function removeTemplateBlock(block: Element): void {
  * Replaces each `{{name}}` once. A table row, or else a paragraph, with a placeholder that names a
  * list is repeated for each item.
  */
-export function fillTemplate(root: Element, values: ValueObject, ifMissing: MissingValueMode): void {
+export function fillTemplate(
+  root: Element,
+  values: ValueObject,
+  ifMissing: MissingValueMode,
+): void {
   const itemValues = new Map<Element, ValueObject>();
   const repeatedParagraphs = new Set<Element>();
   for (const paragraph of listDescendants(root, 'p')) {
@@ -61,7 +65,9 @@ export function fillTemplate(root: Element, values: ValueObject, ifMissing: Miss
     const block = findAncestor(paragraph, 'tr') ?? paragraph;
     for (const item of getField(values, listName) as Value[]) {
       const copy = block.parentNode!.insertBefore(block.cloneNode(true), block) as Element;
-      listParagraphs(copy).forEach((child) => itemValues.set(child, { ...values, [listName]: item }));
+      listParagraphs(copy).forEach((child) =>
+        itemValues.set(child, { ...values, [listName]: item }),
+      );
     }
     listParagraphs(block).forEach((child) => repeatedParagraphs.add(child));
     removeTemplateBlock(block);

@@ -31,7 +31,8 @@ function readJpegInfo(view: DataView): ImageInfo {
   let rotationDegrees = 0;
   let offset = 2;
   while (!FRAME_MARKERS.includes(view.getUint16(offset))) {
-    const isExif = view.getUint16(offset) === EXIF_MARKER && view.getUint32(offset + 4) === 0x45786966;
+    const isExif =
+      view.getUint16(offset) === EXIF_MARKER && view.getUint32(offset + 4) === 0x45786966;
     rotationDegrees = isExif ? readExifRotation(view, offset + 10) : rotationDegrees;
     offset += 2 + view.getUint16(offset + 2);
   }

@@ -11,7 +11,11 @@ export function selectPageIndices(text: string | undefined, pageCount: number): 
   if (text === undefined) {
     return range(pageCount);
   }
-  const parts = text.toLowerCase().replace(/[[\]"]/g, '').replace(/ ?[-–] ?/g, '-').split(/[,;\s]+/);
+  const parts = text
+    .toLowerCase()
+    .replace(/[[\]"]/g, '')
+    .replace(/ ?[-–] ?/g, '-')
+    .split(/[,;\s]+/);
   const indices = parts.filter(Boolean).flatMap((part) => {
     const match = RANGE_PATTERN.exec(part);
     if (!match) {

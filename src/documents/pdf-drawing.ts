@@ -40,13 +40,17 @@ type Matrix = [number, number, number, number, number, number];
 
 /** Ligatures and contextual forms are off, because their glyphs do not map back to searchable text. */
 export function embedFont(document: PDFDocument, fontBytes: Uint8Array): Promise<PDFFont> {
-  document.registerFontkit(fontkit);
+  // The two packages' declarations disagree on whether a font's OS/2 table can be null.
+  document.registerFontkit(fontkit as Parameters<PDFDocument['registerFontkit']>[0]);
   return document.embedFont(fontBytes, { subset: true, features: { liga: false, calt: false } });
 }
 
 /** Returns text as it can be drawn. Throws for a character that would show as an empty box. */
 export function prepareText(text: string, font: PDFFont): string {
-  const drawnText = text.normalize().replace(/\t/g, '    ').replace(/[\r\p{Cf}]/gu, '');
+  const drawnText = text
+    .normalize()
+    .replace(/\t/g, '    ')
+    .replace(/[\r\p{Cf}]/gu, '');
   const codePoints = getCodePoints(font);
   const character = [...drawnText].find(
     (candidate) => candidate !== '\n' && !codePoints.has(candidate.codePointAt(0)!),
@@ -118,7 +122,9 @@ function placeBox([pageWidth, pageHeight]: Size, [width, height]: Size, placemen
   const vertical = /top|bottom/.exec(placement.position)?.[0] ?? '';
   return {
     x: { Left: marginX, Right: pageWidth - width - marginX }[horizontal] ?? (pageWidth - width) / 2,
-    y: { bottom: marginY, top: pageHeight - height - marginY }[vertical] ?? (pageHeight - height) / 2,
+    y:
+      { bottom: marginY, top: pageHeight - height - marginY }[vertical] ??
+      (pageHeight - height) / 2,
   };
 }
 
@@ -133,13 +139,21 @@ export function drawLine(
   page.drawText(text, { x, y, size: fontSize, color: colorString(color).rgb, opacity, rotate });
 }
 
-export function stampText(page: PDFPage, text: string, style: TextStyle, placement: Placement): void {
+export function stampText(
+  page: PDFPage,
+  text: string,
+  style: TextStyle,
+  placement: Placement,
+): void {
   drawUpright(page, (pageSize) => {
     const maxWidth = pageSize[0] - (placement.marginXMm + 5) * POINTS_PER_MILLIMETER;
     const lines = wrapText(text, style, maxWidth);
     const lineHeight = style.fontSize * LINE_HEIGHT;
     lines.forEach((line, index) => {
-      const size: Size = [style.font.widthOfTextAtSize(line, style.fontSize), lines.length * lineHeight];
+      const size: Size = [
+        style.font.widthOfTextAtSize(line, style.fontSize),
+        lines.length * lineHeight,
+      ];
       const { x, y } = placeBox(pageSize, size, placement);
       if (maxWidth < style.fontSize || y < 0 || y + size[1] > pageSize[1]) {
         throw new UserError('documents.error.doesNotFit');
@@ -162,11 +176,16 @@ export function stampWatermark(
     const unitWidth = style.font.widthOfTextAtSize(line, 1);
     const fontSize = Math.min(width / 5, (0.75 * width) / Math.cos(angle) / unitWidth);
     const [halfWidth, halfHeight] = [(unitWidth * fontSize) / 2, fontSize * 0.36];
-    drawLine(page, line, { ...style, fontSize }, {
-      x: width / 2 - halfWidth * Math.cos(angle) + halfHeight * Math.sin(angle),
-      y: height / 2 - halfWidth * Math.sin(angle) - halfHeight * Math.cos(angle),
-      angleDegrees: (angle * 180) / Math.PI,
-    });
+    drawLine(
+      page,
+      line,
+      { ...style, fontSize },
+      {
+        x: width / 2 - halfWidth * Math.cos(angle) + halfHeight * Math.sin(angle),
+        y: height / 2 - halfWidth * Math.sin(angle) - halfHeight * Math.cos(angle),
+        angleDegrees: (angle * 180) / Math.PI,
+      },
+    );
   });
 }
 
@@ -175,7 +194,9 @@ export async function embedImage(
   { bytes, info, path }: { bytes: Uint8Array; info: ImageInfo; path: string },
 ): Promise<EmbeddedImage> {
   try {
-    const image = await (info.format === 'png' ? document.embedPng(bytes) : document.embedJpg(bytes));
+    const image = await (info.format === 'png'
+      ? document.embedPng(bytes)
+      : document.embedJpg(bytes));
     // Releases the decoded pixels now instead of when the document is saved.
     await image.embed();
     return { image, info };

@@ -31,10 +31,13 @@ function readField(field: PDFField): ValueObject | undefined {
 
 /** Leaves out buttons and signatures, which hold no value. */
 export function readFormFields(document: PDFDocument): ValueObject[] {
-  return document.getForm().getFields().flatMap((field) => {
-    const details = readField(field);
-    return details ? [{ name: field.getName(), ...details }] : [];
-  });
+  return document
+    .getForm()
+    .getFields()
+    .flatMap((field) => {
+      const details = readField(field);
+      return details ? [{ name: field.getName(), ...details }] : [];
+    });
 }
 
 function fillChoice(field: PDFRadioGroup | PDFDropdown | PDFOptionList, text: string): void {
@@ -44,7 +47,10 @@ function fillChoice(field: PDFRadioGroup | PDFDropdown | PDFOptionList, text: st
   } else if (isEditable || field.getOptions().includes(text)) {
     field.select(text);
   } else {
-    throw new UserError('error.unknownOption', { value: text, options: field.getOptions().join(', ') });
+    throw new UserError('error.unknownOption', {
+      value: text,
+      options: field.getOptions().join(', '),
+    });
   }
 }
 

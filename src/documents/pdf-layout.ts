@@ -18,7 +18,11 @@ export async function layOutText(
   for (const block of blocks) {
     const isHeading = block.style.startsWith('heading');
     const fontSize = options.fontSize * FONT_SCALES[block.style];
-    const style = { font: isHeading ? options.boldFont : options.regularFont, fontSize, color: '#000000' };
+    const style = {
+      font: isHeading ? options.boldFont : options.regularFont,
+      fontSize,
+      color: '#000000',
+    };
     const x = MARGIN_POINTS + (block.style === 'bullet' ? fontSize * 1.2 : 0);
     for (const [index, line] of wrapText(block.text, style, width - MARGIN_POINTS - x).entries()) {
       if (y - fontSize * LINE_HEIGHT < MARGIN_POINTS) {

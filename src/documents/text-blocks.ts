@@ -16,7 +16,11 @@ export function parseTextBlocks(text: string, hasMarkers: boolean): TextBlock[] 
 }
 
 /** In points. */
-export const PAGE_SIZES = { A4: [595.28, 841.89], Letter: [612, 792], A5: [419.53, 595.28] } as const;
+export const PAGE_SIZES = {
+  A4: [595.28, 841.89],
+  Letter: [612, 792],
+  A5: [419.53, 595.28],
+} as const;
 
 export interface PageSetup {
   pageSize: keyof typeof PAGE_SIZES;
@@ -28,7 +32,11 @@ export function getPageDimensions({ pageSize, isLandscape }: PageSetup): [number
   return isLandscape ? [height, width] : [width, height];
 }
 
-export function parseDocumentBlocks(content: { title: string; text: string; hasMarkers: boolean }): TextBlock[] {
+export function parseDocumentBlocks(content: {
+  title: string;
+  text: string;
+  hasMarkers: boolean;
+}): TextBlock[] {
   const blocks = parseTextBlocks(content.text, content.hasMarkers);
   return content.title ? [{ style: 'heading1', text: content.title }, ...blocks] : blocks;
 }

@@ -181,7 +181,12 @@ export const docxActions = [
       path: DOCX_PARAM,
       imagePath: IMAGE_PARAM,
       marker: makeOptional(defineTextParam({ placeholder: '[photo]' })),
-      widthPercent: defineNumberParam({ defaultValue: 50, min: 1, max: 100, unitKey: 'unit.percent' }),
+      widthPercent: defineNumberParam({
+        defaultValue: 50,
+        min: 1,
+        max: 100,
+        unitKey: 'unit.percent',
+      }),
       ...SAVE_AS_PARAMS,
     },
     effects: ['fileWriter'],

@@ -15,5 +15,10 @@ export const filesDocsActions: ActionDefinition[] = [
   ...defineGroup('filesDocs', 'directories', [...directoryActions, ...archiveActions]),
   ...defineGroup('filesDocs', 'spreadsheets', spreadsheetActions),
   ...defineGroup('filesDocs', 'docx', docxActions),
-  ...defineGroup('filesDocs', 'pdf', [...pdfCreationActions, ...pdfReadingActions, ...pdfPageActions, ...pdfContentActions]),
+  ...defineGroup('filesDocs', 'pdf', [
+    ...pdfCreationActions,
+    ...pdfReadingActions,
+    ...pdfPageActions,
+    ...pdfContentActions,
+  ]),
 ];

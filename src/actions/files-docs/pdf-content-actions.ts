@@ -11,10 +11,23 @@ import { IMAGE_PARAM, readImage, TEXT_PARAM } from './document-params';
 import { OUTPUT_PARAMS, SAVE_AS_PARAMS } from './file-params';
 import { editPdf, OPTIONAL_PAGES_PARAM, PDF_PARAM, PDF_RESULT, selectPages } from './pdf-editing';
 
-const POSITIONS = ['topLeft', 'top', 'topRight', 'center', 'bottomLeft', 'bottom', 'bottomRight'] as const;
+const POSITIONS = [
+  'topLeft',
+  'top',
+  'topRight',
+  'center',
+  'bottomLeft',
+  'bottom',
+  'bottomRight',
+] as const;
 
 function definePlacementParams(defaultValue: (typeof POSITIONS)[number]) {
-  const margin = { defaultValue: 12, min: 0, isAdvanced: true, unitKey: 'documents.unit.millimeters' } as const;
+  const margin = {
+    defaultValue: 12,
+    min: 0,
+    isAdvanced: true,
+    unitKey: 'documents.unit.millimeters',
+  } as const;
   return {
     position: defineChoiceParam({
       options: POSITIONS,
@@ -33,8 +46,17 @@ function definePercentParam(defaultValue: number) {
 }
 
 const TEXT_STYLE_PARAMS = {
-  fontSize: defineNumberParam({ defaultValue: 11, min: 4, max: 200, labelKey: 'documents.param.fontSize' }),
-  color: defineColorParam({ defaultValue: '#000000', isAdvanced: true, labelKey: 'documents.param.color' }),
+  fontSize: defineNumberParam({
+    defaultValue: 11,
+    min: 4,
+    max: 200,
+    labelKey: 'documents.param.fontSize',
+  }),
+  color: defineColorParam({
+    defaultValue: '#000000',
+    isAdvanced: true,
+    labelKey: 'documents.param.color',
+  }),
 };
 
 export const pdfContentActions = [
@@ -116,7 +138,12 @@ export const pdfContentActions = [
       path: PDF_PARAM,
       showsTotal: defineBooleanParam({ defaultValue: true }),
       prefix: defineTextParam({ defaultValue: '', isAdvanced: true }),
-      firstNumber: defineNumberParam({ defaultValue: 1, min: 0, isInteger: true, isAdvanced: true }),
+      firstNumber: defineNumberParam({
+        defaultValue: 1,
+        min: 0,
+        isInteger: true,
+        isAdvanced: true,
+      }),
       ...definePlacementParams('bottom'),
       ...TEXT_STYLE_PARAMS,
       ...SAVE_AS_PARAMS,
@@ -124,7 +151,10 @@ export const pdfContentActions = [
     effects: ['fileWriter', 'pdfEngine'],
     ...PDF_RESULT,
     example: { path: 'report.pdf' },
-    executeStep: ({ prefix, firstNumber, showsTotal, ...params }, { fileWriter, pdfEngine, clock }) =>
+    executeStep: (
+      { prefix, firstNumber, showsTotal, ...params },
+      { fileWriter, pdfEngine, clock },
+    ) =>
       editPdf(fileWriter, params, async (document, { embedFont, stampText }) => {
         const font = await embedFont(document, await pdfEngine.loadFont('regular'));
         const pages = selectPages(document, params.pages);

@@ -28,7 +28,11 @@ export function loadPdfToolkit(): Promise<PdfToolkit> {
   return import('../../documents/pdf-toolkit');
 }
 
-export async function readPdf(files: FileReader, path: string, password?: string): Promise<PDFDocument> {
+export async function readPdf(
+  files: FileReader,
+  path: string,
+  password?: string,
+): Promise<PDFDocument> {
   const bytes = await files.readBytes(path, MAX_DOCUMENT_BYTES);
   return (await loadPdfToolkit()).loadPdf(bytes, password);
 }

@@ -6,7 +6,13 @@ import { createTable } from '../../macro/values/table';
 import { defineAction } from '../define-action';
 import { defineBooleanParam, defineNumberParam, defineSecretParam, makeOptional } from '../params';
 import { definePathOutput, MAX_DOCUMENT_BYTES, OUTPUT_PARAMS } from './file-params';
-import { loadPdfToolkit, OPTIONAL_PAGES_PARAM, PDF_PARAM, readPdf, selectPages } from './pdf-editing';
+import {
+  loadPdfToolkit,
+  OPTIONAL_PAGES_PARAM,
+  PDF_PARAM,
+  readPdf,
+  selectPages,
+} from './pdf-editing';
 
 const POINTS_PER_INCH = 72;
 const MILLIMETERS_PER_POINT = 25.4 / POINTS_PER_INCH;
@@ -87,7 +93,10 @@ export const pdfReadingActions = [
     example: { path: 'form.pdf' },
     async executeStep({ path, password = '' }, { fileReader }) {
       const document = await readPdf(fileReader, path, password);
-      return createTable(Object.keys(MOCK_FIELD), (await loadPdfToolkit()).readFormFields(document));
+      return createTable(
+        Object.keys(MOCK_FIELD),
+        (await loadPdfToolkit()).readFormFields(document),
+      );
     },
   }),
   defineAction({

@@ -32,19 +32,20 @@ function buildPath(segments: ResolvedSegment[]): string {
     segment.type === 'literal' ? segment.text : convertToPathText(segment.value),
   );
   const path = texts.join('').trim();
-  // `Reports/{{name}}` must not become the whole Reports directory when name is empty.
-  const endsInEmptyValue = segments.some(
+  // `Reports/{{name}}` must not become the whole Reports directory when name is empty, and an empty
+  // leading template must not let the next segment select a root.
+  const hasEmptyName = segments.some(
     (segment, index) =>
       segment.type === 'value' &&
-      /(^|\/)$/.test(texts.slice(0, index).join('')) &&
-      /^[\s./]*$/.test(texts.slice(index).join('')) &&
-      (index > 0 || path === ''),
+      (index === 0
+        ? texts[0]!.trim() === '' && /^(\/|$)/.test(path)
+        : texts.slice(0, index).join('').endsWith('/') &&
+          /^[\s./]*$/.test(texts.slice(index).join(''))),
   );
-  if (endsInEmptyValue) {
+  if (hasEmptyName) {
     throw new UserError('files.error.emptyName');
   }
-  // Only the first segment can select a root.
-  return normalizePath(texts[0]?.trim() === '' ? path.replace(/^\/+/, '') : path);
+  return normalizePath(path);
 }
 
 function buildPaths(segments: ResolvedSegment[]): string[] {

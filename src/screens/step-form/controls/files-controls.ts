@@ -1,3 +1,4 @@
+import { PathControl, PathListControl } from '../../files/PathControls';
 import type { ParamControls } from './param-control';
 
-export const filesControls: ParamControls = {};
+export const filesControls: ParamControls = { path: PathControl, pathList: PathListControl };
