@@ -4,6 +4,7 @@ import { useMemo, type ComponentType, type JSX } from 'react';
 import { StatusBar } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useRunBanners } from '../hooks/useRunBanners';
+import { usePdfPreviewRequests } from '../screens/files/usePdfPreviewRequests';
 import { useTheme } from '../theme/ThemeProvider';
 import { linking } from './linking';
 import { navigationRef } from './navigation-ref';
@@ -22,6 +23,7 @@ export function RootNavigator({ isSetupDone }: RootNavigatorProps): JSX.Element 
   const { colorScheme, colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   useRunBanners();
+  usePdfPreviewRequests();
   const navigationTheme = useMemo<Theme>(() => {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };

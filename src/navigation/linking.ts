@@ -10,6 +10,7 @@ export const linking: LinkingOptions<RootParamList> = {
       RunDetail: 'run/:runId',
       Editor: 'macro/:macroId?',
       Permissions: 'permissions',
+      PdfPreview: 'pdf',
     },
   },
 };
