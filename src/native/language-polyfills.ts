@@ -10,5 +10,7 @@ import '@formatjs/intl-pluralrules/locale-data/ru.js';
 import '@formatjs/intl-pluralrules/locale-data/uk.js';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import structuredClone from '@ungap/structured-clone';
+// React Native's URL cannot set `hash` or resolve a reference, and the JSON Schema validator does both.
+import { URL, URLSearchParams } from 'whatwg-url-minimum';
 
-Object.assign(globalThis, { TextDecoder, structuredClone });
+Object.assign(globalThis, { TextDecoder, structuredClone, URL, URLSearchParams });
