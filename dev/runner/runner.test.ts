@@ -7,6 +7,8 @@ import { buildGraphFromOutline } from '../../src/macro/step-outline';
 const directory = mkdtempSync(path.join(tmpdir(), 'tapwren-runner-test-'));
 afterAll(() => rmSync(directory, { recursive: true }));
 
+const TAP_STEP = { actionType: 'tapPoint', params: { point: { x: 540, y: 1200 } } };
+
 function runCommand(...args) {
   const { status, stdout } = spawnSync(
     process.execPath,
@@ -48,6 +50,21 @@ test('a successful run prints its variables and exits with 0', () => {
     status: 'ok',
     variables: { name: 'Grüße' },
     steps: [{ result: 'ok' }],
+  });
+});
+
+test('a tap is listed under gestures', () => {
+  expect(runSteps([TAP_STEP]).gestures).toMatchObject([{ type: 'tap', x: 540, y: 1200 }]);
+});
+
+test('--dry-run performs no gesture', () => {
+  expect(runSteps([TAP_STEP], '--dry-run')).toMatchObject({ status: 'ok', gestures: [] });
+});
+
+test('--no-backend fails a screen step and exits with 1', () => {
+  expect(runSteps([TAP_STEP], '--no-backend')).toMatchObject({
+    exitCode: 1,
+    error: expect.stringContaining('No execution backend available'),
   });
 });
 

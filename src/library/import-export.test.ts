@@ -274,6 +274,11 @@ describe('the review', () => {
     expect(capabilities).toEqual([{ type: 'network', details: [host] }]);
   });
 
+  test('lists the screen for a step that only waits for text', async () => {
+    const macro = await testRuntime.saveMacro([buildStep('waitForText', { text: 'Done' })]);
+    expect(listCapabilities(runtime.registry, macro)).toMatchObject([{ type: 'screen' }]);
+  });
+
   test('names the secrets that a step reads', async () => {
     expect(await listStepCapabilities({}, { message: 'a {{secret.bank}}' })).toEqual([
       { type: 'secrets', details: ['bank'] },

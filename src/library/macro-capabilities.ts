@@ -49,6 +49,11 @@ const EFFECT_CAPABILITIES: Partial<Record<keyof EffectServices, CapabilityType |
   macroBackup: 'files',
   fileReader: 'files',
   fileWriter: 'files',
+  filePicker: 'files',
+  screen: 'screen',
+  optionalScreen: 'screen',
+  apps: 'device',
+  installedApps: 'device',
   appShell: 'device',
   privilegedShell: 'shell',
   adbShell: 'shell',
@@ -60,6 +65,8 @@ const CATEGORY_CAPABILITIES: Partial<Record<ActionDefinition['category'], Capabi
   ai: 'ai',
   integrations: 'connections',
 };
+/** A step with one of these may contact any URL that it mentions. */
+const CONNECTING_TYPES: CapabilityType[] = ['network', 'connections', 'runsCode', 'shell', 'root'];
 const URL_ORIGIN = /\b(?:https?|wss?):\/\/[^\s/?#"'<>]+/gi;
 const ADDRESS_PARAM_NAME = /(^url|Url|^host|Host)$/;
 
@@ -70,8 +77,10 @@ function readHost(address: string): string {
   return isFixed ? new URL(origin).hostname : translate('capability.network.dynamicHosts');
 }
 
-function listHosts(params: StepParams): string[] {
+/** Reads the address parameters and, with isAnyTextAddress, the URLs in all other text. */
+function listHosts(params: StepParams, isAnyTextAddress: boolean): string[] {
   return Object.entries(params)
+    .filter(([name]) => isAnyTextAddress || ADDRESS_PARAM_NAME.test(name))
     .flatMap(([name, stored]) =>
       listStrings(stored).flatMap((text) =>
         ADDRESS_PARAM_NAME.test(name) && text !== '' ? [text] : (text.match(URL_ORIGIN) ?? []),
@@ -108,7 +117,13 @@ function listStepCapabilities(action: ActionDefinition, storedParams: StepParams
   const params = applyDefaults(action.params, storedParams);
   const permissions = getRequiredPermissions(action, params);
   const types = listActionCapabilities(action, permissions);
-  const hosts = types.length > 0 && !types.includes('screen') ? listHosts(params) : [];
+  const hosts =
+    types.length > 0
+      ? listHosts(
+          params,
+          types.some((type) => CONNECTING_TYPES.includes(type)),
+        )
+      : [];
   const { title } = action.getTexts();
   return [
     ...types.filter((type) => type !== 'network').map((type) => ({ type, details: [title] })),

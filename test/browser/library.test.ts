@@ -113,6 +113,19 @@ test('the log loads another page at its end', async () => {
   expect(await getButton(page, /Add up expenses/).textContent()).toContain('Failed');
 });
 
+test('the jump brings the failed step into view', async () => {
+  const page = await openApp();
+  const outlines = [
+    ...Array(60).fill({ actionType: 'writeLog', params: { message: 'Working' } }),
+    { actionType: 'throwError', params: { message: 'Out of paper' } },
+  ];
+  await page.evaluate((steps) => window.tapwren.saveMacro('Print', steps), outlines);
+  await openRunDetail(page, await runSavedMacro(page, 'Print'));
+  await getButton(page, 'Jump to failed step').click();
+  const { y } = await getButton(page, /Out of paper/).boundingBox();
+  expect(y).toBeLessThan(page.viewportSize().height);
+});
+
 test('a failed loop resumes at the failed item', async () => {
   const page = await openAppWithSamples();
   await openRunDetail(page, await runSavedMacro(page, 'Add up expenses'));

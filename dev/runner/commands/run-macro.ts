@@ -8,6 +8,7 @@ import { createRunnerEnvironment, importMacroFile } from '../runner-runtime';
 
 const OPTIONS = {
   'dry-run': { type: 'boolean' },
+  'no-backend': { type: 'boolean' },
   offline: { type: 'boolean' },
   'files-directory': { type: 'string' },
 } as const;
@@ -25,6 +26,9 @@ export const runMacro: Command = async (args) => {
   environment.conditions.setState({ isOnline: !options.offline });
   const platform = createStandInPlatform(environment);
   const runtime = await createRuntime(platform);
+  if (options['no-backend']) {
+    platform.simulatedAccessibility.setState({ status: 'off' });
+  }
   const { macros } = await importMacroFile(runtime, positionals[0]!);
   if (!macros[0]) {
     throw new UserError('import.error.noMacros');
@@ -49,7 +53,7 @@ export const runMacro: Command = async (args) => {
       message,
     })),
     omittedStepCount: log.omittedCount,
-    gestures: [],
+    gestures: platform.simulatedPhone.state.getState().gestures,
   });
   return run.status === 'failed' ? EXIT_CODES.failed : EXIT_CODES.ok;
 };

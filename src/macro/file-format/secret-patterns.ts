@@ -26,7 +26,7 @@ const PROVIDER_TOKENS = [
   /\b(?:gh[pousr]|github_pat)_\w{20,}/g,
   /\b(?:glpat|xox[abprs])-[\w-]{16,}/g,
   /\bAIza[\w-]{35}/g,
-  /\beyJ[\w-]{8,2000}\.eyJ[\w-]{8,}\.[\w-]+/g,
+  /(?<![\w-])eyJ[\w-]{8,}\.eyJ[\w-]{8,}\.[\w-]+/g,
   /(?<!\d)\d{6,12}:AA[\w-]{30,}/g,
   /(?<=hooks\.slack\.com\/services\/|discord(?:app)?\.com\/api\/webhooks\/|hooks\.zapier\.com\/hooks\/catch\/|\/with\/key\/|\/api\/webhook\/)[\w/-]{8,}/g,
   /-----BEGIN [A-Z ]*PRIVATE KEY-----[\s\w+/=\\]*-----END [A-Z ]*PRIVATE KEY-----/g,
