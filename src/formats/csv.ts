@@ -4,6 +4,7 @@ import { UserError } from '../i18n/user-error';
 import { convertToText } from '../macro/values/conversion';
 import type { Table } from '../macro/values/table';
 import type { Value } from '../macro/values/value';
+import { removeCodeFence } from './code-fence';
 import { convertNumberColumns } from './number-columns';
 import { readGroupedNumber } from './number-text';
 import { convertGridToTable, convertTableToGrid, getTypicalCount } from './table-grid';
@@ -81,7 +82,7 @@ export async function parseCsvGrid(
   if (source.slice(0, SAMPLE_LENGTH).includes('\0')) {
     throw new UserError('dataError.notPlainText');
   }
-  const normalizedText = source.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
+  const normalizedText = removeCodeFence(source).replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
   const declaration = /^"?sep=(.)"?[,;\t]*\n/i.exec(normalizedText.slice(0, 200));
   const text = declaration ? normalizedText.slice(declaration[0].length) : normalizedText;
   const delimiter =

@@ -1,6 +1,7 @@
 import { UserError } from '../i18n/user-error';
 import { isValueObject, type Value } from '../macro/values/value';
 import { previewValue } from '../macro/values/value-preview';
+import { removeCodeFence } from './code-fence';
 import { isIdentifierText } from './number-text';
 
 // Each pattern matches strings first, so that their content is never rewritten.
@@ -47,7 +48,7 @@ function createSyntaxError(text: string, error: Error): UserError {
 /** Integers that a number cannot hold exactly, and those with a leading zero, become text. */
 export function parseJson(source: string): Value {
   // trim also removes a byte order mark.
-  const text = source.trim();
+  const text = removeCodeFence(source).trim();
   try {
     return JSON.parse(/\d{16}/.test(text) ? quoteIdentifiers(text) : text) as Value;
   } catch {

@@ -12,6 +12,7 @@ interface NumberColumn {
 }
 
 const SHORT_INTEGER_PATTERN = /^(?:-?[1-9]\d{0,14}|0|)$/;
+const SHORT_DECIMAL_PATTERN = /^(?:-?(?:[1-9]\d{0,14}|0)(?:\.\d+)?|)$/;
 /** Product codes and short hashes, such as 12E345, that only look like scientific notation. */
 const CODE_PATTERN = /^\d+e\d+$/i;
 
@@ -19,7 +20,8 @@ function inspectColumn(table: Table, name: string, candidates: DecimalSeparator[
   const column: NumberColumn = { name, separators: candidates };
   for (let index = 0; index < table.length && column.separators.length > 0; index++) {
     const text = String(table[index]![name]).trim();
-    if (!SHORT_INTEGER_PATTERN.test(text)) {
+    const isSettled = column.separators.length === 1 && column.separators[0] === '.';
+    if (!(isSettled ? SHORT_DECIMAL_PATTERN : SHORT_INTEGER_PATTERN).test(text)) {
       column.separators =
         isIdentifierText(text) || CODE_PATTERN.test(text)
           ? []

@@ -9,6 +9,7 @@ const GROUPED_PATTERNS: Record<DecimalSeparator, RegExp> = {
   ',': /^(?:\d*|[1-9]\d{0,2}(?:[. ']\d{3})+)(?:,\d+)?(?:e[+-]?\d+)?$/i,
 };
 const PLAIN_INTEGER_PATTERN = /^-?\d+$/;
+const PLAIN_DECIMAL_PATTERN = /^-?\d+(?:\.\d+)?$/;
 const NUMBER_IN_TEXT_PATTERN =
   /(?:\d{1,3}(?:[ \u00A0\u2009\u202F'’]\d{3}(?!\d))+|\d+|\B[.,]\d+)(?:[.,]\d+)*(?:e[+-]?\d+)?/gi;
 /** A minus sign before the digits, possibly before a currency sign, that is not a hyphen in a word or range. */
@@ -30,7 +31,7 @@ export function isIdentifierText(text: string): boolean {
 
 /** Reads text that is exactly one number, with optional grouping, under one decimal separator. */
 export function readGroupedNumber(text: string, separator: DecimalSeparator): number | undefined {
-  if (PLAIN_INTEGER_PATTERN.test(text)) {
+  if ((separator === '.' ? PLAIN_DECIMAL_PATTERN : PLAIN_INTEGER_PATTERN).test(text)) {
     return Number.isFinite(Number(text)) ? Number(text) : undefined;
   }
   const digits = text

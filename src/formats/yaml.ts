@@ -1,6 +1,7 @@
 import { isScalar, LineCounter, parseAllDocuments, stringify, visit, type Document } from 'yaml';
 import { UserError } from '../i18n/user-error';
 import type { Value } from '../macro/values/value';
+import { removeCodeFence } from './code-fence';
 import { isIdentifierText } from './number-text';
 
 /** The library's bound on alias expansion, weighted by the aliases that an anchor itself holds. */
@@ -45,7 +46,7 @@ function convertDocument(document: Document.Parsed, lineCounter: LineCounter): V
 /** Several documents give a list. Leading zeros, long ids and dates stay text. */
 export function parseYaml(source: string): Value {
   const lineCounter = new LineCounter();
-  const values = parseAllDocuments(source.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n'), {
+  const values = parseAllDocuments(removeCodeFence(source).replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n'), {
     schema: 'core',
     merge: true,
     resolveKnownTags: false,

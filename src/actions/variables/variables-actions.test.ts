@@ -159,6 +159,7 @@ test.each([
   ['transposeTable', {}, [{ name: 'price', Tea: 4, Coffee: 9 }]],
   ['formatTable', { table: [{ a: 'x|y' }] }, '| a |\n| --- |\n| x\\|y |'],
   ['parseJson', { text: '\uFEFF{"id":12345678901234567890,}' }, { id: '12345678901234567890' }],
+  ['parseJson', { text: '```json\n[1]\n```' }, [1]],
   ['getJsonValue', {}, 'Tea'],
   ['setJsonValue', { json: {}, path: 'a[1].b' }, { a: [{ b: 'paid' }] }],
   ['deleteJsonValue', { path: 'order' }, {}],
@@ -168,6 +169,7 @@ test.each([
   ['getJsonKeys', {}, ['order']],
   ['mergeJson', { json: { order: { id: 1 } } }, { order: { id: 1, status: 'paid' } }],
   ['validateJson', {}, true],
+  ['validateJson', { json: [1], schema: { $id: 'https://example.com/list', items: { $ref: 'item' }, $defs: { item: { $id: 'item', type: 'string' } } } }, false],
   [
     'validateJson',
     { json: [`${'a'.repeat(60)}!`], schema: { items: { pattern: '^(a+)+$' } } },
