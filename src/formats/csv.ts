@@ -82,7 +82,9 @@ export async function parseCsvGrid(
   if (source.slice(0, SAMPLE_LENGTH).includes('\0')) {
     throw new UserError('dataError.notPlainText');
   }
-  const normalizedText = removeCodeFence(source).replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
+  const normalizedText = removeCodeFence(source)
+    .replace(/^\uFEFF/, '')
+    .replace(/\r\n?/g, '\n');
   const declaration = /^"?sep=(.)"?[,;\t]*\n/i.exec(normalizedText.slice(0, 200));
   const text = declaration ? normalizedText.slice(declaration[0].length) : normalizedText;
   const delimiter =

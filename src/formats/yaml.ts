@@ -46,15 +46,20 @@ function convertDocument(document: Document.Parsed, lineCounter: LineCounter): V
 /** Several documents give a list. Leading zeros, long ids and dates stay text. */
 export function parseYaml(source: string): Value {
   const lineCounter = new LineCounter();
-  const values = parseAllDocuments(removeCodeFence(source).replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n'), {
-    schema: 'core',
-    merge: true,
-    resolveKnownTags: false,
-    uniqueKeys: false,
-    prettyErrors: false,
-    logLevel: 'error',
-    lineCounter,
-  })
+  const values = parseAllDocuments(
+    removeCodeFence(source)
+      .replace(/^\uFEFF/, '')
+      .replace(/\r\n?/g, '\n'),
+    {
+      schema: 'core',
+      merge: true,
+      resolveKnownTags: false,
+      uniqueKeys: false,
+      prettyErrors: false,
+      logLevel: 'error',
+      lineCounter,
+    },
+  )
     .map((document) => convertDocument(document, lineCounter))
     .filter((value) => value !== null);
   return values.length > 1 ? values : (values[0] ?? null);

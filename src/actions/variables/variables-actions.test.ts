@@ -169,7 +169,18 @@ test.each([
   ['getJsonKeys', {}, ['order']],
   ['mergeJson', { json: { order: { id: 1 } } }, { order: { id: 1, status: 'paid' } }],
   ['validateJson', {}, true],
-  ['validateJson', { json: [1], schema: { $id: 'https://example.com/list', items: { $ref: 'item' }, $defs: { item: { $id: 'item', type: 'string' } } } }, false],
+  [
+    'validateJson',
+    {
+      json: [1],
+      schema: {
+        $id: 'https://example.com/list',
+        items: { $ref: 'item' },
+        $defs: { item: { $id: 'item', type: 'string' } },
+      },
+    },
+    false,
+  ],
   [
     'validateJson',
     { json: [`${'a'.repeat(60)}!`], schema: { items: { pattern: '^(a+)+$' } } },
