@@ -43,7 +43,7 @@ export interface Communication {
   ): Promise<void>;
   /** Rejects with HARDWARE_MISSING. */
   startCall(phoneNumber: string, usesSpeaker: boolean): Promise<void>;
-  /** Rejects with NO_HANDLING_APP or BACKGROUND_START_BLOCKED. */
+  /** Rejects with NO_MATCHING_APP or BACKGROUND_START_BLOCKED. */
   startActivity(request: ActivityRequest): Promise<void>;
   findContacts(field: 'name' | 'phone' | 'email', query: string, limit: number): Promise<Contact[]>;
   /** Returns the contact's id. */
