@@ -4,7 +4,11 @@ import type { UsageEvent } from '../platform/device-status';
  * Returns each package's time in front between startEpochMs and endEpochMs. Pass events from before
  * the range too, so that a session that began earlier counts.
  */
-export function sumForegroundMs(events: UsageEvent[], startEpochMs: number, endEpochMs: number): Map<string, number> {
+export function sumForegroundMs(
+  events: UsageEvent[],
+  startEpochMs: number,
+  endEpochMs: number,
+): Map<string, number> {
   const totals = new Map<string, number>();
   const sessions = new Map<string, { startMs: number; activityNames: Set<string> }>();
 
@@ -18,7 +22,10 @@ export function sumForegroundMs(events: UsageEvent[], startEpochMs: number, endE
   }
 
   for (const { packageName, activityName, type, epochMs } of events) {
-    const session = sessions.get(packageName) ?? { startMs: epochMs, activityNames: new Set<string>() };
+    const session = sessions.get(packageName) ?? {
+      startMs: epochMs,
+      activityNames: new Set<string>(),
+    };
     if (type === 'resumed') {
       session.activityNames.add(activityName);
       sessions.set(packageName, session);

@@ -12,7 +12,10 @@ import { logWarning } from '../runtime/run-alerts';
 const STATE_SOURCES: DeviceEventSource[] = ['network', 'screen', 'battery', 'headphones'];
 
 /** previousState is null for the first state that a listener receives, and for a plain event. */
-export type DeviceEventListener<Payload> = (payload: Payload, previousState: Payload | null) => void;
+export type DeviceEventListener<Payload> = (
+  payload: Payload,
+  previousState: Payload | null,
+) => void;
 
 export interface DeviceSubscription {
   /** Rejects when Android could not register the source. Unsubscribe in that case too. */
@@ -42,7 +45,10 @@ export class DeviceEventHub {
     source: Source,
     listener: DeviceEventListener<DeviceEventPayloads[Source]>,
   ): DeviceSubscription {
-    const activeSource = this.activeSources.get(source) ?? { listeners: new Set(), lastState: null };
+    const activeSource = this.activeSources.get(source) ?? {
+      listeners: new Set(),
+      lastState: null,
+    };
     const untypedListener = listener as DeviceEventListener<unknown>;
     this.activeSources.set(source, activeSource);
     activeSource.listeners.add(untypedListener);

@@ -6,7 +6,12 @@ import type { Communication } from '../platform/device-communication';
 import type { DeviceEventPayloads, DeviceEventSource } from '../platform/device-events';
 import type { MacroNotifications, NotificationAccess } from '../platform/device-notifications';
 import type { DeviceHardware, DeviceSettings } from '../platform/device-settings';
-import type { DeviceInformation, DeviceStatus, LocationFix, SensorName } from '../platform/device-status';
+import type {
+  DeviceInformation,
+  DeviceStatus,
+  LocationFix,
+  SensorName,
+} from '../platform/device-status';
 import type { CoreServices } from '../runtime/core-services';
 import { provideService, type Feature } from '../runtime/feature';
 import { DocumentCollection } from '../storage/document-collection';
@@ -62,7 +67,11 @@ export function createDeviceFeature(core: CoreServices, _features: object): Devi
     timeoutMs: number | undefined,
     subscribe: Subscribe<Result>,
   ): Promise<Result | null> {
-    return clock.waitIdle(() => runWithTimeout(platform.clock, signal, timeoutMs, (waitSignal) => waitForSubscription(waitSignal, subscribe)));
+    return clock.waitIdle(() =>
+      runWithTimeout(platform.clock, signal, timeoutMs, (waitSignal) =>
+        waitForSubscription(waitSignal, subscribe),
+      ),
+    );
   }
 
   function createDeviceEvents(context: StepContext): DeviceEffects['deviceEvents'] {
@@ -70,7 +79,10 @@ export function createDeviceFeature(core: CoreServices, _features: object): Devi
       getState: (source) => events.getState(source),
       waitForEvent: (source, isMatch, timeoutMs) =>
         waitIdle(context, timeoutMs, (accept, fail) => {
-          const { ready, unsubscribe } = events.subscribeToSource(source, (payload) => isMatch(payload) && accept(payload));
+          const { ready, unsubscribe } = events.subscribeToSource(
+            source,
+            (payload) => isMatch(payload) && accept(payload),
+          );
           ready.catch(fail);
           return unsubscribe;
         }),
@@ -98,7 +110,10 @@ export function createDeviceFeature(core: CoreServices, _features: object): Devi
 
   function createSensors({ signal }: StepContext): DeviceEffects['sensors'] {
     return {
-      readSensor: (name, timeoutMs) => runWithTimeout(platform.clock, signal, timeoutMs, (readSignal) => platform.deviceStatus.readSensor(name, readSignal)),
+      readSensor: (name, timeoutMs) =>
+        runWithTimeout(platform.clock, signal, timeoutMs, (readSignal) =>
+          platform.deviceStatus.readSensor(name, readSignal),
+        ),
       getLocation: (request) => locateDevice(platform, request, signal),
     };
   }
@@ -123,7 +138,9 @@ export function createDeviceFeature(core: CoreServices, _features: object): Devi
       communication: provideService(platform.communication),
       clipboard: provideService(platform.clipboard),
       deviceSettings: provideService(platform.deviceSettings),
-      settingsSnapshots: provideService(new DocumentCollection(platform.database, 'settingsSnapshots')),
+      settingsSnapshots: provideService(
+        new DocumentCollection(platform.database, 'settingsSnapshots'),
+      ),
       deviceHardware: provideService(platform.deviceHardware),
       deviceStatus: provideService(platform.deviceStatus),
       deviceInformation: provideService(platform.deviceInformation),

@@ -1,4 +1,4 @@
-import { throwIfAborted } from '../engine/control-flow';
+import { throwIfAborted } from '../engine/run-session';
 import type { StepClock } from '../engine/step-context';
 import type { Clock, Unsubscribe } from '../platform/core';
 import { PlatformError } from '../platform/platform-error';
@@ -27,7 +27,10 @@ export async function runWithTimeout<Result>(
   }
 }
 
-export type Subscribe<Result> = (accept: (result: Result) => void, fail: (error: unknown) => void) => Unsubscribe;
+export type Subscribe<Result> = (
+  accept: (result: Result) => void,
+  fail: (error: unknown) => void,
+) => Unsubscribe;
 
 /** Resolves with the first value that the subscription accepts, and always unsubscribes. */
 export async function waitForSubscription<Result>(
@@ -37,7 +40,9 @@ export async function waitForSubscription<Result>(
   let unsubscribe: Unsubscribe | undefined;
   try {
     return await new Promise<Result>((resolve, reject) => {
-      signal.addEventListener('abort', () => reject(new PlatformError('CANCELLED', 'The wait was aborted.')));
+      signal.addEventListener('abort', () =>
+        reject(new PlatformError('CANCELLED', 'The wait was aborted.')),
+      );
       unsubscribe = subscribe(resolve, reject);
     });
   } finally {
@@ -46,7 +51,11 @@ export async function waitForSubscription<Result>(
 }
 
 /** Returns false when isDone is still false after timeoutMs. */
-export async function pollUntil(clock: StepClock, timeoutMs: number, isDone: () => Promise<boolean>): Promise<boolean> {
+export async function pollUntil(
+  clock: StepClock,
+  timeoutMs: number,
+  isDone: () => Promise<boolean>,
+): Promise<boolean> {
   const deadlineMs = clock.getElapsedMs() + timeoutMs;
   while (!(await isDone())) {
     if (clock.getElapsedMs() >= deadlineMs) {

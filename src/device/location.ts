@@ -17,7 +17,9 @@ export function getDistanceMeters(start: Coordinates, end: Coordinates): number 
   const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
   const haversine =
     Math.sin(toRadians(end.latitude - start.latitude) / 2) ** 2 +
-    Math.cos(toRadians(start.latitude)) * Math.cos(toRadians(end.latitude)) * Math.sin(toRadians(end.longitude - start.longitude) / 2) ** 2;
+    Math.cos(toRadians(start.latitude)) *
+      Math.cos(toRadians(end.latitude)) *
+      Math.sin(toRadians(end.longitude - start.longitude) / 2) ** 2;
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
@@ -27,10 +29,14 @@ export async function locateDevice(
   { maxAccuracyMeters, maxAgeMs, timeoutMs }: LocationRequest,
   signal: AbortSignal,
 ): Promise<LocationFix> {
-  const recentFixes = (await positioning.listRecentFixes()).filter((fix) => fix.ageMs <= maxAgeMs && fix.accuracyMeters <= maxAccuracyMeters);
+  const recentFixes = (await positioning.listRecentFixes()).filter(
+    (fix) => fix.ageMs <= maxAgeMs && fix.accuracyMeters <= maxAccuracyMeters,
+  );
   const fix =
     minBy(recentFixes, ({ ageMs }) => ageMs) ??
-    (await runWithTimeout(clock, signal, timeoutMs, (taskSignal) => positioning.waitForFix(maxAccuracyMeters, taskSignal)));
+    (await runWithTimeout(clock, signal, timeoutMs, (taskSignal) =>
+      positioning.waitForFix(maxAccuracyMeters, taskSignal),
+    ));
   if (!fix) {
     throw new UserError('device.error.noLocationFix', { meters: maxAccuracyMeters });
   }

@@ -16,7 +16,12 @@ export function foldText(text: string): string {
 }
 
 /** Throws a UserError for an invalid pattern. A group summary, which repeats its children, never matches. */
-export function compileNotificationFilter({ app, titleText = '', bodyText = '', pattern }: NotificationFilter): (notification: ActiveNotification) => boolean {
+export function compileNotificationFilter({
+  app,
+  titleText = '',
+  bodyText = '',
+  pattern,
+}: NotificationFilter): (notification: ActiveNotification) => boolean {
   const compiledPattern = pattern ? compilePattern(pattern, { ignoreCase: true }) : undefined;
   return ({ packageName, appName, title, text, isGroupSummary }) =>
     !isGroupSummary &&

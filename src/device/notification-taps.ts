@@ -7,11 +7,20 @@ import { logWarning } from '../runtime/run-alerts';
 const MAX_TAP_AGE_MS = 5 * 60_000;
 
 /** Runs the macro of each tapped notification button, including taps that started the process. */
-export async function startNotificationTaps({ platform, macroRepository, runs }: CoreServices): Promise<void> {
+export async function startNotificationTaps({
+  platform,
+  macroRepository,
+  runs,
+}: CoreServices): Promise<void> {
   const { macroNotifications, appAlerts, clock } = platform;
 
   /** Returns the reason when the macro does not start. */
-  async function startMacro({ macroReference, label, notificationId, epochMs }: NotificationTap): Promise<string | null> {
+  async function startMacro({
+    macroReference,
+    label,
+    notificationId,
+    epochMs,
+  }: NotificationTap): Promise<string | null> {
     const macro = await macroRepository.findMacro(macroReference);
     if (!macro) {
       return translate('device.alert.macroDeleted');
@@ -36,7 +45,12 @@ export async function startNotificationTaps({ platform, macroRepository, runs }:
     for (const tap of taps.sort((left, right) => left.epochMs - right.epochMs)) {
       const text = await startMacro(tap);
       if (text !== null) {
-        await appAlerts.showAlert({ id: 'notificationTap', title: translate('device.alert.tapTitle', { label: tap.label }), text, link: 'tapwren://' });
+        await appAlerts.showAlert({
+          id: 'notificationTap',
+          title: translate('device.alert.tapTitle', { label: tap.label }),
+          text,
+          link: 'tapwren://',
+        });
       }
     }
   }

@@ -1,7 +1,12 @@
 import type { StepContext } from '../engine/step-context';
 import { translate } from '../i18n/i18n';
 import { UserError } from '../i18n/user-error';
-import type { DeviceSettings, DoNotDisturbMode, RingerMode, SwitchName } from '../platform/device-settings';
+import type {
+  DeviceSettings,
+  DoNotDisturbMode,
+  RingerMode,
+  SwitchName,
+} from '../platform/device-settings';
 import { getErrorCode } from '../platform/platform-error';
 import type { CommandRunner } from '../shell/command-runner';
 import { pollUntil } from './device-waits';
@@ -11,7 +16,9 @@ const READ_BACK_TIMEOUT_MS = 2_000;
 const SWITCH_TIMEOUT_MS = 10_000;
 export const PROMPT_TIMEOUT_MS = 30_000;
 
-export type SettingsContext = Pick<StepContext, 'clock' | 'log'> & { deviceSettings: DeviceSettings };
+export type SettingsContext = Pick<StepContext, 'clock' | 'log'> & {
+  deviceSettings: DeviceSettings;
+};
 export type ShellSettingsContext = SettingsContext & { privilegedShell: CommandRunner };
 
 /** The script that turns each switch on, and the one that turns it off. */
@@ -27,28 +34,50 @@ export const SWITCH_SCRIPTS: Record<Exclude<SwitchName, 'autoSync'>, [on: string
   darkMode: ['cmd uimode night yes', 'cmd uimode night no'],
 };
 
-const DO_NOT_DISTURB_ARGUMENTS: Record<DoNotDisturbMode, string> = { off: 'off', priority: 'priority', alarms: 'alarms', silence: 'none' };
+const DO_NOT_DISTURB_ARGUMENTS: Record<DoNotDisturbMode, string> = {
+  off: 'off',
+  priority: 'priority',
+  alarms: 'alarms',
+  silence: 'none',
+};
 
 /** Fails the step when Android accepted a change without applying it. */
-export async function verifyChange<Setting>(clock: StepContext['clock'], readValue: () => Promise<Setting>, expected: Setting): Promise<void> {
-  if (!(await pollUntil(clock, READ_BACK_TIMEOUT_MS, async () => (await readValue()) === expected))) {
+export async function verifyChange<Setting>(
+  clock: StepContext['clock'],
+  readValue: () => Promise<Setting>,
+  expected: Setting,
+): Promise<void> {
+  if (
+    !(await pollUntil(clock, READ_BACK_TIMEOUT_MS, async () => (await readValue()) === expected))
+  ) {
     throw new UserError('device.error.changeIgnored');
   }
 }
 
-export async function changeSystemSetting({ deviceSettings, clock }: SettingsContext, name: string, value: string): Promise<void> {
+export async function changeSystemSetting(
+  { deviceSettings, clock }: SettingsContext,
+  name: string,
+  value: string,
+): Promise<void> {
   await deviceSettings.putSystemSetting(name, value);
   await verifyChange(clock, () => deviceSettings.getSetting('system', name), value);
 }
 
-export async function changeRingerMode({ deviceSettings, clock }: SettingsContext, mode: RingerMode): Promise<void> {
+export async function changeRingerMode(
+  { deviceSettings, clock }: SettingsContext,
+  mode: RingerMode,
+): Promise<void> {
   await deviceSettings.setRingerMode(mode);
   await verifyChange(clock, () => deviceSettings.getRingerMode(), mode);
 }
 
 /** From Android 15 an app controls only its own mode, so ending another one needs the shell. */
-export async function changeDoNotDisturbMode({ deviceSettings, privilegedShell, clock }: ShellSettingsContext, mode: DoNotDisturbMode): Promise<void> {
-  const isApplied = async (): Promise<boolean> => (await deviceSettings.getDoNotDisturbMode()) === mode;
+export async function changeDoNotDisturbMode(
+  { deviceSettings, privilegedShell, clock }: ShellSettingsContext,
+  mode: DoNotDisturbMode,
+): Promise<void> {
+  const isApplied = async (): Promise<boolean> =>
+    (await deviceSettings.getDoNotDisturbMode()) === mode;
   if (await isApplied()) {
     return;
   }
@@ -59,12 +88,21 @@ export async function changeDoNotDisturbMode({ deviceSettings, privilegedShell, 
   if (!(await privilegedShell.isAvailable())) {
     throw new UserError('device.error.doNotDisturbHeld');
   }
-  await privilegedShell.runCommand(['cmd', 'notification', 'set_dnd', DO_NOT_DISTURB_ARGUMENTS[mode]]);
+  await privilegedShell.runCommand([
+    'cmd',
+    'notification',
+    'set_dnd',
+    DO_NOT_DISTURB_ARGUMENTS[mode],
+  ]);
   await verifyChange(clock, isApplied, true);
 }
 
 /** Uses the first of these that works here: Android's API, ADB or root, the system's prompt. */
-export async function changeSwitch(context: ShellSettingsContext, name: SwitchName, isOn: boolean): Promise<void> {
+export async function changeSwitch(
+  context: ShellSettingsContext,
+  name: SwitchName,
+  isOn: boolean,
+): Promise<void> {
   const { deviceSettings, privilegedShell, clock, log } = context;
   const isApplied = async (): Promise<boolean> => (await deviceSettings.isSwitchOn(name)) === isOn;
   if (await isApplied()) {

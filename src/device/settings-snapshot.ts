@@ -1,7 +1,24 @@
-import type { DeviceSettings, DoNotDisturbMode, RingerMode, VolumeStream } from '../platform/device-settings';
-import { changeDoNotDisturbMode, changeRingerMode, changeSystemSetting, verifyChange, type ShellSettingsContext } from './setting-changes';
+import type {
+  DeviceSettings,
+  DoNotDisturbMode,
+  RingerMode,
+  VolumeStream,
+} from '../platform/device-settings';
+import {
+  changeDoNotDisturbMode,
+  changeRingerMode,
+  changeSystemSetting,
+  verifyChange,
+  type ShellSettingsContext,
+} from './setting-changes';
 
-export const SNAPSHOT_PARTS = ['volumes', 'ringer', 'doNotDisturb', 'brightness', 'rotation'] as const;
+export const SNAPSHOT_PARTS = [
+  'volumes',
+  'ringer',
+  'doNotDisturb',
+  'brightness',
+  'rotation',
+] as const;
 export type SnapshotPart = (typeof SNAPSHOT_PARTS)[number];
 
 type SettingEntry = [name: string, value: string];
@@ -41,18 +58,30 @@ export async function captureSnapshot(settings: DeviceSettings): Promise<Setting
     volumes.push([stream, await settings.getVolumeIndex(stream)]);
   }
   // In an automatic mode Android changes the level or the angle itself, so only the mode is kept.
-  const isBrightnessAutomatic = (await settings.getSetting('system', 'screen_brightness_mode')) === '1';
-  const isRotationAutomatic = (await settings.getSetting('system', 'accelerometer_rotation')) === '1';
+  const isBrightnessAutomatic =
+    (await settings.getSetting('system', 'screen_brightness_mode')) === '1';
+  const isRotationAutomatic =
+    (await settings.getSetting('system', 'accelerometer_rotation')) === '1';
   return {
     volumes,
     ringer,
     doNotDisturb,
-    brightness: await readEntries(settings, ['screen_brightness_mode', ...(isBrightnessAutomatic ? [] : ['screen_brightness'])]),
-    rotation: await readEntries(settings, ['accelerometer_rotation', ...(isRotationAutomatic ? [] : ['user_rotation'])]),
+    brightness: await readEntries(settings, [
+      'screen_brightness_mode',
+      ...(isBrightnessAutomatic ? [] : ['screen_brightness']),
+    ]),
+    rotation: await readEntries(settings, [
+      'accelerometer_rotation',
+      ...(isRotationAutomatic ? [] : ['user_rotation']),
+    ]),
   };
 }
 
-async function restorePart(context: ShellSettingsContext, snapshot: SettingsSnapshot, part: SnapshotPart): Promise<void> {
+async function restorePart(
+  context: ShellSettingsContext,
+  snapshot: SettingsSnapshot,
+  part: SnapshotPart,
+): Promise<void> {
   const { deviceSettings, clock } = context;
   if (part === 'ringer') {
     await changeRingerMode(context, snapshot.ringer);
@@ -71,9 +100,16 @@ async function restorePart(context: ShellSettingsContext, snapshot: SettingsSnap
 }
 
 /** Restores every part that it can, and then throws the first failure. */
-export async function restoreSnapshot(context: ShellSettingsContext, snapshot: SettingsSnapshot, parts: SnapshotPart[]): Promise<void> {
+export async function restoreSnapshot(
+  context: ShellSettingsContext,
+  snapshot: SettingsSnapshot,
+  parts: SnapshotPart[],
+): Promise<void> {
   // Do Not Disturb blocks volume changes, and a change of the ringer can end Do Not Disturb.
-  const soundParts: SnapshotPart[] = snapshot.doNotDisturb === 'off' ? ['doNotDisturb', 'ringer', 'volumes'] : ['ringer', 'volumes', 'doNotDisturb'];
+  const soundParts: SnapshotPart[] =
+    snapshot.doNotDisturb === 'off'
+      ? ['doNotDisturb', 'ringer', 'volumes']
+      : ['ringer', 'volumes', 'doNotDisturb'];
   const errors: unknown[] = [];
   for (const part of [...soundParts, 'brightness', 'rotation'] as const) {
     await context.clock.yieldControl();

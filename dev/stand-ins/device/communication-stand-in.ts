@@ -18,18 +18,30 @@ export function createCommunication(device: DeviceSimulator): Communication {
     startCall: async (phoneNumber) => device.addHistory(`Call to ${phoneNumber}`),
     async startActivity(request) {
       device.assertCanStartActivity();
-      state.setState(({ startedActivities }) => ({ startedActivities: [...startedActivities, request] }));
-      device.addHistory(`Started ${request.action} ${request.uri ?? JSON.stringify(request.extras)}`);
+      state.setState(({ startedActivities }) => ({
+        startedActivities: [...startedActivities, request],
+      }));
+      device.addHistory(
+        `Started ${request.action} ${request.uri ?? JSON.stringify(request.extras)}`,
+      );
     },
     async findContacts(field, query, limit) {
-      const listValues = ({ name, phones, emails }: Contact): string[] => ({ name: [name], phone: phones, email: emails })[field];
+      const listValues = ({ name, phones, emails }: Contact): string[] =>
+        ({ name: [name], phone: phones, email: emails })[field];
       return state
         .getState()
-        .contacts.filter((contact) => listValues(contact).some((value) => value.toLowerCase().includes(query.toLowerCase())))
+        .contacts.filter((contact) =>
+          listValues(contact).some((value) => value.toLowerCase().includes(query.toLowerCase())),
+        )
         .slice(0, limit);
     },
     async createContact({ name, phone, email }) {
-      const contact = { id: String(++rowCount), name, phones: [phone].filter(Boolean), emails: [email].filter(Boolean) };
+      const contact = {
+        id: String(++rowCount),
+        name,
+        phones: [phone].filter(Boolean),
+        emails: [email].filter(Boolean),
+      };
       state.setState(({ contacts }) => ({ contacts: [...contacts, contact] }));
       return contact.id;
     },
@@ -40,7 +52,9 @@ export function createCommunication(device: DeviceSimulator): Communication {
     listOccurrences: async (startEpochMs, endEpochMs) =>
       state
         .getState()
-        .calendarEvents.filter((event) => event.endEpochMs >= startEpochMs && event.startEpochMs <= endEpochMs)
+        .calendarEvents.filter(
+          (event) => event.endEpochMs >= startEpochMs && event.startEpochMs <= endEpochMs,
+        )
         .sort((left, right) => left.startEpochMs - right.startEpochMs),
     async createEvent({ timeZone, reminderMinutes, ...fields }) {
       const event = { ...fields, eventId: String(++rowCount), isRepeating: false };
@@ -50,7 +64,9 @@ export function createCommunication(device: DeviceSimulator): Communication {
     async deleteEvent(eventId, startEpochMs) {
       const { calendarEvents } = state.getState();
       const remainingEvents = calendarEvents.filter(
-        (event) => event.eventId !== eventId || (startEpochMs !== null && event.startEpochMs !== startEpochMs),
+        (event) =>
+          event.eventId !== eventId ||
+          (startEpochMs !== null && event.startEpochMs !== startEpochMs),
       );
       state.setState({ calendarEvents: remainingEvents });
       return remainingEvents.length < calendarEvents.length;

@@ -1,6 +1,17 @@
 import { createStore } from 'zustand/vanilla';
-import type { DeviceEvent, DeviceEventPayloads, DeviceEventSource, DeviceEventSources, DeviceStates, NetworkState } from '../../../src/platform/device-events';
-import type { ActiveNotification, NotificationButton, NotificationTap } from '../../../src/platform/device-notifications';
+import type {
+  DeviceEvent,
+  DeviceEventPayloads,
+  DeviceEventSource,
+  DeviceEventSources,
+  DeviceStates,
+  NetworkState,
+} from '../../../src/platform/device-events';
+import type {
+  ActiveNotification,
+  NotificationButton,
+  NotificationTap,
+} from '../../../src/platform/device-notifications';
 import type { SwitchName } from '../../../src/platform/device-settings';
 import { PlatformError } from '../../../src/platform/platform-error';
 import type { StandInEnvironment } from '../environment';
@@ -17,7 +28,10 @@ export class DeviceSimulator {
   readonly eventSources: DeviceEventSources = {
     setSourceEnabled: async (source, isEnabled) =>
       this.state.setState(({ enabledSources }) => ({
-        enabledSources: [...enabledSources.filter((name) => name !== source), ...(isEnabled ? [source] : [])],
+        enabledSources: [
+          ...enabledSources.filter((name) => name !== source),
+          ...(isEnabled ? [source] : []),
+        ],
       })),
     getState: async (source) => this.getStates()[source],
     subscribeToEvents: (listener) => {
@@ -63,16 +77,24 @@ export class DeviceSimulator {
   }
 
   tapNotificationButton(notificationId: string, button: NotificationButton): void {
-    this.storedTaps.push({ ...button, notificationId, epochMs: this.environment.clock.getEpochMs() });
+    this.storedTaps.push({
+      ...button,
+      notificationId,
+      epochMs: this.environment.clock.getEpochMs(),
+    });
     this.tapListeners.forEach((listener) => listener());
   }
 
   setBluetoothConnected(address: string, isConnected: boolean): void {
     const bluetoothDevices = this.state
       .getState()
-      .bluetoothDevices.map((device) => (device.address === address ? { ...device, isConnected } : device));
+      .bluetoothDevices.map((device) =>
+        device.address === address ? { ...device, isConnected } : device,
+      );
     this.state.setState({ bluetoothDevices });
-    bluetoothDevices.filter((device) => device.address === address).forEach((device) => this.emitEvent('bluetooth', device));
+    bluetoothDevices
+      .filter((device) => device.address === address)
+      .forEach((device) => this.emitEvent('bluetooth', device));
   }
 
   /** Applies a change that the app asked for, unless the phone ignores changes. */
@@ -87,12 +109,18 @@ export class DeviceSimulator {
   }
 
   putSetting(table: string, name: string, value: string): void {
-    this.applyChange({ settings: { ...this.state.getState().settings, [`${table}.${name}`]: value } });
+    this.applyChange({
+      settings: { ...this.state.getState().settings, [`${table}.${name}`]: value },
+    });
   }
 
   assertCanStartActivity(): void {
-    const { isAppInForeground, permissionStatuses, defaultPermissionStatus } = this.environment.conditions.getState();
-    if (!isAppInForeground && (permissionStatuses.overlay ?? defaultPermissionStatus) !== 'granted') {
+    const { isAppInForeground, permissionStatuses, defaultPermissionStatus } =
+      this.environment.conditions.getState();
+    if (
+      !isAppInForeground &&
+      (permissionStatuses.overlay ?? defaultPermissionStatus) !== 'granted'
+    ) {
       throw new PlatformError('BACKGROUND_START_BLOCKED', 'The app may not start an activity.');
     }
   }
@@ -101,16 +129,25 @@ export class DeviceSimulator {
     this.state.setState(({ history }) => ({ history: [...history.slice(-49), entry] }));
   }
 
-  emitEvent<Source extends DeviceEventSource>(source: Source, payload: DeviceEventPayloads[Source]): void {
+  emitEvent<Source extends DeviceEventSource>(
+    source: Source,
+    payload: DeviceEventPayloads[Source],
+  ): void {
     if (this.state.getState().enabledSources.includes(source)) {
-      const event = { source, payload, epochMs: this.environment.clock.getEpochMs() } as DeviceEvent;
+      const event = {
+        source,
+        payload,
+        epochMs: this.environment.clock.getEpochMs(),
+      } as DeviceEvent;
       this.eventListeners.forEach((listener) => listener(event));
     }
   }
 
   private emitStates(): void {
     const states = this.getStates();
-    (Object.keys(states) as (keyof DeviceStates)[]).forEach((source) => this.emitEvent(source, states[source]));
+    (Object.keys(states) as (keyof DeviceStates)[]).forEach((source) =>
+      this.emitEvent(source, states[source]),
+    );
   }
 
   private getNetworkState(): NetworkState {

@@ -10,7 +10,10 @@ export interface DeviceStandIns extends DevicePlatform {
   simulatedDevice: DeviceSimulator;
 }
 
-export function createDeviceStandIns(environment: StandInEnvironment, _standIns: object): DeviceStandIns {
+export function createDeviceStandIns(
+  environment: StandInEnvironment,
+  _standIns: object,
+): DeviceStandIns {
   const device = new DeviceSimulator(environment);
   return {
     simulatedDevice: device,

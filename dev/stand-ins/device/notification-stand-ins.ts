@@ -1,4 +1,9 @@
-import type { ActiveNotification, MacroNotifications, NotificationAccess, NotificationContent } from '../../../src/platform/device-notifications';
+import type {
+  ActiveNotification,
+  MacroNotifications,
+  NotificationAccess,
+  NotificationContent,
+} from '../../../src/platform/device-notifications';
 import { PlatformError } from '../../../src/platform/platform-error';
 import type { DeviceSimulator } from './device-simulator';
 
@@ -26,7 +31,9 @@ export function createMacroNotifications(device: DeviceSimulator): MacroNotifica
   }
 
   function deleteReminder(id: string): void {
-    state.setState(({ reminders }) => ({ reminders: reminders.filter(({ content }) => content.id !== id) }));
+    state.setState(({ reminders }) => ({
+      reminders: reminders.filter(({ content }) => content.id !== id),
+    }));
   }
 
   return {
@@ -44,7 +51,9 @@ export function createMacroNotifications(device: DeviceSimulator): MacroNotifica
     },
     async cancelNotification(id) {
       deleteReminder(id);
-      state.setState(({ macroNotifications }) => ({ macroNotifications: macroNotifications.filter((content) => content.id !== id) }));
+      state.setState(({ macroNotifications }) => ({
+        macroNotifications: macroNotifications.filter((content) => content.id !== id),
+      }));
     },
     cancelAllNotifications: async () => state.setState({ macroNotifications: [] }),
     takeTaps: async () => device.storedTaps.splice(0),
@@ -68,17 +77,22 @@ export function createNotificationAccess(device: DeviceSimulator): NotificationA
 
   function removeNotification(key: string, description: string): void {
     device.addHistory(`${description}: ${getNotification(key).title}`);
-    device.applyChange({ notifications: state.getState().notifications.filter((other) => other.key !== key) });
+    device.applyChange({
+      notifications: state.getState().notifications.filter((other) => other.key !== key),
+    });
   }
 
   return {
     listNotifications: async () => state.getState().notifications,
     openNotification: async (key) => removeNotification(key, 'Opened'),
     dismissNotification: async (key) => removeNotification(key, 'Dismissed'),
-    snoozeNotification: async (key, durationMs) => removeNotification(key, `Snoozed ${durationMs} ms`),
+    snoozeNotification: async (key, durationMs) =>
+      removeNotification(key, `Snoozed ${durationMs} ms`),
     async sendAction(key, actionIndex, replyText) {
       const notification = getNotification(key);
-      device.addHistory(`${notification.actions[actionIndex]?.label}: ${replyText ?? notification.title}`);
+      device.addHistory(
+        `${notification.actions[actionIndex]?.label}: ${replyText ?? notification.title}`,
+      );
       if (replyText !== null) {
         device.postNotification({ ...notification, text: replyText, isOwnReply: true });
       }

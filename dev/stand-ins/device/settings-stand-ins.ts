@@ -29,7 +29,8 @@ export function createDeviceSettings(device: DeviceSimulator): DeviceSettings {
     getDoNotDisturbMode: async () => getState().doNotDisturbMode,
     setDoNotDisturbMode: async (doNotDisturbMode) => device.applyChange({ doNotDisturbMode }),
     getVolumeIndex: async (stream) => getState().volumes[stream],
-    setVolumeIndex: async (stream, index) => device.applyChange({ volumes: { ...getState().volumes, [stream]: index } }),
+    setVolumeIndex: async (stream, index) =>
+      device.applyChange({ volumes: { ...getState().volumes, [stream]: index } }),
   };
 }
 

@@ -1,8 +1,30 @@
-import type { ActivityRequest, CalendarOccurrence, Contact } from '../../../src/platform/device-communication';
-import type { BatteryState, DeviceEventSource, HeadphoneState, ScreenState } from '../../../src/platform/device-events';
-import type { ActiveNotification, NotificationContent } from '../../../src/platform/device-notifications';
-import type { DoNotDisturbMode, RingerMode, SwitchName, VolumeStream } from '../../../src/platform/device-settings';
-import type { BluetoothDevice, LocationFix, SensorName, UsageEvent } from '../../../src/platform/device-status';
+import type {
+  ActivityRequest,
+  CalendarOccurrence,
+  Contact,
+} from '../../../src/platform/device-communication';
+import type {
+  BatteryState,
+  DeviceEventSource,
+  HeadphoneState,
+  ScreenState,
+} from '../../../src/platform/device-events';
+import type {
+  ActiveNotification,
+  NotificationContent,
+} from '../../../src/platform/device-notifications';
+import type {
+  DoNotDisturbMode,
+  RingerMode,
+  SwitchName,
+  VolumeStream,
+} from '../../../src/platform/device-settings';
+import type {
+  BluetoothDevice,
+  LocationFix,
+  SensorName,
+  UsageEvent,
+} from '../../../src/platform/device-status';
 
 export interface SimulatedDeviceState {
   enabledSources: DeviceEventSource[];
@@ -47,7 +69,17 @@ export function createInitialDeviceState(): SimulatedDeviceState {
     headphones: { type: 'none', name: '' },
     ssid: 'Home',
     bluetoothDevices: [{ name: 'Car', address: '00:11:22:33:44:55', isConnected: false }],
-    switches: { wifi: true, mobileData: true, airplaneMode: false, bluetooth: true, nfc: false, location: true, batterySaver: false, darkMode: false, autoSync: true },
+    switches: {
+      wifi: true,
+      mobileData: true,
+      airplaneMode: false,
+      bluetooth: true,
+      nfc: false,
+      location: true,
+      batterySaver: false,
+      darkMode: false,
+      autoSync: true,
+    },
     settings: {
       'system.screen_brightness': '128',
       'system.screen_brightness_mode': '1',
@@ -69,8 +101,21 @@ export function createInitialDeviceState(): SimulatedDeviceState {
     calendarEvents: [],
     nextAlarmEpochMs: null,
     usageEvents: [],
-    sensorValues: { light: [320], proximity: [5], acceleration: [0, 0, 9.81], pressure: [1013.2], steps: [4200] },
-    location: { latitude: 52.52, longitude: 13.405, accuracyMeters: 12, altitudeMeters: 34, speedMetersPerSecond: 0, ageMs: 0 },
+    sensorValues: {
+      light: [320],
+      proximity: [5],
+      acceleration: [0, 0, 9.81],
+      pressure: [1013.2],
+      steps: [4200],
+    },
+    location: {
+      latitude: 52.52,
+      longitude: 13.405,
+      accuracyMeters: 12,
+      altitudeMeters: 34,
+      speedMetersPerSecond: 0,
+      ageMs: 0,
+    },
     ignoresChanges: false,
     hasSignal: true,
     startedActivities: [],

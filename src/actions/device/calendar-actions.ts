@@ -8,27 +8,56 @@ import { formatDateTime, parseDateTime } from '../../macro/values/date-time';
 import { createTable } from '../../macro/values/table';
 import type { CalendarAccount, CalendarOccurrence } from '../../platform/device-communication';
 import { defineAction } from '../define-action';
-import { defineBooleanParam, defineChoiceParam, defineDateTimeParam, defineDurationParam, defineNumberParam, defineTextParam, makeOptional } from '../params';
+import {
+  defineBooleanParam,
+  defineChoiceParam,
+  defineDateTimeParam,
+  defineDurationParam,
+  defineNumberParam,
+  defineTextParam,
+  makeOptional,
+} from '../params';
 
 const DAY_MS = 86_400_000;
 /** The first day of each range and the day after its last, counted from today. */
 const DAY_RANGES = { today: [0, 1], tomorrow: [1, 2], next7Days: [0, 7] } as const;
-const MOCK_EVENT = { title: 'Team meeting', start: '2027-01-11T14:00:00+01:00', end: '2027-01-11T15:00:00+01:00', isAllDay: false, location: 'Room 2', description: '', calendar: 'Work', id: '128' };
+const MOCK_EVENT = {
+  title: 'Team meeting',
+  start: '2027-01-11T14:00:00+01:00',
+  end: '2027-01-11T15:00:00+01:00',
+  isAllDay: false,
+  location: 'Room 2',
+  description: '',
+  calendar: 'Work',
+  id: '128',
+};
 
-const calendarNameParam = makeOptional(defineTextParam({ labelKey: 'device.param.calendarName', isAdvanced: true }));
+const calendarNameParam = makeOptional(
+  defineTextParam({ labelKey: 'device.param.calendarName', isAdvanced: true }),
+);
 
 function getCalendar(calendars: CalendarAccount[], name: string): CalendarAccount {
   const calendar = calendars.find((candidate) => foldText(candidate.name) === foldText(name));
   if (!calendar) {
-    throw new UserError('device.error.calendarNotFound', { name, names: calendars.map((other) => other.name).join(', ') });
+    throw new UserError('device.error.calendarNotFound', {
+      name,
+      names: calendars.map((other) => other.name).join(', '),
+    });
   }
   return calendar;
 }
 
 /** Android stores an all-day event in UTC; to the user it runs from local midnight. */
 function localizeOccurrence(event: CalendarOccurrence, timeZone: string): CalendarOccurrence {
-  const toLocalMidnight = (epochMs: number): number => parseDateTime(new Date(epochMs).toISOString().slice(0, 10), timeZone);
-  return event.isAllDay ? { ...event, startEpochMs: toLocalMidnight(event.startEpochMs), endEpochMs: toLocalMidnight(event.endEpochMs) } : event;
+  const toLocalMidnight = (epochMs: number): number =>
+    parseDateTime(new Date(epochMs).toISOString().slice(0, 10), timeZone);
+  return event.isAllDay
+    ? {
+        ...event,
+        startEpochMs: toLocalMidnight(event.startEpochMs),
+        endEpochMs: toLocalMidnight(event.endEpochMs),
+      }
+    : event;
 }
 
 const listCalendarEvents = defineAction({
@@ -47,10 +76,14 @@ const listCalendarEvents = defineAction({
   output: { type: 'table', defaultName: 'events', mock: [MOCK_EVENT] },
   suggestedNextTypes: ['showNotification', 'setDoNotDisturb'],
   example: { range: 'today' },
-  async executeStep({ range, startTime, endTime, titleText, includesAllDay, calendarName }, { communication, clock }) {
+  async executeStep(
+    { range, startTime, endTime, titleText, includesAllDay, calendarName },
+    { communication, clock },
+  ) {
     const timeZone = clock.getTimeZone();
     const nowMs = clock.getEpochMs();
-    const getDayStartMs = (dayOffset: number): number => addDays(startOfDay(nowMs, { in: tz(timeZone) }), dayOffset).getTime();
+    const getDayStartMs = (dayOffset: number): number =>
+      addDays(startOfDay(nowMs, { in: tz(timeZone) }), dayOffset).getTime();
     let [startMs, endMs] = [nowMs, nowMs + 1];
     if (range === 'custom') {
       [startMs, endMs] = [startTime(timeZone), endTime(timeZone)];
@@ -64,10 +97,20 @@ const listCalendarEvents = defineAction({
     const calendars = await communication.listCalendars();
     const calendarId = calendarName ? getCalendar(calendars, calendarName).id : undefined;
     const rows = (await communication.listOccurrences(startMs - DAY_MS, endMs + DAY_MS))
-      .filter((event) => (includesAllDay || !event.isAllDay) && (!calendarId || event.calendarId === calendarId))
+      .filter(
+        (event) =>
+          (includesAllDay || !event.isAllDay) && (!calendarId || event.calendarId === calendarId),
+      )
       .filter((event) => foldText(event.title).includes(foldText(titleText)))
-      .map((event) => ({ ...localizeOccurrence(event, timeZone), id: event.isRepeating ? `${event.eventId}@${event.startEpochMs}` : event.eventId }))
-      .filter((event) => event.startEpochMs < endMs && (event.endEpochMs > startMs || event.startEpochMs === startMs))
+      .map((event) => ({
+        ...localizeOccurrence(event, timeZone),
+        id: event.isRepeating ? `${event.eventId}@${event.startEpochMs}` : event.eventId,
+      }))
+      .filter(
+        (event) =>
+          event.startEpochMs < endMs &&
+          (event.endEpochMs > startMs || event.startEpochMs === startMs),
+      )
       .sort((left, right) => left.startEpochMs - right.startEpochMs)
       .map((event) => ({
         title: event.title,
@@ -90,26 +133,44 @@ const createCalendarEvent = defineAction({
     title: defineTextParam({ labelKey: 'device.param.title' }),
     startTime: defineDateTimeParam(),
     isAllDay: defineBooleanParam(),
-    durationSeconds: defineDurationParam({ defaultValue: 3600, isVisible: ({ isAllDay }) => isAllDay !== true }),
-    dayCount: defineNumberParam({ defaultValue: 1, min: 1, max: 366, isInteger: true, isVisible: ({ isAllDay }) => isAllDay === true }),
+    durationSeconds: defineDurationParam({
+      defaultValue: 3600,
+      isVisible: ({ isAllDay }) => isAllDay !== true,
+    }),
+    dayCount: defineNumberParam({
+      defaultValue: 1,
+      min: 1,
+      max: 366,
+      isInteger: true,
+      isVisible: ({ isAllDay }) => isAllDay === true,
+    }),
     location: defineTextParam({ defaultValue: '' }),
     description: defineTextParam({ defaultValue: '', isMultiline: true, isAdvanced: true }),
-    reminderSeconds: makeOptional(defineDurationParam({ maxSeconds: 28 * 86_400, isAdvanced: true })),
+    reminderSeconds: makeOptional(
+      defineDurationParam({ maxSeconds: 28 * 86_400, isAdvanced: true }),
+    ),
     calendarName: calendarNameParam,
   },
   effects: ['communication'],
   permissions: ['writeCalendar'],
   output: { type: 'text', defaultName: 'eventId', mock: MOCK_EVENT.id },
   example: { title: 'Dentist', startTime: '2027-03-04T09:30' },
-  async executeStep({ startTime, durationSeconds, dayCount, reminderSeconds, calendarName, ...fields }, { communication, clock }) {
+  async executeStep(
+    { startTime, durationSeconds, dayCount, reminderSeconds, calendarName, ...fields },
+    { communication, clock },
+  ) {
     const calendars = (await communication.listCalendars()).filter(({ isWritable }) => isWritable);
-    const calendar = calendarName ? getCalendar(calendars, calendarName) : (calendars.find(({ isPrimary }) => isPrimary) ?? calendars[0]);
+    const calendar = calendarName
+      ? getCalendar(calendars, calendarName)
+      : (calendars.find(({ isPrimary }) => isPrimary) ?? calendars[0]);
     if (!calendar) {
       throw new UserError('device.error.noWritableCalendar');
     }
     const timeZone = clock.getTimeZone();
     const start = new TZDate(startTime(timeZone), timeZone);
-    const startEpochMs = fields.isAllDay ? Date.UTC(start.getFullYear(), start.getMonth(), start.getDate()) : start.getTime();
+    const startEpochMs = fields.isAllDay
+      ? Date.UTC(start.getFullYear(), start.getMonth(), start.getDate())
+      : start.getTime();
     return communication.createEvent({
       ...fields,
       calendarId: calendar.id,
@@ -124,7 +185,10 @@ const createCalendarEvent = defineAction({
 const deleteCalendarEvent = defineAction({
   type: 'deleteCalendarEvent',
   icon: 'calendar-x',
-  params: { eventId: defineTextParam({ isIdentifier: true, placeholder: '{{events[1].id}}' }), deletesSeries: defineBooleanParam() },
+  params: {
+    eventId: defineTextParam({ isIdentifier: true, placeholder: '{{events[1].id}}' }),
+    deletesSeries: defineBooleanParam(),
+  },
   effects: ['communication'],
   permissions: ['writeCalendar'],
   risks: ['dataLoss'],

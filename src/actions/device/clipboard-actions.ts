@@ -19,7 +19,10 @@ const getClipboardText = defineAction({
 const setClipboardText = defineAction({
   type: 'setClipboardText',
   icon: 'clipboard-copy',
-  params: { text: defineTextParam({ labelKey: 'device.param.text', isMultiline: true }), isSensitive: defineBooleanParam({ isAdvanced: true }) },
+  params: {
+    text: defineTextParam({ labelKey: 'device.param.text', isMultiline: true }),
+    isSensitive: defineBooleanParam({ isAdvanced: true }),
+  },
   effects: ['clipboard'],
   example: { text: 'Hello' },
   async executeStep({ text, isSensitive }, { clipboard, run }) {

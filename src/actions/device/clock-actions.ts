@@ -1,6 +1,13 @@
 import { formatDateTime } from '../../macro/values/date-time';
 import { defineAction } from '../define-action';
-import { defineBooleanParam, defineDurationParam, defineTextParam, defineTimeOfDayParam, defineWeekdaysParam, WEEKDAYS } from '../params';
+import {
+  defineBooleanParam,
+  defineDurationParam,
+  defineTextParam,
+  defineTimeOfDayParam,
+  defineWeekdaysParam,
+  WEEKDAYS,
+} from '../params';
 
 const EXTRA_PREFIX = 'android.intent.extra.alarm';
 
@@ -31,7 +38,9 @@ const setAlarm = defineAction({
         [`${EXTRA_PREFIX}.VIBRATE`]: vibrates,
         [`${EXTRA_PREFIX}.SKIP_UI`]: !showsClockApp,
         // java.util.Calendar counts Sunday as 1.
-        ...(weekdays.length > 0 && { [`${EXTRA_PREFIX}.DAYS`]: weekdays.map((weekday) => WEEKDAYS.indexOf(weekday) + 1) }),
+        ...(weekdays.length > 0 && {
+          [`${EXTRA_PREFIX}.DAYS`]: weekdays.map((weekday) => WEEKDAYS.indexOf(weekday) + 1),
+        }),
       },
     }),
 });
@@ -39,14 +48,21 @@ const setAlarm = defineAction({
 const startTimer = defineAction({
   type: 'startTimer',
   icon: 'timer',
-  params: { durationSeconds: defineDurationParam({ defaultValue: 300, minSeconds: 1, maxSeconds: 86_400 }), ...clockAppParams },
+  params: {
+    durationSeconds: defineDurationParam({ defaultValue: 300, minSeconds: 1, maxSeconds: 86_400 }),
+    ...clockAppParams,
+  },
   effects: ['communication'],
   example: { durationSeconds: 300, label: 'Tea' },
   executeStep: ({ durationSeconds, label, showsClockApp }, { communication }) =>
     communication.startActivity({
       action: 'android.intent.action.SET_TIMER',
       uri: null,
-      extras: { [`${EXTRA_PREFIX}.LENGTH`]: Math.round(durationSeconds), [`${EXTRA_PREFIX}.MESSAGE`]: label, [`${EXTRA_PREFIX}.SKIP_UI`]: !showsClockApp },
+      extras: {
+        [`${EXTRA_PREFIX}.LENGTH`]: Math.round(durationSeconds),
+        [`${EXTRA_PREFIX}.MESSAGE`]: label,
+        [`${EXTRA_PREFIX}.SKIP_UI`]: !showsClockApp,
+      },
     }),
 });
 
@@ -55,7 +71,16 @@ const getNextAlarm = defineAction({
   icon: 'alarm-clock-check',
   params: {},
   effects: ['communication'],
-  output: { type: 'json', defaultName: 'alarm', mock: { isSet: true, time: '2027-01-12T07:00:00+01:00', minutesLeft: 480, packageName: 'com.android.deskclock' } },
+  output: {
+    type: 'json',
+    defaultName: 'alarm',
+    mock: {
+      isSet: true,
+      time: '2027-01-12T07:00:00+01:00',
+      minutesLeft: 480,
+      packageName: 'com.android.deskclock',
+    },
+  },
   suggestedNextTypes: ['evaluateCondition'],
   example: {},
   async executeStep(_params, { communication, clock }) {

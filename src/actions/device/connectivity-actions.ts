@@ -6,12 +6,32 @@ import { UserError } from '../../i18n/user-error';
 import { createTable } from '../../macro/values/table';
 import type { DeviceSettings } from '../../platform/device-settings';
 import { defineAction } from '../define-action';
-import { defineBooleanParam, defineChoiceParam, defineSecretParam, defineTextParam, defineTimeoutParam } from '../params';
+import {
+  defineBooleanParam,
+  defineChoiceParam,
+  defineSecretParam,
+  defineTextParam,
+  defineTimeoutParam,
+} from '../params';
 import { defineSwitchAction } from './define-switch-action';
 import { definePeriodParam, getPeriodRange } from './device-params';
 
-export const MOCK_NETWORK = { type: 'wifi', isOnline: true, isMetered: false, isVpn: false, isWifiConnected: true, ssid: 'Home' };
-const MOCK_SCAN_RESULT = { ssid: 'Home', bssid: '02:00:5e:10:00:01', signalDbm: -52, signalPercent: 96, frequencyMhz: 5180, isSecured: true };
+export const MOCK_NETWORK = {
+  type: 'wifi',
+  isOnline: true,
+  isMetered: false,
+  isVpn: false,
+  isWifiConnected: true,
+  ssid: 'Home',
+};
+const MOCK_SCAN_RESULT = {
+  ssid: 'Home',
+  bssid: '02:00:5e:10:00:01',
+  signalDbm: -52,
+  signalPercent: 96,
+  frequencyMhz: 5180,
+  isSecured: true,
+};
 const MOCK_BLUETOOTH_DEVICE = { name: 'Car', address: '00:11:22:33:44:55', isConnected: true };
 
 /** −100 dBm and below is 0%, −50 dBm and above is 100%. */
@@ -37,7 +57,11 @@ const getNetworkStatus = defineAction({
   icon: 'network',
   params: {},
   effects: ['deviceEvents', 'deviceSettings'],
-  output: { type: 'json', defaultName: 'network', mock: { ...MOCK_NETWORK, isAirplaneMode: false } },
+  output: {
+    type: 'json',
+    defaultName: 'network',
+    mock: { ...MOCK_NETWORK, isAirplaneMode: false },
+  },
   suggestedNextTypes: ['evaluateCondition', 'waitForNetwork'],
   example: {},
   executeStep: async (_params, { deviceEvents, deviceSettings }) => ({
@@ -55,7 +79,17 @@ const getWifiInfo = defineAction({
   output: {
     type: 'json',
     defaultName: 'wifi',
-    mock: { isEnabled: true, isConnected: true, ssid: 'Home', bssid: '02:00:5e:10:00:01', signalDbm: -52, signalPercent: 96, frequencyMhz: 5180, linkSpeedMbps: 866, ipAddress: '192.168.1.23' },
+    mock: {
+      isEnabled: true,
+      isConnected: true,
+      ssid: 'Home',
+      bssid: '02:00:5e:10:00:01',
+      signalDbm: -52,
+      signalPercent: 96,
+      frequencyMhz: 5180,
+      linkSpeedMbps: 866,
+      ipAddress: '192.168.1.23',
+    },
   },
   suggestedNextTypes: ['evaluateCondition'],
   example: {},
@@ -67,7 +101,14 @@ const getWifiInfo = defineAction({
     return {
       isEnabled: await deviceSettings.isSwitchOn('wifi'),
       isConnected: connection !== null,
-      ...(connection ?? { ssid: null, bssid: null, signalDbm: null, frequencyMhz: null, linkSpeedMbps: null, ipAddress: null }),
+      ...(connection ?? {
+        ssid: null,
+        bssid: null,
+        signalDbm: null,
+        frequencyMhz: null,
+        linkSpeedMbps: null,
+        ipAddress: null,
+      }),
       signalPercent: connection ? getSignalPercent(connection.signalDbm) : 0,
     };
   },
@@ -90,7 +131,11 @@ const scanWifiNetworks = defineAction({
       log.addMessage(translate('device.log.scanThrottled'));
     }
     const rows = results
-      .map(({ capabilities, ...result }) => ({ ...result, signalPercent: getSignalPercent(result.signalDbm), isSecured: /PSK|SAE|EAP|WEP/.test(capabilities) }))
+      .map(({ capabilities, ...result }) => ({
+        ...result,
+        signalPercent: getSignalPercent(result.signalDbm),
+        isSecured: /PSK|SAE|EAP|WEP/.test(capabilities),
+      }))
       .sort((left, right) => right.signalDbm - left.signalDbm);
     return createTable(Object.keys(MOCK_SCAN_RESULT), rows);
   },
@@ -109,8 +154,12 @@ const connectToWifi = defineAction({
   permissions: ['location', 'backgroundLocation'],
   suggestedNextTypes: ['waitForNetwork'],
   example: { ssid: 'Cafe', security: 'open' },
-  async executeStep({ ssid, security, password, timeoutSeconds }, { deviceEvents, deviceSettings, privilegedShell, clock, log, run }) {
-    const isConnected = async (): Promise<boolean> => (await deviceEvents.getState('network')).ssid === ssid;
+  async executeStep(
+    { ssid, security, password, timeoutSeconds },
+    { deviceEvents, deviceSettings, privilegedShell, clock, log, run },
+  ) {
+    const isConnected = async (): Promise<boolean> =>
+      (await deviceEvents.getState('network')).ssid === ssid;
     await assertWifiOn(deviceSettings);
     await assertLocationOn(deviceSettings);
     if (await isConnected()) {
@@ -120,7 +169,9 @@ const connectToWifi = defineAction({
     passwords.forEach((secret) => run.registerSecret(secret));
     let timeoutMs = timeoutSeconds * 1000;
     if (await privilegedShell.isAvailable()) {
-      await privilegedShell.runCommand(['cmd', 'wifi', 'connect-network', ssid, security, ...passwords]).catch(ignoreDisconnection);
+      await privilegedShell
+        .runCommand(['cmd', 'wifi', 'connect-network', ssid, security, ...passwords])
+        .catch(ignoreDisconnection);
     } else {
       await deviceSettings.openWifiPrompt(ssid, security, passwords[0] ?? '');
       log.addMessage(translate('device.log.promptOpened'));
@@ -142,7 +193,10 @@ const listBluetoothDevices = defineAction({
   example: { selection: 'connected' },
   async executeStep({ selection }, { deviceStatus }) {
     const devices = await deviceStatus.listBluetoothDevices();
-    return createTable(Object.keys(MOCK_BLUETOOTH_DEVICE), devices.filter(({ isConnected }) => selection === 'paired' || isConnected));
+    return createTable(
+      Object.keys(MOCK_BLUETOOTH_DEVICE),
+      devices.filter(({ isConnected }) => selection === 'paired' || isConnected),
+    );
   },
 });
 
@@ -151,7 +205,19 @@ const getCarrierInfo = defineAction({
   icon: 'radio-tower',
   params: {},
   effects: ['deviceStatus', 'deviceSettings'],
-  output: { type: 'json', defaultName: 'carrier', mock: { name: 'Example Mobile', simName: 'Example Mobile', countryCode: 'DE', isSimReady: true, isRoaming: false, signalLevel: 3, isMobileDataEnabled: true } },
+  output: {
+    type: 'json',
+    defaultName: 'carrier',
+    mock: {
+      name: 'Example Mobile',
+      simName: 'Example Mobile',
+      countryCode: 'DE',
+      isSimReady: true,
+      isRoaming: false,
+      signalLevel: 3,
+      isMobileDataEnabled: true,
+    },
+  },
   suggestedNextTypes: ['evaluateCondition', 'setMobileDataEnabled'],
   example: {},
   executeStep: async (_params, { deviceStatus, deviceSettings }) => ({
@@ -163,15 +229,29 @@ const getCarrierInfo = defineAction({
 const getDataUsage = defineAction({
   type: 'getDataUsage',
   icon: 'chart-column',
-  params: { network: defineChoiceParam({ options: ['mobile', 'wifi'] }), period: definePeriodParam(['thisMonth', 'today', 'yesterday', 'last7Days']) },
+  params: {
+    network: defineChoiceParam({ options: ['mobile', 'wifi'] }),
+    period: definePeriodParam(['thisMonth', 'today', 'yesterday', 'last7Days']),
+  },
   effects: ['deviceStatus'],
   permissions: ['usageAccess'],
-  output: { type: 'json', defaultName: 'dataUsage', mock: { receivedMb: 1840.5, sentMb: 212.3, totalMb: 2052.8 } },
+  output: {
+    type: 'json',
+    defaultName: 'dataUsage',
+    mock: { receivedMb: 1840.5, sentMb: 212.3, totalMb: 2052.8 },
+  },
   suggestedNextTypes: ['evaluateCondition'],
   example: { network: 'mobile', period: 'thisMonth' },
   async executeStep({ network, period }, { deviceStatus, clock }) {
-    const { receivedBytes, sentBytes } = await deviceStatus.getDataUsage(network, ...getPeriodRange(period, clock));
-    return { receivedMb: round(receivedBytes / 1e6, 1), sentMb: round(sentBytes / 1e6, 1), totalMb: round((receivedBytes + sentBytes) / 1e6, 1) };
+    const { receivedBytes, sentBytes } = await deviceStatus.getDataUsage(
+      network,
+      ...getPeriodRange(period, clock),
+    );
+    return {
+      receivedMb: round(receivedBytes / 1e6, 1),
+      sentMb: round(sentBytes / 1e6, 1),
+      totalMb: round((receivedBytes + sentBytes) / 1e6, 1),
+    };
   },
 });
 
@@ -179,11 +259,17 @@ export const connectivityActions = [
   getNetworkStatus,
   getWifiInfo,
   scanWifiNetworks,
-  defineSwitchAction('setWifiEnabled', 'wifi', { icon: 'wifi-off', suggestedNextTypes: ['waitForNetwork'] }),
+  defineSwitchAction('setWifiEnabled', 'wifi', {
+    icon: 'wifi-off',
+    suggestedNextTypes: ['waitForNetwork'],
+  }),
   connectToWifi,
   defineSwitchAction('setMobileDataEnabled', 'mobileData', { icon: 'signal', privilege: 'shell' }),
   defineSwitchAction('setAirplaneMode', 'airplaneMode', { icon: 'plane', privilege: 'shell' }),
-  defineSwitchAction('setBluetoothEnabled', 'bluetooth', { icon: 'bluetooth', permissions: ['bluetooth'] }),
+  defineSwitchAction('setBluetoothEnabled', 'bluetooth', {
+    icon: 'bluetooth',
+    permissions: ['bluetooth'],
+  }),
   listBluetoothDevices,
   defineSwitchAction('setNfcEnabled', 'nfc', { icon: 'nfc', privilege: 'shell' }),
   defineSwitchAction('setAutoSync', 'autoSync', { icon: 'refresh-cw' }),

@@ -17,18 +17,35 @@ const getDisplayInfo = defineAction({
   output: {
     type: 'json',
     defaultName: 'display',
-    mock: { width: 1080, height: 2400, densityDpi: 420, refreshRate: 120, rotationDegrees: 0, orientation: 'portrait', isOn: true, isDarkMode: false, brightnessPercent: 50, isBrightnessAutomatic: true, timeoutSeconds: 30, fontScalePercent: 100 },
+    mock: {
+      width: 1080,
+      height: 2400,
+      densityDpi: 420,
+      refreshRate: 120,
+      rotationDegrees: 0,
+      orientation: 'portrait',
+      isOn: true,
+      isDarkMode: false,
+      brightnessPercent: 50,
+      isBrightnessAutomatic: true,
+      timeoutSeconds: 30,
+      fontScalePercent: 100,
+    },
   },
   example: {},
   async executeStep(_params, { deviceStatus, deviceSettings, deviceEvents }) {
-    const readNumber = async (name: string, defaultValue: number): Promise<number> => Number((await deviceSettings.getSetting('system', name)) ?? defaultValue);
+    const readNumber = async (name: string, defaultValue: number): Promise<number> =>
+      Number((await deviceSettings.getSetting('system', name)) ?? defaultValue);
     const display = await deviceStatus.getDisplayInfo();
     return {
       ...display,
       orientation: display.width > display.height ? 'landscape' : 'portrait',
       isOn: (await deviceEvents.getState('screen')).isOn,
       isDarkMode: await deviceSettings.isSwitchOn('darkMode'),
-      brightnessPercent: Math.min(100, Math.round(((await readNumber('screen_brightness', 0)) * 100) / MAX_BRIGHTNESS)),
+      brightnessPercent: Math.min(
+        100,
+        Math.round(((await readNumber('screen_brightness', 0)) * 100) / MAX_BRIGHTNESS),
+      ),
       isBrightnessAutomatic: (await readNumber('screen_brightness_mode', 0)) === 1,
       timeoutSeconds: (await readNumber('screen_off_timeout', 0)) / 1000,
       fontScalePercent: Math.round((await readNumber('font_scale', 1)) * 100),
@@ -41,7 +58,13 @@ const setBrightness = defineAction({
   icon: 'sun',
   params: {
     mode: defineChoiceParam({ options: ['level', 'automatic'] }),
-    levelPercent: defineNumberParam({ defaultValue: 50, min: 0, max: 100, unitKey: 'unit.percent', isVisible: ({ mode }) => mode !== 'automatic' }),
+    levelPercent: defineNumberParam({
+      defaultValue: 50,
+      min: 0,
+      max: 100,
+      unitKey: 'unit.percent',
+      isVisible: ({ mode }) => mode !== 'automatic',
+    }),
   },
   effects: ['deviceSettings'],
   permissions: ['writeSettings'],
@@ -51,7 +74,11 @@ const setBrightness = defineAction({
     await changeSystemSetting(context, 'screen_brightness_mode', mode === 'automatic' ? '1' : '0');
     if (mode === 'level') {
       // 0 turns the backlight off on some phones.
-      await changeSystemSetting(context, 'screen_brightness', String(Math.max(1, Math.round((levelPercent * MAX_BRIGHTNESS) / 100))));
+      await changeSystemSetting(
+        context,
+        'screen_brightness',
+        String(Math.max(1, Math.round((levelPercent * MAX_BRIGHTNESS) / 100))),
+      );
     }
   },
 });
@@ -59,11 +86,14 @@ const setBrightness = defineAction({
 const setScreenTimeout = defineAction({
   type: 'setScreenTimeout',
   icon: 'timer-reset',
-  params: { durationSeconds: defineDurationParam({ defaultValue: 60, minSeconds: 10, maxSeconds: 86_400 }) },
+  params: {
+    durationSeconds: defineDurationParam({ defaultValue: 60, minSeconds: 10, maxSeconds: 86_400 }),
+  },
   effects: ['deviceSettings'],
   permissions: ['writeSettings'],
   example: { durationSeconds: 120 },
-  executeStep: ({ durationSeconds }, context) => changeSystemSetting(context, 'screen_off_timeout', String(Math.round(durationSeconds * 1000))),
+  executeStep: ({ durationSeconds }, context) =>
+    changeSystemSetting(context, 'screen_off_timeout', String(Math.round(durationSeconds * 1000))),
 });
 
 const setScreenRotation = defineAction({
@@ -74,7 +104,11 @@ const setScreenRotation = defineAction({
   permissions: ['writeSettings'],
   example: { rotation: 'landscape' },
   async executeStep({ rotation }, context) {
-    await changeSystemSetting(context, 'accelerometer_rotation', rotation === 'automatic' ? '1' : '0');
+    await changeSystemSetting(
+      context,
+      'accelerometer_rotation',
+      rotation === 'automatic' ? '1' : '0',
+    );
     if (rotation !== 'automatic') {
       await changeSystemSetting(context, 'user_rotation', String(ROTATIONS.indexOf(rotation)));
     }
@@ -84,15 +118,31 @@ const setScreenRotation = defineAction({
 const setFontScale = defineAction({
   type: 'setFontScale',
   icon: 'a-large-small',
-  params: { scalePercent: defineNumberParam({ defaultValue: 100, min: 50, max: 200, isInteger: true, unitKey: 'unit.percent' }) },
+  params: {
+    scalePercent: defineNumberParam({
+      defaultValue: 100,
+      min: 50,
+      max: 200,
+      isInteger: true,
+      unitKey: 'unit.percent',
+    }),
+  },
   effects: ['deviceSettings'],
   permissions: ['writeSettings'],
   example: { scalePercent: 130 },
   // Android writes the value back as a Java float, in which 1 reads "1.0".
-  executeStep: ({ scalePercent }, context) => changeSystemSetting(context, 'font_scale', (scalePercent / 100).toFixed(scalePercent % 10 === 0 ? 1 : 2)),
+  executeStep: ({ scalePercent }, context) =>
+    changeSystemSetting(
+      context,
+      'font_scale',
+      (scalePercent / 100).toFixed(scalePercent % 10 === 0 ? 1 : 2),
+    ),
 });
 
-const setDarkMode = defineSwitchAction('setDarkMode', 'darkMode', { icon: 'moon', privilege: 'shell' });
+const setDarkMode = defineSwitchAction('setDarkMode', 'darkMode', {
+  icon: 'moon',
+  privilege: 'shell',
+});
 
 const wakeScreen = defineAction({
   type: 'wakeScreen',
@@ -112,7 +162,12 @@ const keepScreenOn = defineAction({
   icon: 'eye',
   params: {
     mode: defineChoiceParam({ options: ['untilEnd', 'duration', 'release'] }),
-    durationSeconds: defineDurationParam({ defaultValue: 600, minSeconds: 1, maxSeconds: MAX_SCREEN_HOLD_SECONDS, isVisible: ({ mode }) => mode === 'duration' }),
+    durationSeconds: defineDurationParam({
+      defaultValue: 600,
+      minSeconds: 1,
+      maxSeconds: MAX_SCREEN_HOLD_SECONDS,
+      isVisible: ({ mode }) => mode === 'duration',
+    }),
   },
   effects: ['deviceHardware'],
   example: { mode: 'duration', durationSeconds: 600 },
@@ -140,7 +195,18 @@ const isScreenLocked = defineAction({
   output: { type: 'bool', defaultName: 'isLocked' },
   suggestedNextTypes: ['waitForUnlock', 'wakeScreen'],
   example: {},
-  executeStep: async (_params, { deviceEvents }) => (await deviceEvents.getState('screen')).isLocked,
+  executeStep: async (_params, { deviceEvents }) =>
+    (await deviceEvents.getState('screen')).isLocked,
 });
 
-export const displayActions = [getDisplayInfo, setBrightness, setScreenTimeout, setScreenRotation, setFontScale, setDarkMode, wakeScreen, keepScreenOn, isScreenLocked];
+export const displayActions = [
+  getDisplayInfo,
+  setBrightness,
+  setScreenTimeout,
+  setScreenRotation,
+  setFontScale,
+  setDarkMode,
+  wakeScreen,
+  keepScreenOn,
+  isScreenLocked,
+];

@@ -15,7 +15,11 @@ import { statusActions } from './status-actions';
 
 export const deviceActions: ActionDefinition[] = [
   ...defineGroup('device', 'notifications', [...notificationActions, ...notificationAccessActions]),
-  ...defineGroup('device', 'communication', [...messagingActions, ...calendarActions, ...clockActions]),
+  ...defineGroup('device', 'communication', [
+    ...messagingActions,
+    ...calendarActions,
+    ...clockActions,
+  ]),
   ...defineGroup('device', 'clipboard', clipboardActions),
   ...defineGroup('device', 'display', displayActions),
   ...defineGroup('device', 'sound', soundActions),

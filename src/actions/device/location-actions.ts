@@ -8,25 +8,49 @@ import { defineSwitchAction } from './define-switch-action';
 import { defineCoordinatesParam } from './device-params';
 
 const fixParams = {
-  maxAgeSeconds: defineDurationParam({ labelKey: 'device.param.maxAge', defaultValue: 60, isAdvanced: true }),
+  maxAgeSeconds: defineDurationParam({
+    labelKey: 'device.param.maxAge',
+    defaultValue: 60,
+    isAdvanced: true,
+  }),
   timeoutSeconds: defineTimeoutParam({ defaultValue: 30, isAdvanced: true }),
 };
 
 const getLocation = defineAction({
   type: 'getLocation',
   icon: 'map-pin',
-  params: { maxAccuracyMeters: defineNumberParam({ defaultValue: 100, min: 5, max: 10_000, unitKey: 'unit.meters' }), ...fixParams },
+  params: {
+    maxAccuracyMeters: defineNumberParam({
+      defaultValue: 100,
+      min: 5,
+      max: 10_000,
+      unitKey: 'unit.meters',
+    }),
+    ...fixParams,
+  },
   effects: ['sensors'],
   permissions: ['location', 'backgroundLocation'],
   output: {
     type: 'json',
     defaultName: 'location',
-    mock: { latitude: 52.52, longitude: 13.405, accuracyMeters: 12, altitudeMeters: 34, speedKmh: 0, time: '2027-01-11T10:00:00+01:00', mapUrl: 'https://www.openstreetmap.org/?mlat=52.52&mlon=13.405' },
+    mock: {
+      latitude: 52.52,
+      longitude: 13.405,
+      accuracyMeters: 12,
+      altitudeMeters: 34,
+      speedKmh: 0,
+      time: '2027-01-11T10:00:00+01:00',
+      mapUrl: 'https://www.openstreetmap.org/?mlat=52.52&mlon=13.405',
+    },
   },
   suggestedNextTypes: ['sendSms', 'showNotification'],
   example: { maxAccuracyMeters: 100 },
   async executeStep({ maxAccuracyMeters, maxAgeSeconds, timeoutSeconds }, { sensors, clock }) {
-    const fix = await sensors.getLocation({ maxAccuracyMeters, maxAgeMs: maxAgeSeconds * 1000, timeoutMs: timeoutSeconds * 1000 });
+    const fix = await sensors.getLocation({
+      maxAccuracyMeters,
+      maxAgeMs: maxAgeSeconds * 1000,
+      timeoutMs: timeoutSeconds * 1000,
+    });
     const [latitude, longitude] = [round(fix.latitude, 6), round(fix.longitude, 6)];
     return {
       latitude,
@@ -45,7 +69,12 @@ const isInsideGeofence = defineAction({
   icon: 'locate-fixed',
   params: {
     center: defineCoordinatesParam(),
-    radiusMeters: defineNumberParam({ defaultValue: 150, min: 25, max: 1_000_000, unitKey: 'unit.meters' }),
+    radiusMeters: defineNumberParam({
+      defaultValue: 150,
+      min: 25,
+      max: 1_000_000,
+      unitKey: 'unit.meters',
+    }),
     ...fixParams,
   },
   effects: ['sensors'],
@@ -55,9 +84,18 @@ const isInsideGeofence = defineAction({
   example: { center: { latitude: 52.52, longitude: 13.405 }, radiusMeters: 150 },
   async executeStep({ center, radiusMeters, maxAgeSeconds, timeoutSeconds }, { sensors, log }) {
     // A fix that is less accurate than the radius cannot tell inside from outside.
-    const fix = await sensors.getLocation({ maxAccuracyMeters: radiusMeters, maxAgeMs: maxAgeSeconds * 1000, timeoutMs: timeoutSeconds * 1000 });
+    const fix = await sensors.getLocation({
+      maxAccuracyMeters: radiusMeters,
+      maxAgeMs: maxAgeSeconds * 1000,
+      timeoutMs: timeoutSeconds * 1000,
+    });
     const distanceMeters = getDistanceMeters(center, fix);
-    log.addMessage(translate('device.log.distance', { meters: Math.round(distanceMeters), accuracy: Math.round(fix.accuracyMeters) }));
+    log.addMessage(
+      translate('device.log.distance', {
+        meters: Math.round(distanceMeters),
+        accuracy: Math.round(fix.accuracyMeters),
+      }),
+    );
     return distanceMeters <= radiusMeters;
   },
 });
@@ -65,5 +103,9 @@ const isInsideGeofence = defineAction({
 export const locationActions = [
   getLocation,
   isInsideGeofence,
-  defineSwitchAction('setLocationEnabled', 'location', { icon: 'map-pin-off', privilege: 'shell', suggestedNextTypes: ['getLocation'] }),
+  defineSwitchAction('setLocationEnabled', 'location', {
+    icon: 'map-pin-off',
+    privilege: 'shell',
+    suggestedNextTypes: ['getLocation'],
+  }),
 ];

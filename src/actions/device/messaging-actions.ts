@@ -1,13 +1,26 @@
 import { UserError } from '../../i18n/user-error';
 import { createTable } from '../../macro/values/table';
 import { defineAction } from '../define-action';
-import { defineBooleanParam, defineChoiceParam, defineNumberParam, defineTextParam, makeOptional } from '../params';
+import {
+  defineBooleanParam,
+  defineChoiceParam,
+  defineNumberParam,
+  defineTextParam,
+  makeOptional,
+} from '../params';
 import { definePhoneNumberParam } from './device-params';
 
 /** About ten SMS. Each part is charged, so a variable with a whole page must not go out. */
 const MAX_SMS_LENGTH = 1600;
 const SIM_SLOT_INDEXES = { default: null, sim1: 0, sim2: 1 };
-const MOCK_CONTACT = { name: 'Anna Berg', phone: '+12025550123', email: 'anna@example.com', phones: ['+12025550123'], emails: ['anna@example.com'], id: '17' };
+const MOCK_CONTACT = {
+  name: 'Anna Berg',
+  phone: '+12025550123',
+  email: 'anna@example.com',
+  phones: ['+12025550123'],
+  emails: ['anna@example.com'],
+  id: '17',
+};
 
 const sendSms = defineAction({
   type: 'sendSms',
@@ -34,13 +47,21 @@ const composeSms = defineAction({
   icon: 'message-square-plus',
   params: {
     phoneNumber: makeOptional(definePhoneNumberParam()),
-    text: defineTextParam({ labelKey: 'device.param.message', isMultiline: true, defaultValue: '' }),
+    text: defineTextParam({
+      labelKey: 'device.param.message',
+      isMultiline: true,
+      defaultValue: '',
+    }),
   },
   effects: ['communication'],
   example: { phoneNumber: '+1 202 555 0123', text: 'Running late' },
   getSentenceVariant: ({ phoneNumber }) => (phoneNumber ? 'addressed' : undefined),
   executeStep: ({ phoneNumber = '', text }, { communication }) =>
-    communication.startActivity({ action: 'android.intent.action.SENDTO', uri: `smsto:${phoneNumber}`, extras: { sms_body: text } }),
+    communication.startActivity({
+      action: 'android.intent.action.SENDTO',
+      uri: `smsto:${phoneNumber}`,
+      extras: { sms_body: text },
+    }),
 });
 
 function encodeAddresses(addresses: string): string {
@@ -55,19 +76,45 @@ const composeEmail = defineAction({
   type: 'composeEmail',
   icon: 'mail-plus',
   params: {
-    recipients: defineTextParam({ isIdentifier: true, defaultValue: '', placeholder: 'anna@example.com' }),
+    recipients: defineTextParam({
+      isIdentifier: true,
+      defaultValue: '',
+      placeholder: 'anna@example.com',
+    }),
     subject: defineTextParam({ defaultValue: '' }),
-    text: defineTextParam({ labelKey: 'device.param.message', isMultiline: true, defaultValue: '' }),
+    text: defineTextParam({
+      labelKey: 'device.param.message',
+      isMultiline: true,
+      defaultValue: '',
+    }),
     copyRecipients: defineTextParam({ isIdentifier: true, defaultValue: '', isAdvanced: true }),
-    blindCopyRecipients: defineTextParam({ isIdentifier: true, defaultValue: '', isAdvanced: true }),
+    blindCopyRecipients: defineTextParam({
+      isIdentifier: true,
+      defaultValue: '',
+      isAdvanced: true,
+    }),
   },
   effects: ['communication'],
   example: { recipients: 'anna@example.com', subject: 'Weekly report' },
   getSentenceVariant: ({ recipients }) => (recipients ? 'addressed' : undefined),
-  executeStep({ recipients, subject, text, copyRecipients, blindCopyRecipients }, { communication }) {
-    const fields = { cc: encodeAddresses(copyRecipients), bcc: encodeAddresses(blindCopyRecipients), subject: encodeURIComponent(subject), body: encodeURIComponent(text) };
-    const query = Object.entries(fields).flatMap(([name, value]) => (value ? `${name}=${value}` : [])).join('&');
-    return communication.startActivity({ action: 'android.intent.action.SENDTO', uri: `mailto:${encodeAddresses(recipients)}${query && `?${query}`}`, extras: {} });
+  executeStep(
+    { recipients, subject, text, copyRecipients, blindCopyRecipients },
+    { communication },
+  ) {
+    const fields = {
+      cc: encodeAddresses(copyRecipients),
+      bcc: encodeAddresses(blindCopyRecipients),
+      subject: encodeURIComponent(subject),
+      body: encodeURIComponent(text),
+    };
+    const query = Object.entries(fields)
+      .flatMap(([name, value]) => (value ? `${name}=${value}` : []))
+      .join('&');
+    return communication.startActivity({
+      action: 'android.intent.action.SENDTO',
+      uri: `mailto:${encodeAddresses(recipients)}${query && `?${query}`}`,
+      extras: {},
+    });
   },
 });
 
@@ -78,7 +125,11 @@ const dialNumber = defineAction({
   effects: ['communication'],
   example: { phoneNumber: '+1 202 555 0123' },
   executeStep: ({ phoneNumber }, { communication }) =>
-    communication.startActivity({ action: 'android.intent.action.DIAL', uri: `tel:${encodeURIComponent(phoneNumber)}`, extras: {} }),
+    communication.startActivity({
+      action: 'android.intent.action.DIAL',
+      uri: `tel:${encodeURIComponent(phoneNumber)}`,
+      extras: {},
+    }),
 });
 
 const startCall = defineAction({
@@ -89,7 +140,8 @@ const startCall = defineAction({
   permissions: ['callPhone'],
   risks: ['cost'],
   example: { phoneNumber: '+1 202 555 0123' },
-  executeStep: ({ phoneNumber, usesSpeaker }, { communication }) => communication.startCall(phoneNumber, usesSpeaker),
+  executeStep: ({ phoneNumber, usesSpeaker }, { communication }) =>
+    communication.startCall(phoneNumber, usesSpeaker),
 });
 
 const findContacts = defineAction({
@@ -98,7 +150,13 @@ const findContacts = defineAction({
   params: {
     field: defineChoiceParam({ options: ['name', 'phone', 'email'] }),
     query: defineTextParam(),
-    limit: defineNumberParam({ defaultValue: 20, min: 1, max: 500, isInteger: true, isAdvanced: true }),
+    limit: defineNumberParam({
+      defaultValue: 20,
+      min: 1,
+      max: 500,
+      isInteger: true,
+      isAdvanced: true,
+    }),
   },
   effects: ['communication'],
   permissions: ['readContacts'],
@@ -107,8 +165,13 @@ const findContacts = defineAction({
   example: { query: 'Anna' },
   async executeStep({ field, query, limit }, { communication }) {
     // Android would answer an empty query with every contact.
-    const contacts = query.trim() === '' ? [] : await communication.findContacts(field, query.trim(), limit);
-    const rows = contacts.map((contact) => ({ ...contact, phone: contact.phones[0] ?? '', email: contact.emails[0] ?? '' }));
+    const contacts =
+      query.trim() === '' ? [] : await communication.findContacts(field, query.trim(), limit);
+    const rows = contacts.map((contact) => ({
+      ...contact,
+      phone: contact.phones[0] ?? '',
+      email: contact.emails[0] ?? '',
+    }));
     return createTable(Object.keys(MOCK_CONTACT), rows);
   },
 });
@@ -127,8 +190,14 @@ const createContact = defineAction({
   permissions: ['writeContacts'],
   output: { type: 'text', defaultName: 'contactId', mock: MOCK_CONTACT.id },
   example: { name: 'Anna Berg', phoneNumber: '+1 202 555 0123' },
-  async executeStep({ name, phoneNumber = '', email, company, allowsDuplicate }, { communication }) {
-    const [duplicate] = phoneNumber && !allowsDuplicate ? await communication.findContacts('phone', phoneNumber, 1) : [];
+  async executeStep(
+    { name, phoneNumber = '', email, company, allowsDuplicate },
+    { communication },
+  ) {
+    const [duplicate] =
+      phoneNumber && !allowsDuplicate
+        ? await communication.findContacts('phone', phoneNumber, 1)
+        : [];
     if (duplicate) {
       throw new UserError('device.error.contactExists', { name: duplicate.name });
     }
@@ -136,4 +205,12 @@ const createContact = defineAction({
   },
 });
 
-export const messagingActions = [sendSms, composeSms, composeEmail, dialNumber, startCall, findContacts, createContact];
+export const messagingActions = [
+  sendSms,
+  composeSms,
+  composeEmail,
+  dialNumber,
+  startCall,
+  findContacts,
+  createContact,
+];

@@ -5,7 +5,18 @@ import { createUuid } from '../../macro/uuid';
 import { createValueError } from '../../macro/values/conversion';
 import type { NotificationContent } from '../../platform/device-notifications';
 import { defineAction, type ResolvedParams } from '../define-action';
-import { defineBooleanParam, defineChoiceParam, defineDateTimeParam, defineDurationParam, defineMacroParam, defineNumberParam, defineRowsParam, defineTextParam, defineTimeOfDayParam, makeOptional } from '../params';
+import {
+  defineBooleanParam,
+  defineChoiceParam,
+  defineDateTimeParam,
+  defineDurationParam,
+  defineMacroParam,
+  defineNumberParam,
+  defineRowsParam,
+  defineTextParam,
+  defineTimeOfDayParam,
+  makeOptional,
+} from '../params';
 import { getNextTimeOfDayMs } from '../wait/time-wait-actions';
 
 const MAX_BUTTON_COUNT = 3;
@@ -20,13 +31,39 @@ const messageParams = {
 const behaviorParams = {
   buttons: defineRowsParam({
     labelKey: 'device.param.buttons',
-    fields: { label: defineTextParam({ labelKey: 'device.param.buttonLabel' }), macro: defineMacroParam() },
+    fields: {
+      label: defineTextParam({ labelKey: 'device.param.buttonLabel' }),
+      macro: defineMacroParam(),
+    },
   }),
-  importance: defineChoiceParam({ options: ['normal', 'silent', 'urgent'], optionKeyPrefix: 'device.importance', labelKey: 'device.param.importance' }),
-  tapAction: defineChoiceParam({ options: ['openApp', 'runMacro', 'openUrl'], optionKeyPrefix: 'device.tapAction', labelKey: 'device.param.tapAction', isAdvanced: true }),
-  tapMacro: defineMacroParam({ isAdvanced: true, isVisible: ({ tapAction }) => tapAction === 'runMacro' }),
-  tapUrl: defineTextParam({ labelKey: 'device.param.tapUrl', isIdentifier: true, isAdvanced: true, isVisible: ({ tapAction }) => tapAction === 'openUrl' }),
-  notificationId: makeOptional(defineTextParam({ labelKey: 'device.param.notificationId', isIdentifier: true, isAdvanced: true })),
+  importance: defineChoiceParam({
+    options: ['normal', 'silent', 'urgent'],
+    optionKeyPrefix: 'device.importance',
+    labelKey: 'device.param.importance',
+  }),
+  tapAction: defineChoiceParam({
+    options: ['openApp', 'runMacro', 'openUrl'],
+    optionKeyPrefix: 'device.tapAction',
+    labelKey: 'device.param.tapAction',
+    isAdvanced: true,
+  }),
+  tapMacro: defineMacroParam({
+    isAdvanced: true,
+    isVisible: ({ tapAction }) => tapAction === 'runMacro',
+  }),
+  tapUrl: defineTextParam({
+    labelKey: 'device.param.tapUrl',
+    isIdentifier: true,
+    isAdvanced: true,
+    isVisible: ({ tapAction }) => tapAction === 'openUrl',
+  }),
+  notificationId: makeOptional(
+    defineTextParam({
+      labelKey: 'device.param.notificationId',
+      isIdentifier: true,
+      isAdvanced: true,
+    }),
+  ),
 };
 
 async function buildContent(
@@ -50,7 +87,12 @@ async function buildContent(
     timeoutMs: null,
     tapMacroReference: tapAction === 'runMacro' ? await resolveMacroId(params.tapMacro) : null,
     tapUrl: tapAction === 'openUrl' ? tapUrl : null,
-    buttons: await Promise.all(buttons.map(async ({ label, macro }) => ({ label, macroReference: await resolveMacroId(macro) }))),
+    buttons: await Promise.all(
+      buttons.map(async ({ label, macro }) => ({
+        label,
+        macroReference: await resolveMacroId(macro),
+      })),
+    ),
   };
 }
 
@@ -61,7 +103,9 @@ const showNotification = defineAction({
     ...messageParams,
     ...behaviorParams,
     isOngoing: defineBooleanParam({ isAdvanced: true }),
-    progressPercent: makeOptional(defineNumberParam({ min: 0, max: 100, unitKey: 'unit.percent', isAdvanced: true })),
+    progressPercent: makeOptional(
+      defineNumberParam({ min: 0, max: 100, unitKey: 'unit.percent', isAdvanced: true }),
+    ),
     lifetimeSeconds: makeOptional(defineDurationParam({ minSeconds: 1, isAdvanced: true })),
   },
   effects: ['macroNotifications', 'resolveMacroId'],
@@ -87,13 +131,19 @@ const cancelNotification = defineAction({
   icon: 'bell-off',
   params: {
     target: defineChoiceParam({ options: ['one', 'all'] }),
-    notificationId: defineTextParam({ labelKey: 'device.param.notificationId', isIdentifier: true, isVisible: ({ target }) => target !== 'all' }),
+    notificationId: defineTextParam({
+      labelKey: 'device.param.notificationId',
+      isIdentifier: true,
+      isVisible: ({ target }) => target !== 'all',
+    }),
   },
   effects: ['macroNotifications'],
   example: { notificationId: 'status' },
   getSentenceVariant: ({ target }) => (target === 'all' ? 'all' : undefined),
   executeStep: ({ target, notificationId }, { macroNotifications }) =>
-    target === 'all' ? macroNotifications.cancelAllNotifications() : macroNotifications.cancelNotification(notificationId),
+    target === 'all'
+      ? macroNotifications.cancelAllNotifications()
+      : macroNotifications.cancelNotification(notificationId),
 });
 
 const createReminder = defineAction({
@@ -102,8 +152,15 @@ const createReminder = defineAction({
   params: {
     ...messageParams,
     mode: defineChoiceParam({ options: ['delay', 'timeOfDay', 'dateTime'] }),
-    delaySeconds: defineDurationParam({ defaultValue: 1800, minSeconds: 1, isVisible: ({ mode }) => mode === 'delay' }),
-    time: defineTimeOfDayParam({ defaultValue: '09:00', isVisible: ({ mode }) => mode === 'timeOfDay' }),
+    delaySeconds: defineDurationParam({
+      defaultValue: 1800,
+      minSeconds: 1,
+      isVisible: ({ mode }) => mode === 'delay',
+    }),
+    time: defineTimeOfDayParam({
+      defaultValue: '09:00',
+      isVisible: ({ mode }) => mode === 'timeOfDay',
+    }),
     dateTime: defineDateTimeParam({ isVisible: ({ mode }) => mode === 'dateTime' }),
     ...behaviorParams,
     importance: { ...behaviorParams.importance, defaultValue: 'urgent' },
@@ -112,7 +169,8 @@ const createReminder = defineAction({
   permissions: ['notifications', 'exactAlarms'],
   output: { type: 'text', defaultName: 'reminderId', mock: 'laundry' },
   example: { title: 'Take the laundry out', delaySeconds: 3600 },
-  getSentenceVariant: ({ mode }) => (mode === 'timeOfDay' || mode === 'dateTime' ? mode : undefined),
+  getSentenceVariant: ({ mode }) =>
+    mode === 'timeOfDay' || mode === 'dateTime' ? mode : undefined,
   async executeStep(params, context) {
     const { clock, run, macroNotifications } = context;
     const epochMs = {
@@ -125,7 +183,13 @@ const createReminder = defineAction({
     }
     const content = await buildContent(params, context);
     // A reminder is stored unencrypted until it is due.
-    const storedTexts = [content.id, content.title, content.text, content.tapUrl ?? '', ...content.buttons.map(({ label }) => label)];
+    const storedTexts = [
+      content.id,
+      content.title,
+      content.text,
+      content.tapUrl ?? '',
+      ...content.buttons.map(({ label }) => label),
+    ];
     if (storedTexts.some((text) => run.redactText(text) !== text)) {
       throw new UserError('device.error.secretInReminder');
     }

@@ -5,15 +5,22 @@ import type { ActiveNotification } from '../../platform/device-notifications';
 import { definePatternParam, defineTextParam, makeOptional } from '../params';
 import { defineAppParam } from '../ui/screen-params';
 
-type FilterParams = Record<'app' | 'titleText' | 'bodyText' | 'pattern', ParamDefinition<string | undefined>>;
+type FilterParams = Record<
+  'app' | 'titleText' | 'bodyText' | 'pattern',
+  ParamDefinition<string | undefined>
+>;
 
 /** The parameters of a NotificationFilter. */
-export function defineNotificationFilterParams(isVisible?: ParamOptions['isVisible']): FilterParams {
+export function defineNotificationFilterParams(
+  isVisible?: ParamOptions['isVisible'],
+): FilterParams {
   return {
     app: makeOptional(defineAppParam({ isVisible })),
     titleText: makeOptional(defineTextParam({ labelKey: 'device.param.titleText', isVisible })),
     bodyText: makeOptional(defineTextParam({ labelKey: 'device.param.bodyText', isVisible })),
-    pattern: makeOptional(definePatternParam({ labelKey: 'device.param.pattern', isAdvanced: true, isVisible })),
+    pattern: makeOptional(
+      definePatternParam({ labelKey: 'device.param.pattern', isAdvanced: true, isVisible }),
+    ),
   };
 }
 
@@ -30,8 +37,12 @@ export const MOCK_NOTIFICATION = {
 };
 
 /** The notification as a macro's variable. */
-export function describeNotification(notification: ActiveNotification, timeZone: string): ValueObject {
-  const { appName, title, text, postedEpochMs, packageName, actions, isOngoing, key } = notification;
+export function describeNotification(
+  notification: ActiveNotification,
+  timeZone: string,
+): ValueObject {
+  const { appName, title, text, postedEpochMs, packageName, actions, isOngoing, key } =
+    notification;
   return {
     appName,
     title,

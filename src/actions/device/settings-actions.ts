@@ -1,4 +1,8 @@
-import { changeSystemSetting, verifyChange, type ShellSettingsContext } from '../../device/setting-changes';
+import {
+  changeSystemSetting,
+  verifyChange,
+  type ShellSettingsContext,
+} from '../../device/setting-changes';
 import { captureSnapshot, restoreSnapshot, SNAPSHOT_PARTS } from '../../device/settings-snapshot';
 import { UserError } from '../../i18n/user-error';
 import type { StepParams } from '../../macro/macro';
@@ -9,14 +13,27 @@ import { defineAction } from '../define-action';
 import { defineChoiceParam, defineMultiChoiceParam, defineTextParam } from '../params';
 import { defineSwitchAction } from './define-switch-action';
 
-const snapshotNameParam = defineTextParam({ labelKey: 'device.param.snapshotName', defaultValue: 'default' });
+const snapshotNameParam = defineTextParam({
+  labelKey: 'device.param.snapshotName',
+  defaultValue: 'default',
+});
 
 const settingParams = {
-  table: defineChoiceParam({ options: ['system', 'secure', 'global'], optionKeyPrefix: 'device.settingsTable', labelKey: 'device.param.settingsTable' }),
+  table: defineChoiceParam({
+    options: ['system', 'secure', 'global'],
+    optionKeyPrefix: 'device.settingsTable',
+    labelKey: 'device.param.settingsTable',
+  }),
   name: defineTextParam({
     labelKey: 'device.param.settingName',
     isIdentifier: true,
-    suggestions: ['haptic_feedback_enabled', 'sound_effects_enabled', 'time_12_24', 'animator_duration_scale', 'private_dns_mode'],
+    suggestions: [
+      'haptic_feedback_enabled',
+      'sound_effects_enabled',
+      'time_12_24',
+      'animator_duration_scale',
+      'private_dns_mode',
+    ],
   }),
 };
 
@@ -27,18 +44,28 @@ const saveDeviceSettings = defineAction({
   effects: ['deviceSettings', 'settingsSnapshots'],
   suggestedNextTypes: ['setRingerMode', 'setBrightness', 'restoreDeviceSettings'],
   example: { snapshotName: 'Before the meeting' },
-  executeStep: async ({ snapshotName }, { deviceSettings, settingsSnapshots }) => settingsSnapshots.saveDocument(snapshotName, await captureSnapshot(deviceSettings)),
+  executeStep: async ({ snapshotName }, { deviceSettings, settingsSnapshots }) =>
+    settingsSnapshots.saveDocument(snapshotName, await captureSnapshot(deviceSettings)),
 });
 
 function listRestorePermissions({ parts }: StepParams): PermissionName[] {
   const partNames = Array.isArray(parts) ? parts : SNAPSHOT_PARTS;
-  return [...new Set(partNames.map((part) => (part === 'brightness' || part === 'rotation' ? 'writeSettings' : 'doNotDisturb')))];
+  return [
+    ...new Set(
+      partNames.map((part) =>
+        part === 'brightness' || part === 'rotation' ? 'writeSettings' : 'doNotDisturb',
+      ),
+    ),
+  ];
 }
 
 const restoreDeviceSettings = defineAction({
   type: 'restoreDeviceSettings',
   icon: 'undo-2',
-  params: { snapshotName: snapshotNameParam, parts: defineMultiChoiceParam({ options: SNAPSHOT_PARTS, defaultValue: [...SNAPSHOT_PARTS] }) },
+  params: {
+    snapshotName: snapshotNameParam,
+    parts: defineMultiChoiceParam({ options: SNAPSHOT_PARTS, defaultValue: [...SNAPSHOT_PARTS] }),
+  },
   effects: ['deviceSettings', 'settingsSnapshots', 'privilegedShell'],
   permissions: listRestorePermissions,
   example: { snapshotName: 'Before the meeting' },
@@ -52,18 +79,27 @@ const restoreDeviceSettings = defineAction({
 });
 
 /** Rethrows error unless it is about a protected setting that ADB or root can reach. */
-async function assertShellCanHelp({ privilegedShell }: ShellSettingsContext, error: unknown): Promise<void> {
+async function assertShellCanHelp(
+  { privilegedShell }: ShellSettingsContext,
+  error: unknown,
+): Promise<void> {
   if (getErrorCode(error) !== 'SETTING_PROTECTED' || !(await privilegedShell.isAvailable())) {
     throw error;
   }
 }
 
-async function readSetting(context: ShellSettingsContext, table: SettingsTable, name: string): Promise<string | null> {
+async function readSetting(
+  context: ShellSettingsContext,
+  table: SettingsTable,
+  name: string,
+): Promise<string | null> {
   try {
     return await context.deviceSettings.getSetting(table, name);
   } catch (error) {
     await assertShellCanHelp(context, error);
-    const output = (await context.privilegedShell.runCommand(['settings', 'get', table, name])).replace(/\r?\n$/, '');
+    const output = (
+      await context.privilegedShell.runCommand(['settings', 'get', table, name])
+    ).replace(/\r?\n$/, '');
     return output === 'null' ? null : output;
   }
 }
@@ -97,12 +133,19 @@ const setSystemSetting = defineAction({
       }
     }
     await context.privilegedShell.runCommand(['settings', 'put', table, name, value]);
-    await verifyChange(context.clock, async () => (await readSetting(context, table, name)) ?? '', value);
+    await verifyChange(
+      context.clock,
+      async () => (await readSetting(context, table, name)) ?? '',
+      value,
+    );
   },
 });
 
 export const settingsActions = [
-  defineSwitchAction('setBatterySaver', 'batterySaver', { icon: 'battery-plus', privilege: 'shell' }),
+  defineSwitchAction('setBatterySaver', 'batterySaver', {
+    icon: 'battery-plus',
+    privilege: 'shell',
+  }),
   saveDeviceSettings,
   restoreDeviceSettings,
   getSystemSetting,

@@ -1,5 +1,9 @@
 import { sum } from 'es-toolkit';
-import { changeDoNotDisturbMode, changeRingerMode, verifyChange } from '../../device/setting-changes';
+import {
+  changeDoNotDisturbMode,
+  changeRingerMode,
+  verifyChange,
+} from '../../device/setting-changes';
 import { defineAction } from '../define-action';
 import { defineChoiceParam, defineDurationParam, defineNumberParam } from '../params';
 import { defineSwitchStateParam, resolveSwitchState } from './device-params';
@@ -16,7 +20,9 @@ const VIBRATION_TIMINGS = {
 const setRingerMode = defineAction({
   type: 'setRingerMode',
   icon: 'bell-electric',
-  params: { mode: defineChoiceParam({ options: ['normal', 'vibrate', 'silent'], defaultValue: 'vibrate' }) },
+  params: {
+    mode: defineChoiceParam({ options: ['normal', 'vibrate', 'silent'], defaultValue: 'vibrate' }),
+  },
   effects: ['deviceSettings'],
   // Android treats any change into or out of silent as a change of Do Not Disturb.
   permissions: ['doNotDisturb'],
@@ -49,17 +55,35 @@ const vibrateDevice = defineAction({
   type: 'vibrateDevice',
   icon: 'vibrate',
   params: {
-    pattern: defineChoiceParam({ options: ['short', 'long', 'double', 'heartbeat', 'sos', 'custom'] }),
-    durationSeconds: defineDurationParam({ defaultValue: 0.5, minSeconds: 0.01, maxSeconds: 10, isVisible: ({ pattern }) => pattern === 'custom' }),
+    pattern: defineChoiceParam({
+      options: ['short', 'long', 'double', 'heartbeat', 'sos', 'custom'],
+    }),
+    durationSeconds: defineDurationParam({
+      defaultValue: 0.5,
+      minSeconds: 0.01,
+      maxSeconds: 10,
+      isVisible: ({ pattern }) => pattern === 'custom',
+    }),
     repeatCount: defineNumberParam({ defaultValue: 1, min: 1, max: 50, isInteger: true }),
     pauseSeconds: defineDurationParam({ defaultValue: 0.4, maxSeconds: 10, isAdvanced: true }),
-    strengthPercent: defineNumberParam({ defaultValue: 100, min: 1, max: 100, unitKey: 'unit.percent', isAdvanced: true }),
+    strengthPercent: defineNumberParam({
+      defaultValue: 100,
+      min: 1,
+      max: 100,
+      unitKey: 'unit.percent',
+      isAdvanced: true,
+    }),
   },
   effects: ['deviceHardware'],
   example: { pattern: 'double' },
-  async executeStep({ pattern, durationSeconds, repeatCount, pauseSeconds, strengthPercent }, { deviceHardware, clock }) {
+  async executeStep(
+    { pattern, durationSeconds, repeatCount, pauseSeconds, strengthPercent },
+    { deviceHardware, clock },
+  ) {
     const patternMs = pattern === 'custom' ? [durationSeconds * 1000] : VIBRATION_TIMINGS[pattern];
-    const timingsMs = Array.from({ length: repeatCount }, () => [...patternMs, pauseSeconds * 1000]).flat().slice(0, -1);
+    const timingsMs = Array.from({ length: repeatCount }, () => [...patternMs, pauseSeconds * 1000])
+      .flat()
+      .slice(0, -1);
     await deviceHardware.startVibration(timingsMs, strengthPercent);
     try {
       await clock.sleep(sum(timingsMs));
@@ -87,4 +111,10 @@ const setFlashlight = defineAction({
   },
 });
 
-export const soundActions = [setRingerMode, getRingerMode, setDoNotDisturb, vibrateDevice, setFlashlight];
+export const soundActions = [
+  setRingerMode,
+  getRingerMode,
+  setDoNotDisturb,
+  vibrateDevice,
+  setFlashlight,
+];

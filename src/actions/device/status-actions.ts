@@ -11,11 +11,22 @@ import { definePeriodParam, getPeriodRange } from './device-params';
 
 /** How far before a period the usage events are read, to find a session that was already open. */
 const USAGE_LOOKBACK_MS = 12 * 3_600_000;
-export const MOCK_BATTERY = { level: 80, powerSource: 'ac', isCharging: true, temperatureCelsius: 28.5 };
+export const MOCK_BATTERY = {
+  level: 80,
+  powerSource: 'ac',
+  isCharging: true,
+  temperatureCelsius: 28.5,
+};
 const MOCK_APP_USAGE = { appName: 'Chat', minutes: 42.5, packageName: 'com.example.chat' };
 
 /** In decimal gigabytes, as Android's own settings count. */
-function describeCapacity({ totalBytes, freeBytes }: { totalBytes: number; freeBytes: number }): Record<string, number> {
+function describeCapacity({
+  totalBytes,
+  freeBytes,
+}: {
+  totalBytes: number;
+  freeBytes: number;
+}): Record<string, number> {
   return {
     totalGb: round(totalBytes / 1e9, 2),
     freeGb: round(freeBytes / 1e9, 2),
@@ -32,7 +43,17 @@ const getDeviceInfo = defineAction({
   output: {
     type: 'json',
     defaultName: 'device',
-    mock: { name: 'My phone', manufacturer: 'Google', brand: 'google', model: 'Pixel 9', androidVersion: '16', apiLevel: 36, securityPatch: '2026-12-05', isTablet: false, appVersion: '1.0.0' },
+    mock: {
+      name: 'My phone',
+      manufacturer: 'Google',
+      brand: 'google',
+      model: 'Pixel 9',
+      androidVersion: '16',
+      apiLevel: 36,
+      securityPatch: '2026-12-05',
+      isTablet: false,
+      appVersion: '1.0.0',
+    },
   },
   example: {},
   executeStep: (_params, { deviceInformation }) => deviceInformation.getDeviceInfo(),
@@ -43,12 +64,20 @@ const getBatteryStatus = defineAction({
   icon: 'battery-medium',
   params: {},
   effects: ['deviceEvents', 'deviceSettings'],
-  output: { type: 'json', defaultName: 'battery', mock: { ...MOCK_BATTERY, isPluggedIn: true, isSaverOn: false } },
+  output: {
+    type: 'json',
+    defaultName: 'battery',
+    mock: { ...MOCK_BATTERY, isPluggedIn: true, isSaverOn: false },
+  },
   suggestedNextTypes: ['evaluateCondition', 'showNotification'],
   example: {},
   async executeStep(_params, { deviceEvents, deviceSettings }) {
     const battery = await deviceEvents.getState('battery');
-    return { ...battery, isPluggedIn: battery.powerSource !== 'none', isSaverOn: await deviceSettings.isSwitchOn('batterySaver') };
+    return {
+      ...battery,
+      isPluggedIn: battery.powerSource !== 'none',
+      isSaverOn: await deviceSettings.isSwitchOn('batterySaver'),
+    };
   },
 });
 
@@ -57,10 +86,15 @@ const getStorageStatus = defineAction({
   icon: 'hard-drive',
   params: {},
   effects: ['deviceStatus'],
-  output: { type: 'json', defaultName: 'storage', mock: { totalGb: 128, freeGb: 32, usedGb: 96, freePercent: 25 } },
+  output: {
+    type: 'json',
+    defaultName: 'storage',
+    mock: { totalGb: 128, freeGb: 32, usedGb: 96, freePercent: 25 },
+  },
   suggestedNextTypes: ['evaluateCondition'],
   example: {},
-  executeStep: async (_params, { deviceStatus }) => describeCapacity(await deviceStatus.getStorageStatus()),
+  executeStep: async (_params, { deviceStatus }) =>
+    describeCapacity(await deviceStatus.getStorageStatus()),
 });
 
 const getMemoryStatus = defineAction({
@@ -68,7 +102,11 @@ const getMemoryStatus = defineAction({
   icon: 'memory-stick',
   params: {},
   effects: ['deviceStatus'],
-  output: { type: 'json', defaultName: 'memory', mock: { totalGb: 8, freeGb: 3, usedGb: 5, freePercent: 38, isLow: false } },
+  output: {
+    type: 'json',
+    defaultName: 'memory',
+    mock: { totalGb: 8, freeGb: 3, usedGb: 5, freePercent: 38, isLow: false },
+  },
   example: {},
   async executeStep(_params, { deviceStatus }) {
     const memory = await deviceStatus.getMemoryStatus();
@@ -81,11 +119,19 @@ const getUptime = defineAction({
   icon: 'power',
   params: {},
   effects: ['deviceStatus'],
-  output: { type: 'json', defaultName: 'uptime', mock: { seconds: 93_600, hours: 26, bootTime: '2027-01-10T08:00:00+01:00' } },
+  output: {
+    type: 'json',
+    defaultName: 'uptime',
+    mock: { seconds: 93_600, hours: 26, bootTime: '2027-01-10T08:00:00+01:00' },
+  },
   example: {},
   async executeStep(_params, { deviceStatus, clock }) {
     const uptimeMs = await deviceStatus.getUptimeMs();
-    return { seconds: Math.floor(uptimeMs / 1000), hours: round(uptimeMs / 3_600_000, 1), bootTime: formatDateTime(clock.getEpochMs() - uptimeMs, clock.getTimeZone()) };
+    return {
+      seconds: Math.floor(uptimeMs / 1000),
+      hours: round(uptimeMs / 3_600_000, 1),
+      bootTime: formatDateTime(clock.getEpochMs() - uptimeMs, clock.getTimeZone()),
+    };
   },
 });
 
@@ -94,20 +140,40 @@ const getLocaleInfo = defineAction({
   icon: 'languages',
   params: {},
   effects: ['deviceStatus'],
-  output: { type: 'json', defaultName: 'locale', mock: { locale: 'en-US', language: 'en', countryCode: 'US', locales: ['en-US'], uses24HourClock: false, timeZone: 'America/New_York' } },
+  output: {
+    type: 'json',
+    defaultName: 'locale',
+    mock: {
+      locale: 'en-US',
+      language: 'en',
+      countryCode: 'US',
+      locales: ['en-US'],
+      uses24HourClock: false,
+      timeZone: 'America/New_York',
+    },
+  },
   example: {},
   async executeStep(_params, { deviceStatus, clock }) {
     const info = await deviceStatus.getLocaleInfo();
     const locale = info.locales[0] ?? '';
     const [language = '', ...subtags] = locale.split('-');
-    return { ...info, locale, language, countryCode: subtags.find((subtag) => /^[A-Z]{2}$/.test(subtag)) ?? '', timeZone: clock.getTimeZone() };
+    return {
+      ...info,
+      locale,
+      language,
+      countryCode: subtags.find((subtag) => /^[A-Z]{2}$/.test(subtag)) ?? '',
+      timeZone: clock.getTimeZone(),
+    };
   },
 });
 
 const getAppUsage = defineAction({
   type: 'getAppUsage',
   icon: 'chart-pie',
-  params: { period: definePeriodParam(['today', 'yesterday', 'last7Days']), app: makeOptional(defineAppParam()) },
+  params: {
+    period: definePeriodParam(['today', 'yesterday', 'last7Days']),
+    app: makeOptional(defineAppParam()),
+  },
   effects: ['deviceStatus'],
   permissions: ['usageAccess'],
   output: { type: 'table', defaultName: 'appUsage', mock: [MOCK_APP_USAGE] },
@@ -115,18 +181,30 @@ const getAppUsage = defineAction({
   example: { period: 'today' },
   async executeStep({ period, app }, { deviceStatus, clock }) {
     const [startMs, endMs] = getPeriodRange(period, clock);
-    const totals = sumForegroundMs(await deviceStatus.listUsageEvents(startMs - USAGE_LOOKBACK_MS, endMs), startMs, endMs);
+    const totals = sumForegroundMs(
+      await deviceStatus.listUsageEvents(startMs - USAGE_LOOKBACK_MS, endMs),
+      startMs,
+      endMs,
+    );
     const rows = await Promise.all(
       [...totals]
         .sort(([, leftMs], [, rightMs]) => rightMs - leftMs)
-        .map(async ([packageName, durationMs]) => ({ appName: await deviceStatus.getAppName(packageName), minutes: round(durationMs / 60_000, 1), packageName })),
+        .map(async ([packageName, durationMs]) => ({
+          appName: await deviceStatus.getAppName(packageName),
+          minutes: round(durationMs / 60_000, 1),
+          packageName,
+        })),
     );
     if (!app) {
       return createTable(Object.keys(MOCK_APP_USAGE), rows);
     }
     // An unused app gets a row too, so that a condition can read its minutes.
-    const row = rows.find(({ appName, packageName }) => [appName, packageName].map(foldText).includes(foldText(app)));
-    return createTable(Object.keys(MOCK_APP_USAGE), [row ?? { appName: await deviceStatus.getAppName(app), minutes: 0, packageName: app }]);
+    const row = rows.find(({ appName, packageName }) =>
+      [appName, packageName].map(foldText).includes(foldText(app)),
+    );
+    return createTable(Object.keys(MOCK_APP_USAGE), [
+      row ?? { appName: await deviceStatus.getAppName(app), minutes: 0, packageName: app },
+    ]);
   },
 });
 
@@ -134,7 +212,9 @@ const readSensor = defineAction({
   type: 'readSensor',
   icon: 'gauge',
   params: {
-    sensor: defineChoiceParam({ options: ['light', 'proximity', 'acceleration', 'pressure', 'steps'] }),
+    sensor: defineChoiceParam({
+      options: ['light', 'proximity', 'acceleration', 'pressure', 'steps'],
+    }),
     timeoutSeconds: defineTimeoutParam({ isAdvanced: true }),
   },
   effects: ['sensors'],
@@ -148,8 +228,19 @@ const readSensor = defineAction({
       throw new UserError('device.error.sensorSilent');
     }
     const [x = 0, y = 0, z = 0] = values.map((value) => round(value, 2));
-    return sensor === 'acceleration' ? { value: round(Math.hypot(x, y, z), 2), x, y, z } : { value: x };
+    return sensor === 'acceleration'
+      ? { value: round(Math.hypot(x, y, z), 2), x, y, z }
+      : { value: x };
   },
 });
 
-export const statusActions = [getDeviceInfo, getBatteryStatus, getStorageStatus, getMemoryStatus, getUptime, getLocaleInfo, getAppUsage, readSensor];
+export const statusActions = [
+  getDeviceInfo,
+  getBatteryStatus,
+  getStorageStatus,
+  getMemoryStatus,
+  getUptime,
+  getLocaleInfo,
+  getAppUsage,
+  readSensor,
+];

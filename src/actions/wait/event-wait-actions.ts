@@ -7,12 +7,29 @@ import { copyValue } from '../../macro/values/value-copy';
 import type { NetworkState } from '../../platform/device-events';
 import { defineAction, defineGroup } from '../define-action';
 import { assertLocationOn, MOCK_NETWORK } from '../device/connectivity-actions';
-import { defineNotificationFilterParams, describeNotification, MOCK_NOTIFICATION } from '../device/notification-params';
+import {
+  defineNotificationFilterParams,
+  describeNotification,
+  MOCK_NOTIFICATION,
+} from '../device/notification-params';
 import { MOCK_BATTERY } from '../device/status-actions';
-import { defineBooleanParam, defineChoiceParam, defineConditionsParam, defineDurationParam, defineMatchModeParam, defineNumberParam, defineTextParam, defineVariableNameParam, formatSeconds, makeOptional } from '../params';
+import {
+  defineBooleanParam,
+  defineChoiceParam,
+  defineConditionsParam,
+  defineDurationParam,
+  defineMatchModeParam,
+  defineNumberParam,
+  defineTextParam,
+  defineVariableNameParam,
+  formatSeconds,
+  makeOptional,
+} from '../params';
 
 /** Left empty, the step waits without limit. */
-const timeoutParam = makeOptional(defineDurationParam({ labelKey: 'param.timeout', minSeconds: 1 }));
+const timeoutParam = makeOptional(
+  defineDurationParam({ labelKey: 'param.timeout', minSeconds: 1 }),
+);
 
 const NETWORK_TESTS = {
   online: ({ isOnline }) => isOnline,
@@ -28,7 +45,10 @@ function createTimeoutError(timeoutSeconds = 0): UserError {
 }
 
 /** Fails the step when wait returns null, its sign of a timeout. */
-async function requireEvent<Result>(timeoutSeconds: number | undefined, wait: (timeoutMs?: number) => Promise<Result | null>): Promise<Result> {
+async function requireEvent<Result>(
+  timeoutSeconds: number | undefined,
+  wait: (timeoutMs?: number) => Promise<Result | null>,
+): Promise<Result> {
   const result = await wait(timeoutSeconds && timeoutSeconds * 1000);
   if (result === null) {
     throw createTimeoutError(timeoutSeconds);
@@ -37,7 +57,10 @@ async function requireEvent<Result>(timeoutSeconds: number | undefined, wait: (t
 }
 
 /** Returns a function that gives the time left, and fails the step once there is none. */
-function startDeadline(clock: StepClock, timeoutSeconds: number | undefined): () => number | undefined {
+function startDeadline(
+  clock: StepClock,
+  timeoutSeconds: number | undefined,
+): () => number | undefined {
   const startMs = clock.getElapsedMs();
   return () => {
     const remainingMs = timeoutSeconds && startMs + timeoutSeconds * 1000 - clock.getElapsedMs();
@@ -54,7 +77,10 @@ const waitForNotification = defineAction({
   params: {
     ...defineNotificationFilterParams(),
     timeoutSeconds: timeoutParam,
-    includesOngoing: defineBooleanParam({ labelKey: 'device.param.includesOngoing', isAdvanced: true }),
+    includesOngoing: defineBooleanParam({
+      labelKey: 'device.param.includesOngoing',
+      isAdvanced: true,
+    }),
   },
   effects: ['deviceEvents'],
   permissions: ['notificationAccess'],
@@ -65,7 +91,15 @@ const waitForNotification = defineAction({
   async executeStep({ timeoutSeconds, includesOngoing, ...filter }, { deviceEvents, clock }) {
     const matchesFilter = compileNotificationFilter(filter);
     const notification = await requireEvent(timeoutSeconds, (timeoutMs) =>
-      deviceEvents.waitForEvent('notification', (posted) => !posted.isOwn && !posted.isOwnReply && (includesOngoing || !posted.isOngoing) && matchesFilter(posted), timeoutMs),
+      deviceEvents.waitForEvent(
+        'notification',
+        (posted) =>
+          !posted.isOwn &&
+          !posted.isOwnReply &&
+          (includesOngoing || !posted.isOngoing) &&
+          matchesFilter(posted),
+        timeoutMs,
+      ),
     );
     return describeNotification(notification, clock.getTimeZone());
   },
@@ -75,12 +109,20 @@ const waitForNetwork = defineAction({
   type: 'waitForNetwork',
   icon: 'wifi',
   params: {
-    state: defineChoiceParam({ options: ['online', 'wifi', 'mobile', 'unmetered', 'vpn', 'offline'] }),
-    ssid: makeOptional(defineTextParam({ labelKey: 'device.param.ssid', isVisible: ({ state }) => state === 'wifi' })),
+    state: defineChoiceParam({
+      options: ['online', 'wifi', 'mobile', 'unmetered', 'vpn', 'offline'],
+    }),
+    ssid: makeOptional(
+      defineTextParam({
+        labelKey: 'device.param.ssid',
+        isVisible: ({ state }) => state === 'wifi',
+      }),
+    ),
     timeoutSeconds: timeoutParam,
   },
   effects: ['deviceEvents', 'deviceSettings'],
-  permissions: ({ state, ssid }) => (state === 'wifi' && ssid ? ['location', 'backgroundLocation'] : []),
+  permissions: ({ state, ssid }) =>
+    state === 'wifi' && ssid ? ['location', 'backgroundLocation'] : [],
   output: { type: 'json', defaultName: 'network', mock: MOCK_NETWORK },
   suggestedNextTypes: ['sendHttpRequest'],
   example: { state: 'online', timeoutSeconds: 300 },
@@ -90,7 +132,11 @@ const waitForNetwork = defineAction({
       await assertLocationOn(deviceSettings);
     }
     return requireEvent(timeoutSeconds, (timeoutMs) =>
-      deviceEvents.waitForEvent('network', (network) => NETWORK_TESTS[state](network) && (!ssid || network.ssid === ssid), timeoutMs),
+      deviceEvents.waitForEvent(
+        'network',
+        (network) => NETWORK_TESTS[state](network) && (!ssid || network.ssid === ssid),
+        timeoutMs,
+      ),
     );
   },
 });
@@ -103,7 +149,9 @@ const waitForUnlock = defineAction({
   suggestedNextTypes: ['openApp'],
   example: { timeoutSeconds: 3600 },
   async executeStep({ timeoutSeconds }, { deviceEvents }) {
-    await requireEvent(timeoutSeconds, (timeoutMs) => deviceEvents.waitForEvent('screen', ({ isOn, isLocked }) => isOn && !isLocked, timeoutMs));
+    await requireEvent(timeoutSeconds, (timeoutMs) =>
+      deviceEvents.waitForEvent('screen', ({ isOn, isLocked }) => isOn && !isLocked, timeoutMs),
+    );
   },
 });
 
@@ -112,17 +160,31 @@ const waitForCharger = defineAction({
   icon: 'plug-zap',
   params: {
     state: defineChoiceParam({ options: ['connected', 'disconnected', 'level'] }),
-    levelPercent: defineNumberParam({ defaultValue: 80, min: 1, max: 100, unitKey: 'unit.percent', isVisible: ({ state }) => state === 'level' }),
+    levelPercent: defineNumberParam({
+      defaultValue: 80,
+      min: 1,
+      max: 100,
+      unitKey: 'unit.percent',
+      isVisible: ({ state }) => state === 'level',
+    }),
     timeoutSeconds: timeoutParam,
   },
   effects: ['deviceEvents'],
   output: { type: 'json', defaultName: 'battery', mock: MOCK_BATTERY },
   suggestedNextTypes: ['showNotification'],
   example: { state: 'connected', timeoutSeconds: 3600 },
-  getSentenceVariant: ({ state }) => (state === 'disconnected' || state === 'level' ? state : undefined),
+  getSentenceVariant: ({ state }) =>
+    state === 'disconnected' || state === 'level' ? state : undefined,
   executeStep: ({ state, levelPercent, timeoutSeconds }, { deviceEvents }) =>
     requireEvent(timeoutSeconds, (timeoutMs) =>
-      deviceEvents.waitForEvent('battery', ({ level, powerSource }) => (state === 'level' ? level >= levelPercent : (powerSource !== 'none') === (state === 'connected')), timeoutMs),
+      deviceEvents.waitForEvent(
+        'battery',
+        ({ level, powerSource }) =>
+          state === 'level'
+            ? level >= levelPercent
+            : (powerSource !== 'none') === (state === 'connected'),
+        timeoutMs,
+      ),
     ),
 });
 
@@ -136,8 +198,14 @@ const waitForCondition = defineAction({
     intervalSeconds: defineDurationParam({ defaultValue: 60, minSeconds: 1, isAdvanced: true }),
   },
   effects: ['globalChanges'],
-  example: { conditions: [{ leftOperand: 'ready', operator: 'equals', rightOperand: 'ready' }], timeoutSeconds: 600 },
-  async executeStep({ conditions, matchMode, timeoutSeconds, intervalSeconds }, { globalChanges, clock }) {
+  example: {
+    conditions: [{ leftOperand: 'ready', operator: 'equals', rightOperand: 'ready' }],
+    timeoutSeconds: 600,
+  },
+  async executeStep(
+    { conditions, matchMode, timeoutSeconds, intervalSeconds },
+    { globalChanges, clock },
+  ) {
     const getRemainingMs = startDeadline(clock, timeoutSeconds);
     // Tested at each write, so that a value that is soon overwritten still ends the wait.
     const isMet = (): boolean => conditions(matchMode);
@@ -152,7 +220,10 @@ const waitForCondition = defineAction({
 const waitForGlobalChange = defineAction({
   type: 'waitForGlobalChange',
   icon: 'variable',
-  params: { variableName: defineVariableNameParam({ access: 'inspect' }), timeoutSeconds: timeoutParam },
+  params: {
+    variableName: defineVariableNameParam({ access: 'inspect' }),
+    timeoutSeconds: timeoutParam,
+  },
   effects: ['globalChanges'],
   output: { type: 'any', defaultName: 'newValue', mock: 'New value' },
   suggestedNextTypes: ['evaluateCondition'],
@@ -161,9 +232,21 @@ const waitForGlobalChange = defineAction({
     const readValue = (): Value => globalChanges.findGlobal(variableName) ?? null;
     // A copy, because a list is changed in place.
     const initialValue = copyValue(readValue());
-    await requireEvent(timeoutSeconds, (timeoutMs) => globalChanges.waitForWrite((name) => name === variableName && !isEqual(readValue(), initialValue), timeoutMs));
+    await requireEvent(timeoutSeconds, (timeoutMs) =>
+      globalChanges.waitForWrite(
+        (name) => name === variableName && !isEqual(readValue(), initialValue),
+        timeoutMs,
+      ),
+    );
     return readValue();
   },
 });
 
-export const eventWaitActions = defineGroup('wait', 'events', [waitForNotification, waitForNetwork, waitForUnlock, waitForCharger, waitForCondition, waitForGlobalChange]);
+export const eventWaitActions = defineGroup('wait', 'events', [
+  waitForNotification,
+  waitForNetwork,
+  waitForUnlock,
+  waitForCharger,
+  waitForCondition,
+  waitForGlobalChange,
+]);

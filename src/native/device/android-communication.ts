@@ -14,11 +14,15 @@ export const androidCommunication: Communication = {
   startCall: (phoneNumber, usesSpeaker) => NativeMessaging.startCall(phoneNumber, usesSpeaker),
   startActivity: ({ action, uri, extras }) => NativeMessaging.startActivity(action, uri, extras),
   findContacts: (field, query, limit) => NativeContacts.findContacts(field, query, limit),
-  createContact: ({ name, phone, email, company }) => NativeContacts.createContact(name, phone, email, company),
+  createContact: ({ name, phone, email, company }) =>
+    NativeContacts.createContact(name, phone, email, company),
   listCalendars: () => NativeCalendar.listCalendars(),
-  listOccurrences: (startEpochMs, endEpochMs) => NativeCalendar.listOccurrences(startEpochMs, endEpochMs),
+  listOccurrences: (startEpochMs, endEpochMs) =>
+    NativeCalendar.listOccurrences(startEpochMs, endEpochMs),
   createEvent: (event) => NativeCalendar.createEvent(event),
   deleteEvent: (eventId, startEpochMs) =>
-    startEpochMs === null ? NativeCalendar.deleteEvent(eventId) : NativeCalendar.cancelOccurrence(eventId, startEpochMs),
+    startEpochMs === null
+      ? NativeCalendar.deleteEvent(eventId)
+      : NativeCalendar.cancelOccurrence(eventId, startEpochMs),
   getNextAlarm: () => NativeCalendar.getNextAlarm(),
 };

@@ -14,13 +14,15 @@ export const androidDeviceStatus: DeviceStatus = {
     ),
   listBluetoothDevices: () => NativeConnectivity.listBluetoothDevices(),
   getCarrierInfo: () => NativeConnectivity.getCarrierInfo(),
-  getDataUsage: (network, startEpochMs, endEpochMs) => NativeConnectivity.getDataUsage(network, startEpochMs, endEpochMs),
+  getDataUsage: (network, startEpochMs, endEpochMs) =>
+    NativeConnectivity.getDataUsage(network, startEpochMs, endEpochMs),
   getDisplayInfo: () => NativeDeviceStatus.getDisplayInfo(),
   getStorageStatus: () => NativeDeviceStatus.getStorageStatus(),
   getMemoryStatus: () => NativeDeviceStatus.getMemoryStatus(),
   getUptimeMs: () => NativeDeviceStatus.getUptimeMs(),
   getLocaleInfo: () => NativeDeviceStatus.getLocaleInfo(),
-  listUsageEvents: (startEpochMs, endEpochMs) => NativeDeviceStatus.listUsageEvents(startEpochMs, endEpochMs),
+  listUsageEvents: (startEpochMs, endEpochMs) =>
+    NativeDeviceStatus.listUsageEvents(startEpochMs, endEpochMs),
   getAppName: (packageName) => NativeDeviceStatus.getAppName(packageName),
   readSensor: (name, signal) =>
     callCancellable(

@@ -1,3 +1,4 @@
+import { LocationControl } from './LocationControl';
 import type { ParamControls } from './param-control';
 
-export const deviceControls: ParamControls = {};
+export const deviceControls: ParamControls = { coordinates: LocationControl };
