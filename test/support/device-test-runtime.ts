@@ -9,7 +9,7 @@ export async function createDeviceTestRuntime({ hasRoot = false, hasManualClock 
   if (hasRoot) {
     simulatedShell.addCommandHandler(({ command }) => executeDeviceCommand(device, command));
     simulatedShell.conditions.setState({ rootAnswer: 'granted' });
-    await context.runtime.shell.root.setOptIn(true);
+    await context.runtime.shell.root.grantAccess();
   }
   return { ...context, device, getState: device.state.getState, setState: device.state.setState };
 }

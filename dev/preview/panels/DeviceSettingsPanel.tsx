@@ -5,14 +5,28 @@ import { Panel } from '../Panel';
 import type { PreviewProps } from '../preview-props';
 
 export function DeviceSettingsPanel({ platform: { simulatedDevice } }: PreviewProps): JSX.Element {
-  const { switches, settings, ringerMode, doNotDisturbMode, isFlashlightOn, clipboardText, history } = useStore(simulatedDevice.state);
+  const {
+    switches,
+    settings,
+    ringerMode,
+    doNotDisturbMode,
+    isFlashlightOn,
+    clipboardText,
+    history,
+  } = useStore(simulatedDevice.state);
   const values = { ringerMode, doNotDisturbMode, isFlashlightOn, clipboardText, ...settings };
   return (
     <Panel title="Device settings">
       {Object.entries(switches).map(([name, isOn]) => (
         <label key={name}>
           {name}
-          <input type="checkbox" checked={isOn} onChange={(event) => simulatedDevice.setSwitch(name as SwitchName, event.target.checked)} />
+          <input
+            type="checkbox"
+            checked={isOn}
+            onChange={(event) =>
+              simulatedDevice.setSwitch(name as SwitchName, event.target.checked)
+            }
+          />
         </label>
       ))}
       {Object.entries(values).map(([name, value]) => (

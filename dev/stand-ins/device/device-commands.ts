@@ -4,9 +4,16 @@ import type { ShellResult } from '../../../src/platform/shell';
 import type { DeviceSimulator } from './device-simulator';
 
 /** Applies a privileged command to the simulated phone. Returns undefined for an unknown one. */
-export function executeDeviceCommand(device: DeviceSimulator, command: string): Partial<ShellResult> | undefined {
-  const switchEntry = Object.entries(SWITCH_SCRIPTS).find(([, scripts]) => scripts.includes(command));
-  const [program, verb, ...words] = (command.match(/'[^']*'|\S+/g) ?? []).map((word) => word.replaceAll("'", ''));
+export function executeDeviceCommand(
+  device: DeviceSimulator,
+  command: string,
+): Partial<ShellResult> | undefined {
+  const switchEntry = Object.entries(SWITCH_SCRIPTS).find(([, scripts]) =>
+    scripts.includes(command),
+  );
+  const [program, verb, ...words] = (command.match(/'[^']*'|\S+/g) ?? []).map((word) =>
+    word.replaceAll("'", ''),
+  );
   const [first = '', second = '', third = ''] = words;
   if (switchEntry) {
     device.setSwitch(switchEntry[0] as SwitchName, switchEntry[1][0] === command);
@@ -15,7 +22,9 @@ export function executeDeviceCommand(device: DeviceSimulator, command: string): 
   } else if (verb === 'wifi' && first === 'connect-network') {
     device.applyChange({ ssid: second });
   } else if (verb === 'notification' && first === 'set_dnd') {
-    device.applyChange({ doNotDisturbMode: second === 'none' ? 'silence' : (second as DoNotDisturbMode) });
+    device.applyChange({
+      doNotDisturbMode: second === 'none' ? 'silence' : (second as DoNotDisturbMode),
+    });
   } else {
     return undefined;
   }

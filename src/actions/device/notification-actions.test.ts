@@ -45,12 +45,17 @@ describe('notifications of macros', () => {
     [{ buttons: Array(4).fill({ label: 'Go', macro: 'Any' }) }, 'at most 3 buttons'],
     [{ tapAction: 'openUrl', tapUrl: 'intent://scan' }, 'isn’t a web address'],
   ])('showNotification refuses %j', async (params, message) => {
-    await expect(phone.runAction('showNotification', { title: 'Hi', ...params })).rejects.toThrow(message);
+    await expect(phone.runAction('showNotification', { title: 'Hi', ...params })).rejects.toThrow(
+      message,
+    );
   });
 
   test('a button runs its macro, which receives the label', async () => {
     await phone.saveMacro([buildStep('setClipboardText', { text: '{{trigger.label}}' })], 'Target');
-    await phone.runAction('showNotification', { title: 'Hi', buttons: [{ label: 'Go', macro: 'Target' }] });
+    await phone.runAction('showNotification', {
+      title: 'Hi',
+      buttons: [{ label: 'Go', macro: 'Target' }],
+    });
     const [{ id, buttons }] = phone.getState().macroNotifications;
 
     phone.device.tapNotificationButton(id, buttons[0]);
@@ -74,7 +79,9 @@ describe('notifications of macros', () => {
     phone.device.tapNotificationButton('id', { label: 'Go', macroReference: 'deleted' });
     await settle();
 
-    expect(phone.platform.simulatedSystem.state.getState().alerts).toMatchObject([{ text: 'Its macro has been deleted.' }]);
+    expect(phone.platform.simulatedSystem.state.getState().alerts).toMatchObject([
+      { text: 'Its macro has been deleted.' },
+    ]);
   });
 
   test('a reminder for a time that has passed today is due tomorrow', async () => {
@@ -84,11 +91,19 @@ describe('notifications of macros', () => {
   });
 
   test('a reminder in the past is refused', async () => {
-    await expect(phone.runAction('createReminder', { title: 'Pills', mode: 'dateTime', dateTime: '2020-01-01' })).rejects.toThrow('already passed');
+    await expect(
+      phone.runAction('createReminder', {
+        title: 'Pills',
+        mode: 'dateTime',
+        dateTime: '2020-01-01',
+      }),
+    ).rejects.toThrow('already passed');
   });
 
   test('a reminder that holds a secret is refused', async () => {
-    const { run } = await phone.runSteps([buildStep('createReminder', { title: 'hunter22' })], { secrets: ['hunter22'] });
+    const { run } = await phone.runSteps([buildStep('createReminder', { title: 'hunter22' })], {
+      secrets: ['hunter22'],
+    });
 
     expect(run.message).toContain('can’t hold a secret');
   });
@@ -99,7 +114,14 @@ describe('notifications of other apps', () => {
     phone.device.postNotification({ title: 'Anna' });
     phone.device.postNotification({ title: 'Annabel' });
     phone.device.postNotification({ title: '2 chats', isGroupSummary: true });
-    phone.device.postNotification({ appName: 'Music', packageName: 'com.example.music', title: 'Song', isOngoing: true, isClearable: false, actions: [] });
+    phone.device.postNotification({
+      appName: 'Music',
+      packageName: 'com.example.music',
+      title: 'Song',
+      isOngoing: true,
+      isClearable: false,
+      actions: [],
+    });
   });
 
   test('the list leaves out summaries and ongoing notifications', async () => {
@@ -109,9 +131,21 @@ describe('notifications of other apps', () => {
   test.each([
     ['openNotification', { titleText: 'bel' }, 'Opened: Annabel'],
     ['dismissNotification', { pattern: '^anna$' }, 'Dismissed: Anna'],
-    ['snoozeNotification', { app: 'com.example.music', durationSeconds: 60 }, 'Snoozed 60000 ms: Song'],
-    ['tapNotificationAction', { titleText: 'bel', buttonLabel: 'mark as READ' }, 'Mark as read: Annabel'],
-    ['replyToNotification', { target: 'key', key: 'notification-1', replyText: 'Yes' }, 'Reply: Yes'],
+    [
+      'snoozeNotification',
+      { app: 'com.example.music', durationSeconds: 60 },
+      'Snoozed 60000 ms: Song',
+    ],
+    [
+      'tapNotificationAction',
+      { titleText: 'bel', buttonLabel: 'mark as READ' },
+      'Mark as read: Annabel',
+    ],
+    [
+      'replyToNotification',
+      { target: 'key', key: 'notification-1', replyText: 'Yes' },
+      'Reply: Yes',
+    ],
   ])('%s acts on the notification that %j selects', async (actionType, params, expected) => {
     await phone.runAction(actionType, params);
 
@@ -121,7 +155,9 @@ describe('notifications of other apps', () => {
   test('a reply prefers the chat whose whole title matches', async () => {
     await phone.runAction('replyToNotification', { titleText: 'Anna', replyText: 'Yes' });
 
-    expect(listTitles(phone.getState().notifications.filter(({ isOwnReply }) => isOwnReply))).toEqual(['Anna']);
+    expect(
+      listTitles(phone.getState().notifications.filter(({ isOwnReply }) => isOwnReply)),
+    ).toEqual(['Anna']);
   });
 
   test('dismissing all leaves what Android does not let go', async () => {
@@ -171,7 +207,9 @@ describe('event waits', () => {
   test('waitForCharger waits for the battery level', async () => {
     const { output } = await startAction('waitForCharger', { state: 'level', levelPercent: 90 });
 
-    [85, 91].forEach((level) => phone.setState({ battery: { ...phone.getState().battery, level } }));
+    [85, 91].forEach((level) =>
+      phone.setState({ battery: { ...phone.getState().battery, level } }),
+    );
 
     expect((await output).level).toBe(91);
   });
@@ -190,7 +228,9 @@ describe('event waits', () => {
   test('a wait holds no wake lock', async () => {
     await startAction('waitForCharger');
 
-    expect(phone.platform.simulatedSystem.state.getState().serviceStatus.isWakeLockHeld).toBe(false);
+    expect(phone.platform.simulatedSystem.state.getState().serviceStatus.isWakeLockHeld).toBe(
+      false,
+    );
   });
 
   test('Stop ends a wait that has no timeout', async () => {
@@ -231,7 +271,9 @@ describe('event waits', () => {
   test('waitForCondition notices a value that is overwritten at once', async () => {
     const { store } = phone.runtime.globals;
     store.setValue('count', 0);
-    const { output } = await startAction('waitForCondition', { conditions: [{ leftOperand: '{{count}}', operator: 'equals', rightOperand: 1 }] });
+    const { output } = await startAction('waitForCondition', {
+      conditions: [{ leftOperand: '{{count}}', operator: 'equals', rightOperand: 1 }],
+    });
 
     store.setValue('count', 1);
     store.setValue('count', 2);
@@ -245,12 +287,17 @@ describe('the event hub', () => {
     const { events } = phone.runtime.device;
     const changes = [];
     events.subscribeToSource('screen', () => undefined);
-    events.subscribeToSource('screen', (state, previousState) => changes.push([state.isOn, previousState?.isOn]));
+    events.subscribeToSource('screen', (state, previousState) =>
+      changes.push([state.isOn, previousState?.isOn]),
+    );
 
     phone.setState({ screen: { isOn: true, isLocked: false } });
     phone.setState({ screen: { isOn: false, isLocked: false } });
 
-    expect(changes).toEqual([[true, undefined], [false, true]]);
+    expect(changes).toEqual([
+      [true, undefined],
+      [false, true],
+    ]);
   });
 
   test('a source stays registered until its last subscriber leaves', () => {
