@@ -158,6 +158,35 @@
             <meta-data android:name="android.accessibilityservice" android:resource="@xml/accessibility_service" />
         </service>
 
+        <activity
+            android:name=".device.ClipboardActivity"
+            android:excludeFromRecents="true"
+            android:exported="false"
+            android:launchMode="singleInstance"
+            android:noHistory="true"
+            android:taskAffinity=""
+            android:theme="@android:style/Theme.Translucent.NoTitleBar"
+            android:windowSoftInputMode="stateUnchanged" />
+
+        <service
+            android:name=".device.NotificationAccessService"
+            android:exported="false"
+            android:label="@string/app_name"
+            android:permission="android.permission.BIND_NOTIFICATION_LISTENER_SERVICE">
+            <intent-filter>
+                <action android:name="android.service.notification.NotificationListenerService" />
+            </intent-filter>
+        </service>
+
+        <receiver android:name=".device.NotificationTapReceiver" android:exported="false" />
+        <receiver android:name=".device.ReminderReceiver" android:exported="false">
+            <intent-filter>
+                <action android:name="android.intent.action.BOOT_COMPLETED" />
+                <action android:name="android.intent.action.MY_PACKAGE_REPLACED" />
+                <action android:name="android.app.action.SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED" />
+            </intent-filter>
+        </receiver>
+
         <receiver android:name=".system.SleepAlarmReceiver" android:exported="false" />
         <receiver android:name=".system.StopRequestReceiver" android:exported="false" />
 
