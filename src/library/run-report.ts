@@ -1,6 +1,6 @@
 import { difference } from 'es-toolkit';
 import type { ActionRegistry } from '../engine/action-definition';
-import { Redactor } from '../engine/redactor';
+import { MASK, Redactor } from '../engine/redactor';
 import { formatDuration, formatTime } from '../i18n/format';
 import { translate } from '../i18n/i18n';
 import { buildFileName } from '../macro/file-format/file-name';
@@ -21,8 +21,6 @@ import { listStrings } from './param-traversal';
 import { describeOutcome, formatRunDuration, getCauseLabel } from './run-description';
 import type { RunDetail } from './run-detail';
 import { removeSecretsFromMacro } from './secret-removal';
-
-const MASK = '••••••';
 
 /** The engine has masked keystore secrets. This masks the ones that were typed into steps. */
 function createLiteralRedactor(registry: ActionRegistry, macros: Macro[]): Redactor {

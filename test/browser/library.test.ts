@@ -122,8 +122,11 @@ test('the jump brings the failed step into view', async () => {
   await page.evaluate((steps) => window.tapwren.saveMacro('Print', steps), outlines);
   await openRunDetail(page, await runSavedMacro(page, 'Print'));
   await getButton(page, 'Jump to failed step').click();
-  const { y } = await getButton(page, /Out of paper/).boundingBox();
-  expect(y).toBeLessThan(page.viewportSize().height);
+  // The list scrolls in several frames while it measures its rows.
+  await page.waitForFunction(
+    (row) => row.getBoundingClientRect().bottom <= window.innerHeight,
+    await getButton(page, /Out of paper/).elementHandle(),
+  );
 });
 
 test('a failed loop resumes at the failed item', async () => {
