@@ -1,3 +1,5 @@
+import type { NodeAction, NodeLocator, Screenshot, Stroke } from './automation-backend';
+import type { Size } from './automation-tree';
 import type { Unsubscribe } from './core';
 
 export type PrivilegedTarget = 'adb' | 'root';
@@ -73,7 +75,28 @@ export interface RootAccess {
   releaseAccess(): Promise<void>;
 }
 
+/** readTree is answered with a UiTree or null, the others with whether they succeeded. */
+export type UiServerRequest =
+  | { type: 'readTree'; screenSize: Size }
+  | { type: 'performGesture'; strokes: Stroke[] }
+  | { type: 'performNodeAction'; node: NodeLocator; action: NodeAction }
+  | { type: 'typeText'; text: string };
+
+/** The calls also reject with SHELL_UNAVAILABLE and SHELL_DISCONNECTED, as those of Shell do. */
+export interface ShellScreen {
+  /**
+   * Asks the resident UiAutomation server, which starts on demand and ends when it is idle. Rejects
+   * with UI_SERVER_UNAVAILABLE when it cannot start; request was then not sent.
+   */
+  sendServerRequest(target: PrivilegedTarget, request: UiServerRequest, timeoutMs: number): Promise<unknown>;
+  /** Reports changes of the screen while the server runs on target. */
+  subscribeToChanges(target: PrivilegedTarget, listener: () => void): Unsubscribe;
+  /** Runs `screencap`. Rejects with SECURE_WINDOW or SCREENSHOT_FAILED. */
+  takeScreenshot(target: PrivilegedTarget): Promise<Screenshot>;
+}
+
 export interface ShellPlatform {
+  shellScreen: ShellScreen;
   shell: Shell;
   adbClient: AdbClient;
   rootAccess: RootAccess;

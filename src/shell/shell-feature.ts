@@ -6,8 +6,10 @@ import type { PrivilegedTarget, ShellRequest, ShellResult, ShellTarget } from '.
 import type { CoreServices } from '../runtime/core-services';
 import type { Feature } from '../runtime/feature';
 import { AdbConnection } from './adb-connection';
+import { AdbPairing } from './adb-pairing';
 import { createCommandRunner, type CommandRunner } from './command-runner';
 import { RootSession } from './root-session';
+import { ShellScreenBackend } from './shell-screen-backend';
 import { createShellStatusStore, type ShellStatusStore } from './shell-status';
 
 export interface ShellEffects {
@@ -22,8 +24,9 @@ export interface ShellEffects {
 export interface ShellFeature extends Feature<ShellEffects> {
   status: ShellStatusStore;
   adb: AdbConnection;
+  pairing: AdbPairing;
   root: RootSession;
-  screenBackends: Partial<Record<PrivilegedTarget, ScreenBackend>>;
+  screenBackends: Record<PrivilegedTarget, ScreenBackend>;
   /** For other features. In a step, pass its signal so that Stop ends the command. */
   createRunner(name: keyof ShellEffects, signal?: AbortSignal): CommandRunner;
 }
@@ -81,9 +84,17 @@ export function createShellFeature(core: CoreServices, _features: object): Shell
     return { createService: ({ signal }) => createRunner(name, signal) };
   }
 
+  const screenBackends = {
+    adb: new ShellScreenBackend('adb', createRunner('adbShell'), status, platform),
+    root: new ShellScreenBackend('root', createRunner('rootShell'), status, platform),
+  };
+  const pairing = new AdbPairing(platform, adb, screenBackends.root);
+
   return {
     status,
     adb,
+    pairing,
+    screenBackends,
     root,
     screenBackends: {},
     createRunner,
@@ -95,6 +106,7 @@ export function createShellFeature(core: CoreServices, _features: object): Shell
     },
     async start() {
       root.start();
+      pairing.start();
       await adb.start();
       platform.appLifecycle.subscribeToResume(() => void adb.ensureConnected());
     },

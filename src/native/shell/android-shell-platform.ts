@@ -1,4 +1,5 @@
-import type { AdbClient, RootAnswer, ShellPlatform, ShellResult } from '../../platform/shell';
+import type { Screenshot } from '../../platform/automation-backend';
+import type { ShellScreen, AdbClient, RootAnswer, ShellPlatform, ShellResult } from '../../platform/shell';
 import { callCancellable } from '../call-cancellable';
 import NativeAdb from '../specs/NativeAdb';
 import NativeShell from '../specs/NativeShell';
@@ -23,9 +24,24 @@ const adbClient: AdbClient = {
   },
 };
 
+const shellScreen: ShellScreen = {
+  sendServerRequest: async (target, request, timeoutMs) =>
+    JSON.parse(await NativeShell.sendServerRequest(target, JSON.stringify(request), timeoutMs)),
+  takeScreenshot: async (target) => JSON.parse(await NativeShell.takeScreenshot(target)) as Screenshot,
+  subscribeToChanges(target, listener) {
+    const subscription = NativeShell.onScreenChange((changedTarget) => {
+      if (changedTarget === target) {
+        listener();
+      }
+    });
+    return () => subscription.remove();
+  },
+};
+
 export function createAndroidShellPlatform(): ShellPlatform {
   return {
     adbClient,
+    shellScreen,
     shell: {
       async executeCommand(target, request, signal) {
         const resultJson = await callCancellable(
