@@ -16,6 +16,8 @@ export function checkPackageName(packageName: string): void {
 
 /** Android's package manager, for the current user. */
 export class PackageManager {
+  private userId: Promise<string> | undefined;
+
   constructor(private readonly runner: CommandRunner) {}
 
   /** filterFlags are those of `pm list packages`, such as -d for disabled apps. */
@@ -54,8 +56,6 @@ export class PackageManager {
     }
     return result.stdout;
   }
-
-  private userId: Promise<string> | undefined;
 
   private getUserId(): Promise<string> {
     this.userId ??= this.runner.runCommand(['am', 'get-current-user']).then((text) => text.trim());

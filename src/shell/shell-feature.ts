@@ -4,7 +4,7 @@ import type { ScreenBackend } from '../platform/automation-backend';
 import { getErrorCode } from '../platform/platform-error';
 import type { PrivilegedTarget, ShellRequest, ShellResult, ShellTarget } from '../platform/shell';
 import type { CoreServices } from '../runtime/core-services';
-import type { Feature } from '../runtime/feature';
+import { provideService, type Feature } from '../runtime/feature';
 import { AdbConnection } from './adb-connection';
 import { AdbPairing } from './adb-pairing';
 import { createCommandRunner, type CommandRunner } from './command-runner';
@@ -12,13 +12,18 @@ import { RootSession } from './root-session';
 import { ShellScreenBackend } from './shell-screen-backend';
 import { createShellStatusStore, type ShellStatusStore } from './shell-status';
 
-export interface ShellEffects {
+interface CommandRunners {
   /** With the app's own rights. */
   appShell: CommandRunner;
   /** ADB or root, whichever is available and comes first in the backend order. */
   privilegedShell: CommandRunner;
   adbShell: CommandRunner;
   rootShell: CommandRunner;
+}
+
+export interface ShellEffects extends CommandRunners {
+  /** Android's own confirmation, which needs neither ADB nor root. */
+  uninstallDialog: { showDialog(packageName: string): Promise<void> };
 }
 
 export interface ShellFeature extends Feature<ShellEffects> {
@@ -28,7 +33,7 @@ export interface ShellFeature extends Feature<ShellEffects> {
   root: RootSession;
   screenBackends: Record<PrivilegedTarget, ScreenBackend>;
   /** For other features. In a step, pass its signal so that Stop ends the command. */
-  createRunner(name: keyof ShellEffects, signal?: AbortSignal): CommandRunner;
+  createRunner(name: keyof CommandRunners, signal?: AbortSignal): CommandRunner;
 }
 
 export function createShellFeature(core: CoreServices, _features: object): ShellFeature {
@@ -37,7 +42,7 @@ export function createShellFeature(core: CoreServices, _features: object): Shell
   const adb = new AdbConnection(platform, status);
   const root = new RootSession(platform.rootAccess, settings, status);
 
-  const listTargets: Record<keyof ShellEffects, () => ShellTarget[]> = {
+  const listTargets: Record<keyof CommandRunners, () => ShellTarget[]> = {
     appShell: () => ['app'],
     privilegedShell: () =>
       settings.getState().backendOrder.filter((name) => name !== 'accessibility'),
@@ -65,7 +70,7 @@ export function createShellFeature(core: CoreServices, _features: object): Shell
     }
   }
 
-  function createRunner(name: keyof ShellEffects, signal?: AbortSignal): CommandRunner {
+  function createRunner(name: keyof CommandRunners, signal?: AbortSignal): CommandRunner {
     return createCommandRunner({
       async findTarget() {
         for (const target of listTargets[name]()) {
@@ -80,7 +85,7 @@ export function createShellFeature(core: CoreServices, _features: object): Shell
     });
   }
 
-  function provideRunner(name: keyof ShellEffects): EffectProvider<CommandRunner> {
+  function provideRunner(name: keyof CommandRunners): EffectProvider<CommandRunner> {
     return { createService: ({ signal }) => createRunner(name, signal) };
   }
 
@@ -103,6 +108,14 @@ export function createShellFeature(core: CoreServices, _features: object): Shell
       privilegedShell: provideRunner('privilegedShell'),
       adbShell: provideRunner('adbShell'),
       rootShell: provideRunner('rootShell'),
+      uninstallDialog: provideService({
+        showDialog: (packageName) =>
+          platform.apps.sendIntent({
+            target: 'activity',
+            action: 'android.intent.action.DELETE',
+            data: `package:${packageName}`,
+          }),
+      }),
     },
     async start() {
       root.start();

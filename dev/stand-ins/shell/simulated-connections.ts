@@ -21,6 +21,8 @@ export interface ConnectionConditions {
   /** What the root manager answers. */
   rootAnswer: RootAnswer;
   isRootShellOpen: boolean;
+  /** false makes the backends fall back to `input` and `uiautomator dump`. */
+  canStartUiServer: boolean;
 }
 
 export interface SimulatedConnections {
@@ -46,6 +48,7 @@ export function createSimulatedConnections(): SimulatedConnections {
     pairingPrompt: null,
     rootAnswer: 'missing',
     isRootShellOpen: false,
+    canStartUiServer: true,
   }));
   const lossListeners = new Set<() => void>();
   const codeListeners = new Set<(code: string) => void>();
