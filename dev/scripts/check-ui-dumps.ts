@@ -21,7 +21,7 @@ function checkDump(filePath: string): { elementCount: number; failures: string[]
     const selectorJson = JSON.stringify(buildSelector(tree, node));
     const resolution = resolveSelector(laterTree, JSON.parse(selectorJson));
     const index = tree.nodes.indexOf(node);
-    const isFound = resolution.type === 'found' && resolution.node === laterTree.nodes[index];
+    const isFound = resolution.status === 'found' && resolution.node === laterTree.nodes[index];
     return isFound ? [] : [`Node ${index} is not found by ${selectorJson}`];
   });
   return { elementCount: nodes.length, failures };

@@ -88,7 +88,11 @@ export interface ShellScreen {
    * Asks the resident UiAutomation server, which starts on demand and ends when it is idle. Rejects
    * with UI_SERVER_UNAVAILABLE when it cannot start; request was then not sent.
    */
-  sendServerRequest(target: PrivilegedTarget, request: UiServerRequest, timeoutMs: number): Promise<unknown>;
+  sendServerRequest(
+    target: PrivilegedTarget,
+    request: UiServerRequest,
+    timeoutMs: number,
+  ): Promise<unknown>;
   /** Reports changes of the screen while the server runs on target. */
   subscribeToChanges(target: PrivilegedTarget, listener: () => void): Unsubscribe;
   /** Runs `screencap`. Rejects with SECURE_WINDOW or SCREENSHOT_FAILED. */

@@ -79,8 +79,13 @@ class ScriptScanner {
       } else if (this.copyMatch(/\d*<<(?!<)/y)) {
         this.scanHeredocOperator(command);
       } else if (this.copyMatch(/(\d*(<<<|[<>][>&|]?)|&>>?)[ \t]*/y)) {
-        command.pipeline.isDynamic = this.scanWord(terminator).isDynamic || command.pipeline.isDynamic;
-      } else if (command.words.some(({ text }) => text === '[[') && keyword !== ']]' && this.copyMatch(/&&|\|\|/y)) {
+        command.pipeline.isDynamic =
+          this.scanWord(terminator).isDynamic || command.pipeline.isDynamic;
+      } else if (
+        command.words.some(({ text }) => text === '[[') &&
+        keyword !== ']]' &&
+        this.copyMatch(/&&|\|\|/y)
+      ) {
         continue;
       } else if (this.copyMatch(/\|(?!\|)\s*/y)) {
         command = this.startCommand(command.pipeline);
@@ -197,7 +202,7 @@ class ScriptScanner {
 
   private scanArithmetic(closer: ')' | '}', initialDepth: number): void {
     const expression = createWord();
-    for (let depth = initialDepth; depth > 0 && this.hasInput(); ) {
+    for (let depth = initialDepth; depth > 0 && this.hasInput();) {
       depth += Number(closer === ')' && this.isAt('(')) - Number(this.isAt(closer));
       this.scanExpandingPart(expression, '');
     }

@@ -16,7 +16,14 @@ function runScript(script) {
   return spawnSync(shell, ['-c', script], { encoding: 'utf8' }).stdout;
 }
 
-const FRAGMENTS = [...`'"\\$\`;&|<>*?#~!(){}[] \t\na`, '$(echo x)', '${PATH}', 'EOF', '\nEOF\n', 'я😀'];
+const FRAGMENTS = [
+  ...`'"\\$\`;&|<>*?#~!(){}[] \t\na`,
+  '$(echo x)',
+  '${PATH}',
+  'EOF',
+  '\nEOF\n',
+  'я😀',
+];
 const valueArbitrary = fc.string({ unit: fc.constantFrom(...FRAGMENTS), maxLength: 10 });
 
 function checkTemplate(template, getExpected) {
@@ -47,7 +54,7 @@ test.each([
   ['after a dollar sign', `printf '<%s>' "$§"`, '<$§>'],
   ['after a backslash', `printf '<%s>' "C:\\§"`, '<C:\\§>'],
   ['in a command substitution', `printf %s "$(printf '<%s>' §)"`, '<§>'],
-  ['in backticks', "x=`printf '<%s>' §`; printf %s \"$x\"", '<§>'],
+  ['in backticks', 'x=`printf \'<%s>\' §`; printf %s "$x"', '<§>'],
   ['in a default value', `printf '<%s>' "\${missing:-§}"`, '<§>'],
   ['in a case branch', `printf %s "$(case a in a) printf '<%s>' §;; esac)"`, '<§>'],
   ['after a comment with a quote', `# don't\nprintf '<%s>' §`, '<§>'],
@@ -145,7 +152,9 @@ test('scanning ends on any input', () => {
   fc.assert(
     fc.property(scriptArbitrary, (template) => {
       try {
-        expect(renderScript(template, ...template.split('§').slice(1).fill('1'))).not.toContain('\0');
+        expect(renderScript(template, ...template.split('§').slice(1).fill('1'))).not.toContain(
+          '\0',
+        );
       } catch (error) {
         expect(error.key).toMatch(/^shell\.error\./);
       }

@@ -53,7 +53,10 @@ export class ShellScreenBackend implements ScreenBackend {
     readonly name: PrivilegedTarget,
     private readonly runner: CommandRunner,
     private readonly status: ShellStatusStore,
-    private readonly platform: Pick<Platform, 'shellScreen' | 'screenControl' | 'clipboard' | 'clock'>,
+    private readonly platform: Pick<
+      Platform,
+      'shellScreen' | 'screenControl' | 'clipboard' | 'clock'
+    >,
   ) {}
 
   isAvailable(): Promise<boolean> {
@@ -80,7 +83,9 @@ export class ShellScreenBackend implements ScreenBackend {
   async readTree(): Promise<UiTree | null> {
     const { size } = await this.platform.screenControl.getState();
     const tree = await this.askServer<UiTree | null>({ type: 'readTree', screenSize: size });
-    return tree === NOT_SENT ? parseUiDump((await this.runScript(DUMP_COMMAND)).stdout, size) : tree;
+    return tree === NOT_SENT
+      ? parseUiDump((await this.runScript(DUMP_COMMAND)).stdout, size)
+      : tree;
   }
 
   async performGesture(strokes: Stroke[]): Promise<void> {

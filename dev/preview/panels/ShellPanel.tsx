@@ -31,7 +31,9 @@ export function ShellPanel({ platform: { simulatedShell } }: PreviewProps): JSX.
         Root manager
         <select
           value={state.rootAnswer}
-          onChange={(event) => conditions.setState({ rootAnswer: event.target.value as RootAnswer })}
+          onChange={(event) =>
+            conditions.setState({ rootAnswer: event.target.value as RootAnswer })
+          }
         >
           <option value="missing">Not rooted</option>
           <option value="denied">Refuses</option>

@@ -3,7 +3,10 @@ import type { SimulatedPhone } from '../automation/simulated-phone';
 import type { Program } from './simulated-programs';
 
 const KEYCODE_PASTE = 279;
-const KEY_ACTIONS: Record<string, GlobalAction> = { '--longpress 26': 'powerMenu', 223: 'lockScreen' };
+const KEY_ACTIONS: Record<string, GlobalAction> = {
+  '--longpress 26': 'powerMenu',
+  223: 'lockScreen',
+};
 const STATUS_BAR_ACTIONS: Record<string, GlobalAction> = {
   'expand-notifications': 'notifications',
   'expand-settings': 'quickSettings',
@@ -93,7 +96,9 @@ export function createScreenPrograms(
     keyevent: pressKey,
     motionevent: sendMotionEvent,
     tap: ([x, y]) =>
-      phone.performGesture([{ points: [{ x: Number(x), y: Number(y) }], startMs: 0, durationMs: 0 }]),
+      phone.performGesture([
+        { points: [{ x: Number(x), y: Number(y) }], startMs: 0, durationMs: 0 },
+      ]),
     swipe(operands) {
       const [x = 0, y = 0, endX = 0, endY = 0, durationMs = 0] = operands.map(Number);
       const movedPoints = x === endX && y === endY ? [] : [{ x: endX, y: endY }];

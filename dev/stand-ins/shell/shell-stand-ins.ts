@@ -16,7 +16,11 @@ import type { StandInEnvironment } from '../environment';
 import { createScreenPrograms, formatUiDump } from './screen-programs';
 import { createSimulatedConnections, type SimulatedConnections } from './simulated-connections';
 import { runSimulatedScript } from './simulated-programs';
-import { createSimulatedSystem, createSystemPrograms, type SimulatedSystem } from './system-programs';
+import {
+  createSimulatedSystem,
+  createSystemPrograms,
+  type SimulatedSystem,
+} from './system-programs';
 
 /** Returns undefined for a command that it does not know. */
 export type CommandHandler = (

@@ -32,7 +32,11 @@ export function runSimulatedScript(
     try {
       const output = programs[name]?.(operands, request, target);
       if (output === undefined) {
-        return { stdout, stderr: `The simulated phone lacks this ${name} command.\n`, exitCode: 127 };
+        return {
+          stdout,
+          stderr: `The simulated phone lacks this ${name} command.\n`,
+          exitCode: 127,
+        };
       }
       stdout += output;
     } catch (error) {

@@ -19,7 +19,10 @@ export function createSimulatedSystem(): SimulatedSystem {
   const packageNames = [...SIMULATED_APPS.map((app) => app.packageName), 'com.example.notes'];
   return {
     packages: new Map(
-      packageNames.map((name) => [name, { isEnabled: true, hasData: true, permissions: new Set() }]),
+      packageNames.map((name) => [
+        name,
+        { isEnabled: true, hasData: true, permissions: new Set() },
+      ]),
     ),
     properties: new Map([
       ['ro.product.model', 'Simulated phone'],
@@ -72,7 +75,8 @@ function runCat({ files }: SimulatedSystem, [first = '', path]: string[], inputT
 export function createSystemPrograms(system: SimulatedSystem): Record<string, Program> {
   return {
     echo: (operands) => `${operands.join(' ')}\n`,
-    id: (_operands, _request, target) => (target === 'root' ? 'uid=0(root)\n' : 'uid=2000(shell)\n'),
+    id: (_operands, _request, target) =>
+      target === 'root' ? 'uid=0(root)\n' : 'uid=2000(shell)\n',
     am: ([command]) => (command === 'get-current-user' ? '0\n' : undefined),
     pm: (operands) => runPackageManager(system, operands),
     cat: (operands, { inputText }) => runCat(system, operands, inputText),

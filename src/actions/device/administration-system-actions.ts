@@ -86,7 +86,10 @@ const readLogcat = defineAction({
     minLevel: defineChoiceParam({ options: LOG_LEVELS, defaultValue: 'info' }),
     tag: makeOptional(defineTextParam({ isIdentifier: true })),
     searchText: makeOptional(defineTextParam()),
-    buffer: defineChoiceParam({ options: ['default', 'crash', 'events', 'radio'], isAdvanced: true }),
+    buffer: defineChoiceParam({
+      options: ['default', 'crash', 'events', 'radio'],
+      isAdvanced: true,
+    }),
   },
   effects: ['privilegedShell'],
   privilege: 'shell',
@@ -221,7 +224,11 @@ const writeProtectedFile = defineAction({
     }
     // A kernel file reports its own state instead of the text that was written.
     const isKernelFile = /^\/(sys|proc|dev)\//.test(path);
-    if (!isKernelFile && mode === 'replace' && (await rootShell.runCommand(['cat', path])) !== text) {
+    if (
+      !isKernelFile &&
+      mode === 'replace' &&
+      (await rootShell.runCommand(['cat', path])) !== text
+    ) {
       throw new UserError('administration.error.notApplied');
     }
   },

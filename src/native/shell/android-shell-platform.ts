@@ -1,5 +1,11 @@
 import type { Screenshot } from '../../platform/automation-backend';
-import type { ShellScreen, AdbClient, RootAnswer, ShellPlatform, ShellResult } from '../../platform/shell';
+import type {
+  ShellScreen,
+  AdbClient,
+  RootAnswer,
+  ShellPlatform,
+  ShellResult,
+} from '../../platform/shell';
 import { callCancellable } from '../call-cancellable';
 import NativeAdb from '../specs/NativeAdb';
 import NativeShell from '../specs/NativeShell';
@@ -27,7 +33,8 @@ const adbClient: AdbClient = {
 const shellScreen: ShellScreen = {
   sendServerRequest: async (target, request, timeoutMs) =>
     JSON.parse(await NativeShell.sendServerRequest(target, JSON.stringify(request), timeoutMs)),
-  takeScreenshot: async (target) => JSON.parse(await NativeShell.takeScreenshot(target)) as Screenshot,
+  takeScreenshot: async (target) =>
+    JSON.parse(await NativeShell.takeScreenshot(target)) as Screenshot,
   subscribeToChanges(target, listener) {
     const subscription = NativeShell.onScreenChange((changedTarget) => {
       if (changedTarget === target) {

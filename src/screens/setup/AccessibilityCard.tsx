@@ -73,7 +73,11 @@ export function AccessibilityCard({ state }: { state: BackendState }): JSX.Eleme
         onClose={closeSheet}
         title={translate('setup.restricted.title')}
         footer={
-          <Button label={translate('setup.restricted.open')} onPress={openAppInfo} className="flex-1" />
+          <Button
+            label={translate('setup.restricted.open')}
+            onPress={openAppInfo}
+            className="flex-1"
+          />
         }
       >
         <Text color="muted">{translate('setup.restricted.intro')}</Text>

@@ -38,7 +38,11 @@ export function AccessibilityDisclosureSheet({
             onPress={onClose}
             className="flex-1"
           />
-          <Button label={translate('setup.disclosure.agree')} onPress={onAgree} className="flex-1" />
+          <Button
+            label={translate('setup.disclosure.agree')}
+            onPress={onAgree}
+            className="flex-1"
+          />
         </>
       }
     >

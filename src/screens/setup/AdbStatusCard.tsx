@@ -39,7 +39,8 @@ export function AdbStatusCard(): JSX.Element | null {
     }
   }
 
-  const offlineKey = adbState === 'connecting' ? 'setup.state.connecting' : 'setup.state.disconnected';
+  const offlineKey =
+    adbState === 'connecting' ? 'setup.state.connecting' : 'setup.state.disconnected';
   const switchKey = knownTransports.length > 1 ? 'setup.adb.switchReady' : 'setup.adb.switchHint';
   return (
     <RowGroup>
@@ -49,7 +50,9 @@ export function AdbStatusCard(): JSX.Element | null {
         title={translate(adbTransport ? `setup.adb.connected.${adbTransport}` : offlineKey)}
         subtitle={translate(adbTransport ? switchKey : 'setup.adb.disconnected')}
         trailing={
-          adbTransport ? <Badge label={translate('setup.state.ready')} tone="success" hasDot /> : null
+          adbTransport ? (
+            <Badge label={translate('setup.state.ready')} tone="success" hasDot />
+          ) : null
         }
       />
       {adbState === 'disconnected' && (

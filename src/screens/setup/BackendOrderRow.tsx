@@ -1,7 +1,11 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
@@ -82,7 +86,10 @@ export function BackendOrderRow({
   }));
 
   return (
-    <Animated.View style={dragStyle} onLayout={({ nativeEvent }) => height.set(nativeEvent.layout.height)}>
+    <Animated.View
+      style={dragStyle}
+      onLayout={({ nativeEvent }) => height.set(nativeEvent.layout.height)}
+    >
       <View className={`flex-row bg-card ${index > 0 ? 'border-t border-border' : ''}`}>
         <View className="flex-1">
           <ListRow
@@ -90,12 +97,19 @@ export function BackendOrderRow({
             tileColor={BACKEND_TILES[name].color}
             title={title}
             subtitle={translate(`setup.state.${state}`)}
-            trailing={isInUse ? <Badge label={translate('setup.order.inUse')} tone="success" /> : null}
+            trailing={
+              isInUse ? <Badge label={translate('setup.order.inUse')} tone="success" /> : null
+            }
             onPress={onPress}
           />
         </View>
         <GestureDetector gesture={dragGesture}>
-          <View testID={`backend-handle-${name}`} aria-hidden collapsable={false} className="w-12 items-center justify-center">
+          <View
+            testID={`backend-handle-${name}`}
+            aria-hidden
+            collapsable={false}
+            className="w-12 items-center justify-center"
+          >
             <Icon name="grip-vertical" color="faint" />
           </View>
         </GestureDetector>

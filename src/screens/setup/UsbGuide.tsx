@@ -54,7 +54,12 @@ export function UsbGuide(): JSX.Element {
               <Text weight="mono" selectable className="flex-1">
                 {TCP_PORT_COMMAND}
               </Text>
-              <IconButton icon="copy" color="link" label={translate('common.copy')} onPress={copyCommand} />
+              <IconButton
+                icon="copy"
+                color="link"
+                label={translate('common.copy')}
+                onPress={copyCommand}
+              />
             </View>
           </GuideStep>
           <GuideStep

@@ -17,9 +17,9 @@ export type BackendState =
   | 'missing';
 
 export const BACKEND_TILES: Record<BackendName, { icon: IconName; color: TileColor }> = {
-  accessibility: { icon: 'accessibility', color: 'ui' },
-  adb: { icon: 'cable', color: 'http' },
-  root: { icon: 'hash', color: 'script' },
+  accessibility: { icon: 'person-standing', color: 'blue' },
+  adb: { icon: 'cable', color: 'emerald' },
+  root: { icon: 'hash', color: 'slate' },
 };
 
 const ROOT_STATES = { off: 'notSetUp', granted: 'ready' } as const;
