@@ -16,7 +16,7 @@ async function createShell(overrides = {}) {
 
 async function advanceTime(clock, durationMs) {
   await flushPromises();
-  await clock.advanceBy(durationMs);
+  await clock.advanceTime(durationMs);
   await flushPromises();
 }
 

@@ -17,7 +17,7 @@ export type BackendState =
   | 'missing';
 
 export const BACKEND_TILES: Record<BackendName, { icon: IconName; color: TileColor }> = {
-  accessibility: { icon: 'person-standing', color: 'blue' },
+  accessibility: { icon: 'person-wheelchair-mobility', color: 'blue' },
   adb: { icon: 'cable', color: 'emerald' },
   root: { icon: 'hash', color: 'slate' },
 };
