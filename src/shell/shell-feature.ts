@@ -101,7 +101,6 @@ export function createShellFeature(core: CoreServices, _features: object): Shell
     pairing,
     screenBackends,
     root,
-    screenBackends: {},
     createRunner,
     effects: {
       appShell: provideRunner('appShell'),

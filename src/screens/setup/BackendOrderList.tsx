@@ -10,7 +10,7 @@ import { BackendOrderRow, type RowDrag } from './BackendOrderRow';
 import { useBackendStates } from './useBackendStates';
 import { useReportedTask } from './useReportedTask';
 
-/** A card with the backends by priority. Drag a row's handle, or tap the row for a menu. */
+/** The rows of a RowGroup with the backends by priority. Drag a row's handle, or tap the row for a menu. */
 export function BackendOrderList(): JSX.Element {
   const translate = useTranslate();
   const reportTask = useReportedTask();
@@ -30,7 +30,7 @@ export function BackendOrderList(): JSX.Element {
   }
 
   return (
-    <View className="overflow-hidden rounded-card bg-field">
+    <View className="bg-field">
       {backendOrder.map((name, index) => (
         <BackendOrderRow
           key={name}
