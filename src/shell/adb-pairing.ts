@@ -4,14 +4,16 @@ import { getErrorMessage, UserError } from '../i18n/user-error';
 import type { ScreenBackend } from '../platform/automation-backend';
 import type { UiTree } from '../platform/automation-tree';
 import type { Platform } from '../platform/platform';
+import type { BackgroundService } from '../runtime/background-service';
 import type { AdbConnection } from './adb-connection';
 
 const CODE_PATTERN = /^\d{6}$/;
 const CODE_POLL_INTERVAL_MS = 1_000;
-const CODE_WATCH_DURATION_MS = 3 * 60_000;
+const SESSION_DURATION_MS = 5 * 60_000;
+const HOLD_NAME = 'adbPairing';
 
 export interface PairingState {
-  phase: 'idle' | 'waitingForCode' | 'pairing' | 'paired';
+  phase: 'idle' | 'waitingForCode' | 'pairing';
   /** Why the last attempt failed. */
   errorMessage?: string;
 }
@@ -28,10 +30,12 @@ export function findPairingCode({ nodes, windows }: UiTree): string | undefined 
 /** Pairs over Wi-Fi with a code from the notification, from the app, or read through root. */
 export class AdbPairing {
   readonly state = createStore<PairingState>(() => ({ phase: 'idle' }));
-  private watchController: AbortController | undefined;
+  /** Set while the user is expected in Android's settings. */
+  private session: AbortController | undefined;
 
   constructor(
     private readonly platform: Pick<Platform, 'adbClient' | 'appLifecycle' | 'clock'>,
+    private readonly backgroundService: BackgroundService,
     private readonly connection: AdbConnection,
     private readonly rootBackend: ScreenBackend,
   ) {}
@@ -42,23 +46,31 @@ export class AdbPairing {
 
   /** Shows the notification and opens Android's settings, where leaving would close the dialog. */
   async beginPairing(): Promise<void> {
-    this.watchController?.abort();
-    const { signal } = (this.watchController = new AbortController());
+    this.session?.abort();
+    this.session = new AbortController();
+    const { signal } = this.session;
     this.state.setState({ phase: 'waitingForCode', errorMessage: undefined });
-    await this.showPrompt(translate('pairing.promptText'), true);
+    // Android would otherwise freeze the app behind its settings.
+    await this.backgroundService.setHold(HOLD_NAME, translate('pairing.serviceText'));
+    await this.showPrompt(translate('pairing.promptText'), translate('pairing.promptInput'));
     await this.platform.adbClient.openDeveloperSettings();
-    // If root cannot read the screen, the user still types the code.
+    // Both reject when the session ends. If root cannot read the screen, the user types the code.
     this.watchForCode(signal).catch(() => undefined);
+    this.platform.clock
+      .sleep(SESSION_DURATION_MS, signal)
+      .then(() => this.endPairing())
+      .catch(() => undefined);
   }
 
   async endPairing(): Promise<void> {
-    this.watchController?.abort();
-    this.watchController = undefined;
+    this.session?.abort();
+    this.session = undefined;
     this.state.setState({ phase: 'idle', errorMessage: undefined });
     await this.platform.adbClient.setPairingPrompt(null);
+    await this.backgroundService.setHold(HOLD_NAME, null);
   }
 
-  /** Reports its outcome through state and the notification. */
+  /** Reports a failure through state and the notification. */
   async submitCode(input: string): Promise<void> {
     if (this.state.getState().phase === 'pairing') {
       return;
@@ -69,12 +81,15 @@ export class AdbPairing {
     } catch (error) {
       const errorMessage = getErrorMessage(error);
       this.state.setState({ phase: 'waitingForCode', errorMessage });
-      await this.showPrompt(errorMessage, true);
+      if (this.session) {
+        await this.showPrompt(errorMessage, translate('pairing.promptInput'));
+      }
       return;
     }
-    this.watchController?.abort();
-    this.state.setState({ phase: 'paired' });
-    await this.showPrompt(translate('pairing.promptPaired'), false);
+    await this.endPairing();
+    if (!this.platform.appLifecycle.isInForeground()) {
+      await this.showPrompt(translate('pairing.promptPaired'), null);
+    }
   }
 
   private async pair(code: string): Promise<void> {
@@ -88,11 +103,9 @@ export class AdbPairing {
   }
 
   private async watchForCode(signal: AbortSignal): Promise<void> {
-    const { clock } = this.platform;
-    const deadlineMs = clock.getElapsedMs() + CODE_WATCH_DURATION_MS;
     let triedCode: string | undefined;
-    while (clock.getElapsedMs() < deadlineMs && (await this.rootBackend.isAvailable())) {
-      await clock.sleep(CODE_POLL_INTERVAL_MS, signal);
+    while (!signal.aborted && (await this.rootBackend.isAvailable())) {
+      await this.platform.clock.sleep(CODE_POLL_INTERVAL_MS, signal);
       const tree = await this.rootBackend.readTree();
       const code = tree ? findPairingCode(tree) : undefined;
       if (code !== undefined && code !== triedCode && !signal.aborted) {
@@ -102,19 +115,8 @@ export class AdbPairing {
     }
   }
 
-  /** In the app, the screen itself shows the outcome. */
-  private showPrompt(text: string, hasInput: boolean): Promise<void> {
-    const isShown = hasInput
-      ? this.watchController !== undefined || !this.platform.appLifecycle.isInForeground()
-      : !this.platform.appLifecycle.isInForeground();
-    return this.platform.adbClient.setPairingPrompt(
-      isShown
-        ? {
-            title: translate('pairing.promptTitle'),
-            text,
-            inputLabel: hasInput ? translate('pairing.promptInput') : null,
-          }
-        : null,
-    );
+  private showPrompt(text: string, inputLabel: string | null): Promise<void> {
+    const title = translate('pairing.promptTitle');
+    return this.platform.adbClient.setPairingPrompt({ title, text, inputLabel });
   }
 }

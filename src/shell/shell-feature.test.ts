@@ -100,6 +100,13 @@ describe('pairing', () => {
     });
   });
 
+  test('an abandoned pairing removes its notification after 5 minutes', async () => {
+    const { shell, conditions, clock } = await createShell();
+    await shell.pairing.beginPairing();
+    await advanceTime(clock, 5 * 60_000);
+    expect(conditions.getState().pairingPrompt).toBeNull();
+  });
+
   test.each([
     ['com.android.settings', 'wifi'],
     ['com.example.chat', null],

@@ -93,7 +93,7 @@ export function createShellFeature(core: CoreServices, _features: object): Shell
     adb: new ShellScreenBackend('adb', createRunner('adbShell'), status, platform),
     root: new ShellScreenBackend('root', createRunner('rootShell'), status, platform),
   };
-  const pairing = new AdbPairing(platform, adb, screenBackends.root);
+  const pairing = new AdbPairing(platform, core.backgroundService, adb, screenBackends.root);
 
   return {
     status,

@@ -43,6 +43,7 @@ test('ADB pairs over Wi-Fi after a mistyped code', async () => {
 test('dragging a backend in Settings changes the order', async () => {
   const page = await openApp();
   await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /^Screen control/ }).click();
   const rootHandle = page.getByTestId('backend-handle-root');
   await rootHandle.scrollIntoViewIfNeeded();
   await dragByTouch(page, rootHandle, page.getByTestId('backend-handle-accessibility'));

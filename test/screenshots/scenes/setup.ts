@@ -62,6 +62,13 @@ const setupScenes: Scene[] = [
 export const scenes: Scene[] = [
   ...setupScenes.map((scene) => ({ ...scene, skipSetup: false })),
   {
+    name: 'setup-backend-order',
+    async prepare(page) {
+      await page.getByRole('tab', { name: 'Settings' }).click();
+      await page.getByRole('button', { name: /^Screen control/ }).click();
+    },
+  },
+  {
     name: 'setup-from-settings',
     async prepare(page) {
       await connectEveryBackend(page);
