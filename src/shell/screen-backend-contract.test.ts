@@ -67,14 +67,19 @@ describe.each([
     expect(phone.state.getState().gestures).toMatchObject([{ type, points: stroke.points }]);
   });
 
-  test.each(['Grüße Привет 😀', 'a$a', '#general', '~/notes', `it's "x" & y`, '50%sale now', '%s%%s'])(
-    'types %s unchanged',
-    async (text) => {
-      await tapNode(backend, 'name');
-      await backend.typeText(text);
-      expect((await findNode(backend, 'name')).text).toBe(text);
-    },
-  );
+  test.each([
+    'Grüße Привет 😀',
+    'a$a',
+    '#general',
+    '~/notes',
+    `it's "x" & y`,
+    '50%sale now',
+    '%s%%s',
+  ])('types %s unchanged', async (text) => {
+    await tapNode(backend, 'name');
+    await backend.typeText(text);
+    expect((await findNode(backend, 'name')).text).toBe(text);
+  });
 
   test('types a password and never reads it', async () => {
     await tapNode(backend, 'password');
@@ -83,10 +88,13 @@ describe.each([
     expect(JSON.stringify(await backend.readTree())).not.toContain('hunter');
   });
 
-  test.each(['recents', 'notifications', 'quickSettings', 'powerMenu'])('opens %s', async (action) => {
-    await backend.performGlobalAction(action);
-    expect(phone.state.getState().panel).toBe(action);
-  });
+  test.each(['recents', 'notifications', 'quickSettings', 'powerMenu'])(
+    'opens %s',
+    async (action) => {
+      await backend.performGlobalAction(action);
+      expect(phone.state.getState().panel).toBe(action);
+    },
+  );
 
   test('reports its loss', async () => {
     platform.simulatedAccessibility.setState({ status: 'unbound' });
@@ -112,7 +120,9 @@ describe('without the resident server', () => {
     platform.simulatedShell.addCommandHandler(() => {
       throw new PlatformError('SHELL_DISCONNECTED', 'The stream closed.');
     });
-    const gesture = backend.performGesture([{ points: [{ x: 1, y: 2 }], startMs: 0, durationMs: 50 }]);
+    const gesture = backend.performGesture([
+      { points: [{ x: 1, y: 2 }], startMs: 0, durationMs: 50 },
+    ]);
     await expect(gesture).rejects.toMatchObject({ code: 'BACKEND_DISCONNECTED' });
     expect(platform.simulatedShell.commands).toHaveLength(1);
   });
@@ -130,7 +140,9 @@ test('a gesture during which the server was lost does not fall back to input', a
     .spyOn(platform.shellScreen, 'sendServerRequest')
     .mockRejectedValue(new PlatformError('SHELL_DISCONNECTED', 'The stream closed.'));
   await expect(tapNode(backend, 'terms')).rejects.toMatchObject({ code: 'BACKEND_DISCONNECTED' });
-  const gesture = backend.performGesture([{ points: [{ x: 1, y: 2 }], startMs: 0, durationMs: 50 }]);
+  const gesture = backend.performGesture([
+    { points: [{ x: 1, y: 2 }], startMs: 0, durationMs: 50 },
+  ]);
   await expect(gesture).rejects.toMatchObject({ code: 'BACKEND_DISCONNECTED' });
   expect(platform.simulatedShell.commands).toEqual([]);
 });

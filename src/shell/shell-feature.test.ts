@@ -164,5 +164,7 @@ test.each([
   const context = await createShell();
   await Promise.all([enableAdb(context), enableRoot(context)]);
   await context.runtime.settings.updateSettings({ backendOrder });
-  expect(await context.shell.createRunner('privilegedShell').runCommand(['id'])).toContain(userName);
+  expect(await context.shell.createRunner('privilegedShell').runCommand(['id'])).toContain(
+    userName,
+  );
 });

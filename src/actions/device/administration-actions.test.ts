@@ -56,16 +56,20 @@ test('setAppEnabled toggles an app', async () => {
 });
 
 test('setAppPermission grants a permission by its short name', async () => {
-  await runAction('setAppPermission', { appIdentifier, permission: 'custom', customName: 'READ_LOGS' });
+  await runAction('setAppPermission', {
+    appIdentifier,
+    permission: 'custom',
+    customName: 'READ_LOGS',
+  });
   expect([...app.permissions]).toEqual(['android.permission.READ_LOGS']);
 });
 
 test('another user’s grant does not count', async () => {
   const stdout = '    User 0: x\n    User 10: x\n        android.permission.CAMERA: granted=true\n';
   answerCommand('dumpsys', { stdout });
-  await expect(runAction('setAppPermission', { appIdentifier, permission: 'camera' })).rejects.toThrow(
-    'didn’t change',
-  );
+  await expect(
+    runAction('setAppPermission', { appIdentifier, permission: 'camera' }),
+  ).rejects.toThrow('didn’t change');
 });
 
 test('clearAppData clears the app', async () => {

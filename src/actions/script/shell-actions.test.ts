@@ -30,7 +30,11 @@ test.each(['echo {{text}}', 'echo "{{text}}"', "echo '{{text}}'"])(
 );
 
 test('adjacent variables stay apart from the text around them', async () => {
-  const { stdout } = await runCommand('printf %s a{{first}}{{second}}b', {}, { first: 1, second: 2 });
+  const { stdout } = await runCommand(
+    'printf %s a{{first}}{{second}}b',
+    {},
+    { first: 1, second: 2 },
+  );
   expect(stdout).toBe('a12b');
 });
 
