@@ -6,6 +6,7 @@ import { SwitchRow } from '../../components/Switch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
+import { BackendOrderList } from '../setup/BackendOrderList';
 import { SettingsSection, type SectionProps } from './SettingsSection';
 import { useSetting } from './useSetting';
 
@@ -53,6 +54,7 @@ export function ScreenControlSection(props: SectionProps): JSX.Element {
         hasChevron
         onPress={() => navigation.navigate('Setup')}
       />
+      <BackendOrderList />
       <RootOptInRow />
     </SettingsSection>
   );
