@@ -66,7 +66,12 @@ export function isCompoundFile(bytes: Uint8Array): boolean {
   return bytes[0] === 0xd0 && bytes[1] === 0xcf;
 }
 
-export function unzipPackage(bytes: Uint8Array, format: OfficeFormat): Unzipped {
+/** Throws for an encrypted, damaged or oversized file. With isCheckOnly it inflates no part. */
+export function unzipPackage(
+  bytes: Uint8Array,
+  format: OfficeFormat,
+  { isCheckOnly = false } = {},
+): Unzipped {
   if (isCompoundFile(bytes)) {
     throw new UserError('documents.error.officeEncrypted', { format });
   }
@@ -78,7 +83,7 @@ export function unzipPackage(bytes: Uint8Array, format: OfficeFormat): Unzipped 
         if (expandedBytes > MAX_EXPANDED_BYTES) {
           throw new UserError('documents.error.tooLarge');
         }
-        return true;
+        return !isCheckOnly;
       },
     });
   } catch (error) {

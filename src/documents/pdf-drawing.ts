@@ -10,6 +10,7 @@ import {
   type PDFImage,
   type PDFPage,
 } from '@cantoo/pdf-lib';
+import { sumBy } from 'es-toolkit';
 import { UserError } from '../i18n/user-error';
 import { getUprightSize, type ImageInfo } from './image-info';
 
@@ -42,37 +43,45 @@ type Matrix = [number, number, number, number, number, number];
 export function embedFont(document: PDFDocument, fontBytes: Uint8Array): Promise<PDFFont> {
   // The two packages' declarations disagree on whether a font's OS/2 table can be null.
   document.registerFontkit(fontkit as Parameters<PDFDocument['registerFontkit']>[0]);
-  return document.embedFont(fontBytes, { subset: true, features: { liga: false, calt: false } });
+  return document.embedFont(fontBytes, {
+    subset: true,
+    features: { liga: false, calt: false, kern: false, mark: false, mkmk: false },
+  });
 }
 
-/** Returns text as it can be drawn. Throws for a character that would show as an empty box. */
+/** Widths at font size 1. Shaping every word to measure it would take most of a long layout's time. */
+const widthsByFont = new WeakMap<PDFFont, Map<string, number>>();
+
+/** Throws for a character that would show as an empty box. */
+function measureCharacter(character: string, font: PDFFont): number {
+  const widths = widthsByFont.get(font) ?? new Map([['\n', 0]]);
+  widthsByFont.set(font, widths);
+  if (!widths.has(character)) {
+    if (!font.getCharacterSet().includes(character.codePointAt(0)!)) {
+      throw new UserError('documents.error.missingGlyph', { character });
+    }
+    widths.set(character, font.widthOfTextAtSize(character, 1));
+  }
+  return widths.get(character)!;
+}
+
+function measureText(text: string, font: PDFFont): number {
+  return sumBy([...text], (character) => measureCharacter(character, font));
+}
+
+/** Returns text as it can be drawn. Throws for a character that font lacks. */
 export function prepareText(text: string, font: PDFFont): string {
   const drawnText = text
     .normalize()
     .replace(/\t/g, '    ')
     .replace(/[\r\p{Cf}]/gu, '');
-  const codePoints = getCodePoints(font);
-  const character = [...drawnText].find(
-    (candidate) => candidate !== '\n' && !codePoints.has(candidate.codePointAt(0)!),
-  );
-  if (character !== undefined) {
-    throw new UserError('documents.error.missingGlyph', { character });
-  }
+  measureText(drawnText, font);
   return drawnText;
-}
-
-const codePointsByFont = new WeakMap<PDFFont, Set<number>>();
-
-function getCodePoints(font: PDFFont): Set<number> {
-  if (!codePointsByFont.has(font)) {
-    codePointsByFont.set(font, new Set(font.getCharacterSet()));
-  }
-  return codePointsByFont.get(font)!;
 }
 
 /** Breaks at spaces, and inside a word that is wider than a line. */
 export function wrapText(text: string, { font, fontSize }: TextStyle, maxWidth: number): string[] {
-  const measureWidth = (piece: string): number => font.widthOfTextAtSize(piece, fontSize);
+  const measureWidth = (piece: string): number => measureText(piece, font) * fontSize;
   return prepareText(text, font)
     .split('\n')
     .flatMap((paragraph) => {
@@ -128,6 +137,8 @@ function placeBox([pageWidth, pageHeight]: Size, [width, height]: Size, placemen
   };
 }
 
+const currentFonts = new WeakMap<PDFPage, PDFFont>();
+
 export function drawLine(
   page: PDFPage,
   text: string,
@@ -135,7 +146,11 @@ export function drawLine(
   { x, y, angleDegrees = 0 }: { x: number; y: number; angleDegrees?: number },
 ): void {
   const rotate = degrees(angleDegrees);
-  page.setFont(font);
+  // Each setFont adds an entry to the page's resources.
+  if (currentFonts.get(page) !== font) {
+    page.setFont(font);
+    currentFonts.set(page, font);
+  }
   page.drawText(text, { x, y, size: fontSize, color: colorString(color).rgb, opacity, rotate });
 }
 

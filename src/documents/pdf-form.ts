@@ -1,12 +1,14 @@
 import {
   PDFCheckBox,
   PDFDropdown,
+  PDFName,
   PDFOptionList,
   PDFRadioGroup,
   PDFTextField,
   type PDFDocument,
   type PDFField,
   type PDFFont,
+  type PDFForm,
 } from '@cantoo/pdf-lib';
 import { UserError } from '../i18n/user-error';
 import { convertToBoolean, convertToText } from '../macro/values/conversion';
@@ -69,6 +71,23 @@ function fillField(field: PDFField, value: Value, font: PDFFont): void {
   }
 }
 
+/**
+ * Draws the values with font, and stops viewers from redrawing them with the form's own font, which
+ * may lack their letters. That font stays the one for typing, since font has only the used glyphs.
+ */
+function drawFields(form: PDFForm, font: PDFFont): void {
+  const styleKey = PDFName.of('DA');
+  const styles = form
+    .getFields()
+    .flatMap(({ acroField }) => [acroField, ...acroField.getWidgets()])
+    .map(({ dict }) => ({ dict, style: dict.get(styleKey) }));
+  if (form.acroForm.dict.delete(PDFName.of('NeedAppearances'))) {
+    form.getFields().forEach(({ ref }) => form.markFieldAsDirty(ref));
+  }
+  form.updateFieldAppearances(font);
+  styles.forEach(({ dict, style }) => (style ? dict.set(styleKey, style) : dict.delete(styleKey)));
+}
+
 export function fillForm(
   document: PDFDocument,
   values: [name: string, value: Value][],
@@ -85,7 +104,7 @@ export function fillForm(
     }
     fillField(form.getField(name), value, font);
   }
-  form.updateFieldAppearances(font);
+  drawFields(form, font);
   if (isFlattened) {
     form.flatten({ updateFieldAppearances: false });
   }

@@ -4,7 +4,7 @@ import { UserError } from '../i18n/user-error';
 import { normalizeNumber } from '../macro/values/conversion';
 import type { Table } from '../macro/values/table';
 import type { Value } from '../macro/values/value';
-import { isCompoundFile } from './office-package';
+import { isCompoundFile, unzipPackage } from './office-package';
 
 export interface SheetOptions extends GridOptions {
   /** The first visible sheet by default. */
@@ -14,9 +14,9 @@ export interface SheetOptions extends GridOptions {
 }
 
 function parseWorkbook(bytes: Uint8Array, options: ParsingOptions): WorkBook {
-  // The library would read any other bytes as CSV.
-  if (!isCompoundFile(bytes) && !(bytes[0] === 0x50 && bytes[1] === 0x4b)) {
-    throw new UserError('documents.error.damaged', { format: 'XLSX' });
+  // The library has no size limit, and would read bytes of any other format as CSV.
+  if (!isCompoundFile(bytes)) {
+    unzipPackage(bytes, 'XLSX', { isCheckOnly: true });
   }
   try {
     return read(bytes, { type: 'array', dense: true, cellNF: true, cellHTML: false, ...options });
