@@ -1,5 +1,4 @@
 import { VirtualClock } from '../../dev/stand-ins/core/clocks';
-import { executeDeviceCommand } from '../../dev/stand-ins/device/device-commands';
 import { createTestRuntime } from './test-runtime';
 
 /** A test runtime with shortcuts to the simulated phone. hasRoot grants a privileged shell. */
@@ -7,7 +6,6 @@ export async function createDeviceTestRuntime({ hasRoot = false, hasManualClock 
   const context = await createTestRuntime({ clock: new VirtualClock(!hasManualClock) });
   const { simulatedDevice: device, simulatedShell } = context.platform;
   if (hasRoot) {
-    simulatedShell.addCommandHandler(({ command }) => executeDeviceCommand(device, command));
     simulatedShell.conditions.setState({ rootAnswer: 'granted' });
     await context.runtime.shell.root.grantAccess();
   }

@@ -11,6 +11,7 @@ import { DUMP_COMMAND } from '../../../src/shell/input-commands';
 import { parseUiDump } from '../../../src/shell/ui-dump';
 import type { AutomationStandIns } from '../automation/automation-stand-ins';
 import type { SimulatedPhone } from '../automation/simulated-phone';
+import { executeDeviceCommand } from '../device/device-commands';
 import type { DeviceStandIns } from '../device/device-stand-ins';
 import type { StandInEnvironment } from '../environment';
 import { createScreenPrograms, formatUiDump } from './screen-programs';
@@ -75,7 +76,9 @@ export function createShellStandIns(
     ...createScreenPrograms(phone, () => simulatedDevice.state.getState().clipboardText),
   };
   const commands: ShellStandIns['simulatedShell']['commands'] = [];
-  const handlers: CommandHandler[] = [];
+  const handlers: CommandHandler[] = [
+    ({ command }) => executeDeviceCommand(simulatedDevice, command),
+  ];
   handleDumpCommand(() => {
     const tree = phone.readTree();
     return tree ? { stdout: formatUiDump(tree) } : { stderr: 'ERROR: could not get idle state.\n' };
