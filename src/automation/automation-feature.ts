@@ -36,7 +36,10 @@ export function createAutomationFeature(
   { platform, settings, runs }: CoreServices,
   { shell }: Pick<Features, 'files' | 'network' | 'shell' | 'device' | 'overlay'>,
 ): AutomationFeature {
-  const backends = new BackendSelector({ accessibility: platform.accessibility }, settings);
+  const backends = new BackendSelector(
+    { accessibility: platform.accessibility, ...shell.screenBackends },
+    settings,
+  );
   const mutex = new ScreenMutex(platform.clock);
   const createAppControl = (signal?: AbortSignal): AppControl =>
     new AppControl(platform.apps, shell.createRunner('privilegedShell', signal));
