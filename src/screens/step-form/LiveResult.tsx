@@ -33,15 +33,10 @@ export function LiveResult({
     }
     let isCurrent = true;
     const timer = setTimeout(async () => {
-      const result = await startTrial(runtime, {
-        macro,
-        action,
-        params,
-        samples: samples.values,
-        isDry: true,
-      }).result;
+      const request = { macro, action, params, samples: samples.values, isDry: true };
+      const result = await startTrial(runtime, request).result;
       if (isCurrent) {
-        setOutcome(readTrialOutcome(result));
+        setOutcome(readTrialOutcome(result, request));
       }
     }, DEBOUNCE_MS);
     return () => {

@@ -1,4 +1,4 @@
-import { cloneDeepWith, mapKeys, merge } from 'es-toolkit';
+import { cloneDeepWith, isEqual, mapKeys, merge } from 'es-toolkit';
 import type { ActionDefinition } from '../../engine/action-definition';
 import { listExpressionSources, parseTemplate } from '../../engine/expressions/template';
 import type { RunHandle, RunResult } from '../../engine/run-request';
@@ -143,6 +143,10 @@ function renameBlockNames(expression: string): string {
   );
 }
 
+function renameSamples(samples: ValueObject): ValueObject {
+  return mapKeys(samples, (_value, name) => renameBlockNames(String(name)));
+}
+
 function renameBlockNamesInParams(params: StepParams): StepParams {
   return cloneDeepWith(params, (value) =>
     typeof value === 'string'
@@ -181,10 +185,10 @@ export function startTrial(
   request: TrialRequest,
 ): RunHandle {
   const { macro, samples, isDry } = request;
-  const { trigger, ...inputs } = samples;
+  const { trigger, ...inputs } = renameSamples(samples);
   return runs.startRun({
     macro: { ...macro, graph: buildGraphFromOutline(buildTrialSteps(request), macro.id, createId) },
-    inputs: mapKeys(inputs, (_value, name) => renameBlockNames(String(name))),
+    inputs,
     triggerData: isValueObject(trigger) ? trigger : {},
     isTransient: true,
     isDry,
@@ -193,12 +197,16 @@ export function startTrial(
 
 export function readTrialOutcome(
   { run, log, variables }: RunResult,
-  { delaySeconds }: Pick<TrialRequest, 'delaySeconds'> = {},
+  { samples, delaySeconds }: TrialRequest,
 ): TrialOutcome {
   const entry = log.entries[delaySeconds ? 1 : 0];
+  // The first log entry also lists the inputs as changes.
+  const inputs = renameSamples(samples);
   const changedNames = (entry?.changes ?? [])
     .map(({ name }) => name)
-    .filter((name) => name !== OUTPUT_NAME);
+    .filter(
+      (name) => name !== OUTPUT_NAME && !isEqual(getField(variables, name), getField(inputs, name)),
+    );
   return {
     status: run.status === 'ok' || run.status === 'failed' ? run.status : 'stopped',
     message: run.status === 'ok' ? (entry?.message ?? '') : run.message,
