@@ -1,4 +1,4 @@
-import { deburr, memoize } from 'es-toolkit';
+import { countBy, deburr, memoize } from 'es-toolkit';
 import MiniSearch, { type SearchOptions } from 'minisearch';
 import type { ActionDefinition } from '../engine/action-definition';
 import { getGroupTitle } from './group-title';
@@ -43,8 +43,22 @@ const ATTEMPTS: SearchOptions[] = [
   { combineWith: 'OR', prefix: (word) => word.length > 3, fuzzy: getMaxEditCount },
 ];
 
+/** Among equal matches, prefers actions that are often suggested and those with short titles. */
+function computeActionBoosts(actions: readonly ActionDefinition[]): number[] {
+  const suggestionCounts = countBy(
+    actions.flatMap(({ suggestedNextTypes = [] }) => suggestedNextTypes),
+    (type) => type,
+  );
+  return actions.map(({ type, category, getTexts }) => {
+    const suggestionBoost = 1 + 0.1 * Math.min(suggestionCounts[type] ?? 0, 3);
+    const titleBoost = 1 + 0.4 / splitWords(getTexts().title).length;
+    return suggestionBoost * titleBoost * (category === 'integrations' ? CONNECTOR_BOOST : 1);
+  });
+}
+
 /** Indexes the texts of actions in the current language. */
 export function createActionSearch(actions: readonly ActionDefinition[]): SearchActions {
+  const actionBoosts = computeActionBoosts(actions);
   const normalizeCachedWord = memoize(normalizeWord);
   const index = new MiniSearch({
     fields: Object.keys(FIELD_BOOSTS),
@@ -54,8 +68,9 @@ export function createActionSearch(actions: readonly ActionDefinition[]): Search
       tokenize: splitWords,
       boost: FIELD_BOOSTS,
       prefix: (word) => word.length > 1,
-      boostDocument: (id: number) =>
-        actions[id]?.category === 'integrations' ? CONNECTOR_BOOST : 1,
+      // The length of a keyword list says nothing about an action, so field length is ignored.
+      bm25: { k: 0.3, b: 0, d: 0.5 },
+      boostDocument: (id: number) => actionBoosts[id] ?? 1,
     },
   });
   const documents = actions.map((action, id) => {

@@ -7,6 +7,7 @@ import { ValueEditor } from '../../components/values/ValueEditor';
 import { ValueViewer } from '../../components/values/ValueViewer';
 import { VariableChip } from '../../components/VariableChip';
 import { useTranslate } from '../../hooks/useTranslate';
+import { previewValue } from '../../macro/values/value-preview';
 import type { TrialOutcome } from './step-trial';
 import type { Samples } from './useSamples';
 
@@ -44,6 +45,7 @@ export function TrialOutcomeView({ outcome }: { outcome: TrialOutcome }): JSX.El
   }
   const changes = Object.entries(changedVariables);
   const hasValues = output !== undefined || changes.length > 0;
+  const hasNewMessage = message !== '' && message !== previewValue(output ?? '');
   return (
     <View aria-live="polite" className="gap-2">
       {output !== undefined && <ValueViewer value={output} />}
@@ -55,7 +57,7 @@ export function TrialOutcomeView({ outcome }: { outcome: TrialOutcome }): JSX.El
           <ValueViewer value={value} />
         </View>
       ))}
-      {(message !== '' || !hasValues) && (
+      {(hasNewMessage || !hasValues) && (
         <Text selectable variant="caption" color="muted">
           {message || translate('form.noResult')}
         </Text>

@@ -10,6 +10,9 @@ import { i18n } from '../../i18n/i18n';
 import { findParamControl } from './controls/control-registry';
 import { StepFields } from './StepFields';
 
+// Drawing the icons of several thousand fields would take most of this file's time.
+jest.mock('../../components/Icon', () => ({ Icon: () => null }));
+
 /** Lists each parameter, and each field of a rows parameter, under the name that its texts use. */
 function listParams(definitions, prefix = '') {
   return Object.entries(definitions).flatMap(([name, param]) => [

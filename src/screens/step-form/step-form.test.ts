@@ -102,6 +102,11 @@ describe('a trial', () => {
     expect(changedVariables).toEqual({ line: '2 loop: Order 42 is ready' });
   });
 
+  test('has a number as the sample of a variable that is compared by size', async () => {
+    const conditions = [{ leftOperand: '{{price}}', operator: 'greaterThan', rightOperand: '3' }];
+    expect(await tryStep('evaluateCondition', { conditions })).toMatchObject({ output: true });
+  });
+
   test('gives the result of a condition', async () => {
     const conditions = [{ leftOperand: '2', operator: 'greaterThan', rightOperand: '3' }];
     expect(await tryStep('evaluateCondition', { conditions })).toMatchObject({

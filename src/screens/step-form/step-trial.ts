@@ -67,11 +67,32 @@ export function hasLiveResult(action: ActionDefinition): boolean {
   return isComputation && effects.length === 0 && canTryAction(action);
 }
 
+/** True when name is an operand of arithmetic or of a condition such as "is above". */
+function isUsedAsNumber(name: string, params: StepParams): boolean {
+  const values = Object.values(params).map((value) => value ?? null);
+  const isCompared = values
+    .flat()
+    .filter(isValueObject)
+    .some(
+      ({ leftOperand, operator, rightOperand }) =>
+        /^(greater|less)Than/.test(String(operator)) &&
+        [leftOperand, rightOperand].map(findSingleExpression).includes(name),
+    );
+  return (
+    isCompared ||
+    listExpressionSources(values).some(
+      (source) => /^[^"']*[-+*/%<>][^"']*$/.test(source) && source.split(/\W+/).includes(name),
+    )
+  );
+}
+
 function inferType(name: string, action: ActionDefinition, params: StepParams): ValueType {
   const kind = Object.entries(action.params).find(
     ([paramName]) => findSingleExpression(params[paramName]) === name,
   )?.[1].kind;
-  return kind === 'duration' ? 'number' : (VALUE_TYPES.find((type) => type === kind) ?? 'text');
+  return kind === 'duration' || isUsedAsNumber(name, params)
+    ? 'number'
+    : (VALUE_TYPES.find((type) => type === kind) ?? 'text');
 }
 
 /** Builds an object with the fields that the expressions read from name, such as `trigger.text`. */

@@ -1,6 +1,7 @@
 import { useState, type JSX } from 'react';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
@@ -59,7 +60,6 @@ export function SecretSheet({
     <Sheet
       isOpen
       title={existingName ?? translate('secrets.new')}
-      subtitle={translate('secrets.explanation')}
       onClose={closeSheet}
       footer={
         <>
@@ -75,6 +75,9 @@ export function SecretSheet({
         </>
       }
     >
+      <Text variant="caption" color="muted">
+        {translate('secrets.explanation')}
+      </Text>
       {!existingName && (
         <TextField
           label={translate('values.name')}

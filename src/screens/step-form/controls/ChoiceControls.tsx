@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import type { JSX } from 'react';
 import { Pressable, View } from 'react-native';
 import { getOptionLabel, type ChoiceSettings } from '../../../actions/params';
@@ -13,6 +14,16 @@ import { VariableButton } from '../templates/VariableButton';
 import { FixedOrVariableField, VariableField } from './ControlField';
 import type { ParamControlProps } from './param-control';
 import { SelectField } from './SelectField';
+
+/** Labels are written for the step's sentence, so most start in lower case. */
+function formatOptionLabel(
+  settings: ChoiceSettings,
+  option: string,
+  optionLabels: Record<string, string>,
+): string {
+  const label = getOptionLabel(settings, option, optionLabels);
+  return settings.isVerbatim ? label : upperFirst(label);
+}
 
 export function BooleanControl(control: ParamControlProps): JSX.Element {
   const { globals } = useRuntime();
@@ -49,7 +60,7 @@ export function ChoiceControl(control: ParamControlProps<ChoiceSettings>): JSX.E
       control={control}
       options={settings.options.map((option) => ({
         value: option,
-        label: getOptionLabel(settings, option, control.optionLabels),
+        label: formatOptionLabel(settings, option, control.optionLabels),
       }))}
       selectedOption={convertToText(control.value ?? '')}
       onSelect={control.onChange}
@@ -74,7 +85,7 @@ function listToggleOptions({
   const selectedOptions = Array.isArray(value) ? value : [];
   return settings.options.map((option) => ({
     option,
-    label: getOptionLabel(settings, option, optionLabels),
+    label: formatOptionLabel(settings, option, optionLabels),
     isSelected: selectedOptions.includes(option),
     toggle: () =>
       onChange(

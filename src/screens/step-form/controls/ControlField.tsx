@@ -29,7 +29,9 @@ export function ControlField({ control, actions, children }: ControlFieldProps):
       <Field hint={hint} error={error}>
         <View className={`flex-row items-center ${actions ? '-my-2.5 -mr-2.5' : ''}`}>
           <Text variant="caption" color="muted" className="flex-1">
-            {param.isOptional ? translate('form.optionalLabel', { label }) : label}
+            {param.isOptional && !label.includes('(')
+              ? translate('form.optionalLabel', { label })
+              : label}
           </Text>
           {actions}
         </View>

@@ -1,6 +1,7 @@
 import { useState, type JSX } from 'react';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { useTextInsertion } from '../../../components/values/useTextInsertion';
 import { compileExpression } from '../../../engine/expressions/expression';
@@ -53,7 +54,6 @@ export function FormulaSheet({ variableNames, onSubmit, onClose }: FormulaSheetP
     <Sheet
       isOpen
       title={translate('form.formula')}
-      subtitle={translate('form.formulaExplanation')}
       onClose={closeSheet}
       footer={
         <Button
@@ -64,6 +64,9 @@ export function FormulaSheet({ variableNames, onSubmit, onClose }: FormulaSheetP
         />
       }
     >
+      <Text variant="caption" color="muted">
+        {translate('form.formulaExplanation')}
+      </Text>
       <TextField
         {...inputProps}
         label={translate('form.formula')}
