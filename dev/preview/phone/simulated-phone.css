@@ -1,0 +1,66 @@
+.phone {
+  flex: none;
+  width: min(340px, (100vh - 110px) * 0.45 + 16px);
+}
+
+.phone-screen {
+  position: relative;
+  overflow: hidden;
+  aspect-ratio: 1080 / 2400;
+  box-sizing: content-box;
+  margin: 8px;
+  border-radius: 30px;
+  box-shadow: 0 0 0 8px light-dark(#111114, #3a3a3c);
+  cursor: pointer;
+  user-select: none;
+  touch-action: none;
+}
+
+.phone-screen svg {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+}
+
+.phone-gesture {
+  fill: none;
+  stroke: #ff3d71;
+  stroke-width: 14;
+  stroke-linecap: round;
+  pointer-events: none;
+  animation: phone-gesture-fade 1.4s ease-in forwards;
+}
+
+.phone-gesture circle {
+  fill: #ff3d7155;
+}
+
+@keyframes phone-gesture-fade {
+  to {
+    opacity: 0;
+  }
+}
+
+.phone-stop {
+  fill: #ffffff;
+}
+
+.phone-stop circle {
+  fill: #c4231a;
+  stroke: #ffffff;
+  stroke-width: 6;
+}
+
+.phone-buttons {
+  display: flex;
+  gap: 6px;
+  margin-top: 22px;
+}
+
+.phone-buttons button {
+  flex: 1;
+  padding: 9px 0;
+  border-radius: 10px;
+  background: light-dark(#ffffff, #1c1c1e);
+}
