@@ -33,8 +33,11 @@ export interface IntentRequest {
   extras?: IntentExtra[];
   /** Lets the user choose the app each time. */
   isChooserShown?: boolean;
-  /** A local path or content address that the receiver may read, as the data or as EXTRA_STREAM. */
-  file?: { path: string; role: 'data' | 'stream' };
+  /**
+   * A local file that the receiver may read, as the data or as EXTRA_STREAM. A temporary file is
+   * copied under name first, because the receiver reads it after the run has ended.
+   */
+  file?: { path: string; name: string; role: 'data' | 'stream' };
 }
 
 /**

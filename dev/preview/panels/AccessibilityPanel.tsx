@@ -7,14 +7,19 @@ import type { PreviewProps } from '../preview-props';
 export function AccessibilityPanel({ runtime, platform }: PreviewProps): JSX.Element {
   const { simulatedAccessibility, simulatedPhone } = platform;
   const status = useStore(simulatedAccessibility, (state) => state.status);
-  const activeBackend = useStore(runtime.automation.backendStatuses, (state) => state.activeBackend);
+  const activeBackend = useStore(
+    runtime.automation.backendStatuses,
+    (state) => state.activeBackend,
+  );
   return (
     <Panel title="Screen backend" isInitiallyOpen>
       <label>
         Accessibility service
         <select
           value={status}
-          onChange={(event) => simulatedAccessibility.setState({ status: event.target.value as AccessibilityStatus })}
+          onChange={(event) =>
+            simulatedAccessibility.setState({ status: event.target.value as AccessibilityStatus })
+          }
         >
           <option value="bound">Running</option>
           <option value="unbound">On, but not running</option>

@@ -77,11 +77,19 @@ export function SimulatedPhoneView({ platform }: PreviewProps): JSX.Element {
       </div>
       <div className="phone-buttons">
         {NAVIGATION_BUTTONS.map(([action, label]) => (
-          <button key={action} aria-label={`Phone: ${label}`} onClick={() => phone.performGlobalAction(action)}>
+          <button
+            key={action}
+            aria-label={`Phone: ${label}`}
+            onClick={() => phone.performGlobalAction(action)}
+          >
             {label}
           </button>
         ))}
-        <button onClick={() => (isOn ? phone.performGlobalAction('lockScreen') : phone.state.setState({ isOn: true }))}>
+        <button
+          onClick={() =>
+            isOn ? phone.performGlobalAction('lockScreen') : phone.state.setState({ isOn: true })
+          }
+        >
           Power
         </button>
       </div>

@@ -7,7 +7,7 @@ import { intentActions } from './intent-actions';
 import { linkActions } from './link-actions';
 import { listActions } from './list-actions';
 import { navigationActions } from './navigation-actions';
-import { screenReadingActions } from './screen-reading-actions';
+import { copyActions, screenReadingActions } from './screen-reading-actions';
 import { textInputActions } from './text-input-actions';
 
 export const uiActions: ActionDefinition[] = [
@@ -18,6 +18,7 @@ export const uiActions: ActionDefinition[] = [
   ...elementActions,
   ...controlActions,
   ...textInputActions,
+  ...copyActions,
   ...navigationActions,
   ...screenReadingActions,
   ...listActions,

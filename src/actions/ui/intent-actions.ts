@@ -9,7 +9,14 @@ import {
 } from '../../macro/values/conversion';
 import type { IntentExtra, IntentRequest } from '../../platform/automation';
 import { defineAction, defineGroup, type ResolvedParams } from '../define-action';
-import { defineChoiceParam, defineListParam, defineMultiChoiceParam, defineRowsParam, defineTextParam, makeOptional } from '../params';
+import {
+  defineChoiceParam,
+  defineListParam,
+  defineMultiChoiceParam,
+  defineRowsParam,
+  defineTextParam,
+  makeOptional,
+} from '../params';
 import { defineLinkParam, START_EFFECTS, startActivity } from './link-actions';
 import { defineAppParam } from './screen-params';
 
@@ -28,15 +35,25 @@ const INTENT_PARAMS = {
     defineTextParam({
       isIdentifier: true,
       labelKey: 'screen.intent.action',
-      suggestions: ['VIEW', 'SEND', 'SENDTO', 'DIAL', 'MAIN'].map((name) => `android.intent.action.${name}`),
+      suggestions: ['VIEW', 'SEND', 'SENDTO', 'DIAL', 'MAIN'].map(
+        (name) => `android.intent.action.${name}`,
+      ),
     }),
   ),
   data: makeOptional(defineLinkParam({ labelKey: 'screen.intent.data' })),
   appIdentifier: makeOptional(defineAppParam()),
   extras: defineRowsParam({ fields: EXTRA_FIELDS, labelKey: 'screen.intent.extras' }),
-  className: makeOptional(defineTextParam({ isIdentifier: true, isAdvanced: true, labelKey: 'screen.intent.className' })),
-  mimeType: makeOptional(defineTextParam({ isIdentifier: true, isAdvanced: true, labelKey: 'screen.intent.mimeType' })),
-  categories: defineListParam({ defaultValue: [], isAdvanced: true, labelKey: 'screen.intent.categories' }),
+  className: makeOptional(
+    defineTextParam({ isIdentifier: true, isAdvanced: true, labelKey: 'screen.intent.className' }),
+  ),
+  mimeType: makeOptional(
+    defineTextParam({ isIdentifier: true, isAdvanced: true, labelKey: 'screen.intent.mimeType' }),
+  ),
+  categories: defineListParam({
+    defaultValue: [],
+    isAdvanced: true,
+    labelKey: 'screen.intent.categories',
+  }),
 };
 
 function parseExtra({ name, type, value }: ResolvedParams<typeof EXTRA_FIELDS>): IntentExtra {
@@ -47,10 +64,17 @@ function parseExtra({ name, type, value }: ResolvedParams<typeof EXTRA_FIELDS>):
     case 'boolean':
       return { name, type, value: convertToBoolean(value) };
     case 'stringArray':
-      return { name, type, value: value.startsWith('[') ? convertToList(value).map(convertToText) : value.split('\n') };
+      return {
+        name,
+        type,
+        value: value.startsWith('[') ? convertToList(value).map(convertToText) : value.split('\n'),
+      };
     default: {
       const number = convertToNumber(value);
-      if ((type === 'int' && number !== (number | 0)) || (type === 'long' && !Number.isSafeInteger(number))) {
+      if (
+        (type === 'int' && number !== (number | 0)) ||
+        (type === 'long' && !Number.isSafeInteger(number))
+      ) {
         throw createValueError('screen.error.extraOutOfRange', value);
       }
       return { name, type, value: number };
@@ -58,7 +82,10 @@ function parseExtra({ name, type, value }: ResolvedParams<typeof EXTRA_FIELDS>):
   }
 }
 
-async function buildRequest(params: ResolvedParams<typeof INTENT_PARAMS>, apps: AppControl): Promise<Omit<IntentRequest, 'target'>> {
+async function buildRequest(
+  params: ResolvedParams<typeof INTENT_PARAMS>,
+  apps: AppControl,
+): Promise<Omit<IntentRequest, 'target'>> {
   const { action, data, mimeType, appIdentifier, className } = params;
   if (className && !appIdentifier) {
     throw new UserError('screen.error.classNeedsApp');
@@ -67,7 +94,8 @@ async function buildRequest(params: ResolvedParams<typeof INTENT_PARAMS>, apps: 
     throw new UserError('screen.error.emptyIntent');
   }
   // A package without a launcher icon is not visible to the app, but can still receive an intent.
-  const packageName = appIdentifier && ((await apps.findApp(appIdentifier))?.packageName ?? appIdentifier);
+  const packageName =
+    appIdentifier && ((await apps.findApp(appIdentifier))?.packageName ?? appIdentifier);
   return {
     action,
     data,
@@ -100,7 +128,9 @@ const sendIntent = defineAction({
       ...(await buildRequest(params, context.apps)),
       flags: flags.reduce((bits, name) => bits | INTENT_FLAGS[name], 0),
     };
-    await (target === 'activity' ? startActivity(context, request) : context.apps.sendIntent({ ...request, target }));
+    await (target === 'activity'
+      ? startActivity(context, request)
+      : context.apps.sendIntent({ ...request, target }));
   },
 });
 
@@ -111,7 +141,8 @@ const sendBroadcast = defineAction({
   effects: ['apps'],
   example: { action: 'com.example.REFRESH' },
   getSentenceVariant: ({ action }) => (action ? undefined : 'component'),
-  executeStep: async (params, { apps }) => apps.sendIntent({ ...(await buildRequest(params, apps)), target: 'broadcast' }),
+  executeStep: async (params, { apps }) =>
+    apps.sendIntent({ ...(await buildRequest(params, apps)), target: 'broadcast' }),
 });
 
 export const intentActions = defineGroup('ui', 'apps', [sendIntent, sendBroadcast]);

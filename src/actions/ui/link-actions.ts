@@ -3,6 +3,7 @@ import type { AppControl } from '../../automation/app-control';
 import type { Screen } from '../../automation/screen';
 import { compileSegments } from '../../engine/expressions/template';
 import type { ParamDefinition } from '../../engine/param-definition';
+import type { FileReader } from '../../files/file-reader';
 import { convertToText, createValueError } from '../../macro/values/conversion';
 import type { IntentRequest } from '../../platform/automation';
 import { defineAction, defineGroup } from '../define-action';
@@ -46,38 +47,44 @@ const SETTINGS_ACTIONS = {
 
 /** A URI of any scheme. A leading variable may supply it; later ones are percent-encoded. */
 export function defineLinkParam(options: KindOptions = {}): ParamDefinition<string, TextSettings> {
-  return defineParam('text', { isIdentifier: true, placeholder: 'https://', ...options }, {
-    compileValue(stored) {
-      const resolveSegments = compileSegments(convertToText(stored).trim());
-      return (scope) => {
-        const link = resolveSegments(scope)
-          .map((segment, index) => {
-            const text = segment.type === 'literal' ? segment.text : convertToText(segment.value);
-            return segment.type === 'literal' || index === 0 ? text : encodeURIComponent(text);
-          })
-          .join('')
-          .trim();
-        if (/^[\w-]+(\.[\w-]+)+(:\d+)?([/?#]|$)/.test(link)) {
-          return `https://${link}`;
-        }
-        if (!/^[a-z][a-z\d+.-]*:/i.test(link)) {
-          throw createValueError('screen.error.notLink', link);
-        }
-        return link;
-      };
+  return defineParam(
+    'text',
+    { isIdentifier: true, placeholder: 'https://', ...options },
+    {
+      compileValue(stored) {
+        const resolveSegments = compileSegments(convertToText(stored).trim());
+        return (scope) => {
+          const link = resolveSegments(scope)
+            .map((segment, index) => {
+              const text = segment.type === 'literal' ? segment.text : convertToText(segment.value);
+              return segment.type === 'literal' || index === 0 ? text : encodeURIComponent(text);
+            })
+            .join('')
+            .trim();
+          if (/^[\w-]+(\.[\w-]+)+(:\d+)?([/?#]|$)/.test(link)) {
+            return `https://${link}`;
+          }
+          if (!/^[a-z][a-z\d+.-]*:/i.test(link)) {
+            throw createValueError('screen.error.notLink', link);
+          }
+          return link;
+        };
+      },
     },
-  });
+  );
 }
 
 export const START_EFFECTS: ['apps', 'optionalScreen'] = ['apps', 'optionalScreen'];
 
-/** Starts an activity without taking the screen away from another macro. */
+/** Waits for its turn on the screen, so that it opens nothing over another macro's app. */
 export async function startActivity(
   { apps, optionalScreen }: { apps: AppControl; optionalScreen: Screen },
   request: Omit<IntentRequest, 'target'>,
   appIdentifier?: string,
 ): Promise<void> {
-  const packageName = appIdentifier ? (await apps.getApp(appIdentifier)).packageName : request.packageName;
+  const packageName = appIdentifier
+    ? (await apps.getApp(appIdentifier)).packageName
+    : request.packageName;
   if (await optionalScreen.hasBackend()) {
     await optionalScreen.acquire({ ignoresApp: true, allowsLocked: true });
   }
@@ -87,7 +94,10 @@ export async function startActivity(
 const openAppSettings = defineAction({
   type: 'openAppSettings',
   icon: 'cog',
-  params: { appIdentifier: defineAppParam(), page: defineChoiceParam({ options: ['details', 'notifications'] }) },
+  params: {
+    appIdentifier: defineAppParam(),
+    page: defineChoiceParam({ options: ['details', 'notifications'] }),
+  },
   effects: START_EFFECTS,
   example: { appIdentifier: 'Clock' },
   async executeStep({ appIdentifier, page }, context) {
@@ -95,10 +105,15 @@ const openAppSettings = defineAction({
     await startActivity(
       context,
       page === 'details'
-        ? { action: 'android.settings.APPLICATION_DETAILS_SETTINGS', data: `package:${packageName}` }
+        ? {
+            action: 'android.settings.APPLICATION_DETAILS_SETTINGS',
+            data: `package:${packageName}`,
+          }
         : {
             action: 'android.settings.APP_NOTIFICATION_SETTINGS',
-            extras: [{ name: 'android.provider.extra.APP_PACKAGE', type: 'string', value: packageName }],
+            extras: [
+              { name: 'android.provider.extra.APP_PACKAGE', type: 'string', value: packageName },
+            ],
           },
     );
   },
@@ -107,11 +122,16 @@ const openAppSettings = defineAction({
 const openSystemSettings = defineAction({
   type: 'openSystemSettings',
   icon: 'settings',
-  params: { page: defineChoiceParam({ options: Object.keys(SETTINGS_ACTIONS) as (keyof typeof SETTINGS_ACTIONS)[] }) },
+  params: {
+    page: defineChoiceParam({
+      options: Object.keys(SETTINGS_ACTIONS) as (keyof typeof SETTINGS_ACTIONS)[],
+    }),
+  },
   effects: START_EFFECTS,
   suggestedNextTypes: ['tapText', 'setCheckedState'],
   example: { page: 'wifi' },
-  executeStep: ({ page }, context) => startActivity(context, { action: `android.settings.${SETTINGS_ACTIONS[page]}` }),
+  executeStep: ({ page }, context) =>
+    startActivity(context, { action: `android.settings.${SETTINGS_ACTIONS[page]}` }),
 });
 
 const openUrl = defineAction({
@@ -123,8 +143,24 @@ const openUrl = defineAction({
   example: { url: 'https://example.com' },
   executeStep: ({ url, appIdentifier }, context) =>
     // Android compares schemes case-sensitively.
-    startActivity(context, { action: VIEW_ACTION, data: url.replace(/^[^:]+/, (scheme) => scheme.toLowerCase()) }, appIdentifier),
+    startActivity(
+      context,
+      { action: VIEW_ACTION, data: url.replace(/^[^:]+/, (scheme) => scheme.toLowerCase()) },
+      appIdentifier,
+    ),
 });
+
+async function resolveFile(
+  fileReader: FileReader,
+  path: string,
+  role: 'data' | 'stream',
+): Promise<IntentRequest['file']> {
+  return {
+    path: await fileReader.resolveLocalPath(path),
+    name: path.slice(path.lastIndexOf('/') + 1),
+    role,
+  };
+}
 
 const openFile = defineAction({
   type: 'openFile',
@@ -132,13 +168,19 @@ const openFile = defineAction({
   params: {
     path: definePathParam(),
     appIdentifier: TARGET_APP_PARAM,
-    mimeType: makeOptional(defineTextParam({ isIdentifier: true, isAdvanced: true, placeholder: 'application/pdf' })),
+    mimeType: makeOptional(
+      defineTextParam({ isIdentifier: true, isAdvanced: true, placeholder: 'application/pdf' }),
+    ),
   },
   effects: [...START_EFFECTS, 'fileReader'],
   example: { path: 'report.pdf' },
   async executeStep({ path, appIdentifier, mimeType }, context) {
-    const file = { path: await context.fileReader.resolveSharedLocation(path), role: 'data' } as const;
-    await startActivity(context, { action: VIEW_ACTION, mimeType: mimeType ?? mime.getType(path) ?? undefined, file }, appIdentifier);
+    const file = await resolveFile(context.fileReader, path, 'data');
+    await startActivity(
+      context,
+      { action: VIEW_ACTION, mimeType: mimeType ?? mime.getType(path) ?? undefined, file },
+      appIdentifier,
+    );
   },
 });
 
@@ -149,15 +191,25 @@ const openMapLocation = defineAction({
     mode: defineChoiceParam({ options: ['show', 'navigate'] }),
     locationType: defineChoiceParam({ options: ['address', 'coordinates'] }),
     address: defineTextParam({ isVisible: ({ locationType }) => locationType === 'address' }),
-    latitude: defineNumberParam({ min: -90, max: 90, isVisible: ({ locationType }) => locationType === 'coordinates' }),
-    longitude: defineNumberParam({ min: -180, max: 180, isVisible: ({ locationType }) => locationType === 'coordinates' }),
+    latitude: defineNumberParam({
+      min: -90,
+      max: 90,
+      isVisible: ({ locationType }) => locationType === 'coordinates',
+    }),
+    longitude: defineNumberParam({
+      min: -180,
+      max: 180,
+      isVisible: ({ locationType }) => locationType === 'coordinates',
+    }),
     appIdentifier: { ...TARGET_APP_PARAM, isAdvanced: true },
   },
   effects: START_EFFECTS,
   example: { address: 'Alexanderplatz, Berlin' },
-  getSentenceVariant: ({ locationType }) => (locationType === 'coordinates' ? 'coordinates' : undefined),
+  getSentenceVariant: ({ locationType }) =>
+    locationType === 'coordinates' ? 'coordinates' : undefined,
   executeStep({ mode, locationType, address, latitude, longitude, appIdentifier }, context) {
-    const query = locationType === 'address' ? encodeURIComponent(address) : `${latitude},${longitude}`;
+    const query =
+      locationType === 'address' ? encodeURIComponent(address) : `${latitude},${longitude}`;
     const data = mode === 'show' ? `geo:0,0?q=${query}` : `google.navigation:q=${query}`;
     return startActivity(context, { action: VIEW_ACTION, data }, appIdentifier);
   },
@@ -170,10 +222,20 @@ const searchWeb = defineAction({
   effects: START_EFFECTS,
   example: { query: 'weather tomorrow' },
   executeStep: ({ query, appIdentifier }, context) =>
-    startActivity(context, { action: 'android.intent.action.WEB_SEARCH', extras: [{ name: 'query', type: 'string', value: query }] }, appIdentifier),
+    startActivity(
+      context,
+      {
+        action: 'android.intent.action.WEB_SEARCH',
+        extras: [{ name: 'query', type: 'string', value: query }],
+      },
+      appIdentifier,
+    ),
 });
 
-function buildShareRequest(appIdentifier: string | undefined, texts: { TEXT?: string; SUBJECT?: string }): Omit<IntentRequest, 'target'> {
+function buildShareRequest(
+  appIdentifier: string | undefined,
+  texts: { TEXT?: string; SUBJECT?: string },
+): Omit<IntentRequest, 'target'> {
   return {
     action: SEND_ACTION,
     isChooserShown: !appIdentifier,
@@ -194,7 +256,14 @@ const shareText = defineAction({
   effects: START_EFFECTS,
   example: { text: 'On my way' },
   executeStep: ({ text, subject, appIdentifier }, context) =>
-    startActivity(context, { ...buildShareRequest(appIdentifier, { TEXT: text, SUBJECT: subject }), mimeType: 'text/plain' }, appIdentifier),
+    startActivity(
+      context,
+      {
+        ...buildShareRequest(appIdentifier, { TEXT: text, SUBJECT: subject }),
+        mimeType: 'text/plain',
+      },
+      appIdentifier,
+    ),
 });
 
 const shareFile = defineAction({
@@ -208,12 +277,23 @@ const shareFile = defineAction({
   effects: [...START_EFFECTS, 'fileReader'],
   example: { path: 'report.pdf' },
   async executeStep({ path, text, appIdentifier }, context) {
-    const file = { path: await context.fileReader.resolveSharedLocation(path), role: 'stream' } as const;
+    const file = await resolveFile(context.fileReader, path, 'stream');
     const request = buildShareRequest(appIdentifier, { TEXT: text });
-    await startActivity(context, { ...request, mimeType: mime.getType(path) ?? undefined, file }, appIdentifier);
+    await startActivity(
+      context,
+      { ...request, mimeType: mime.getType(path) ?? undefined, file },
+      appIdentifier,
+    );
   },
 });
 
 export const linkActions = defineGroup('ui', 'apps', [
-  openAppSettings, openSystemSettings, openUrl, openFile, openMapLocation, searchWeb, shareText, shareFile,
+  openAppSettings,
+  openSystemSettings,
+  openUrl,
+  openFile,
+  openMapLocation,
+  searchWeb,
+  shareText,
+  shareFile,
 ]);

@@ -112,6 +112,25 @@ const readElementText = defineAction({
   },
 });
 
+const copyElementText = defineAction({
+  type: 'copyElementText',
+  icon: 'clipboard-copy',
+  params: ELEMENT_PARAMS,
+  effects: ['screen', 'clipboard'],
+  output: { type: 'text', defaultName: 'text', mock: '42.50' },
+  suggestedNextTypes: ['openApp', 'pasteText'],
+  example: { element: { resourceId: 'price' } },
+  async executeStep({ element, timeoutSeconds }, { screen, clipboard }) {
+    const { tree, node } = await waitForTarget(screen, element, {
+      timeoutSeconds,
+      isReadOnly: true,
+    });
+    const text = getReadableText(tree, node);
+    await clipboard.writeText(text, false);
+    return text;
+  },
+});
+
 const readValueByLabel = defineAction({
   type: 'readValueByLabel',
   icon: 'tag',
@@ -261,6 +280,8 @@ const isKeyboardVisible = defineAction({
   executeStep: async (_params, { screen }) =>
     findKeyboardBounds(await screen.readTree()) !== undefined,
 });
+
+export const copyActions = defineGroup('ui', 'textInput', [copyElementText]);
 
 export const screenReadingActions = defineGroup('ui', 'screenReading', [
   readScreenText,
