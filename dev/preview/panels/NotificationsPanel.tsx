@@ -21,7 +21,7 @@ export function NotificationsPanel({ platform: { simulatedDevice } }: PreviewPro
       {(['appName', 'title', 'text'] as const).map((name) => (
         <label key={name}>
           {FIELD_LABELS[name]}
-          <input
+          <input style={{ width: 170 }}
             value={draft[name]}
             onChange={(event) => setDraft({ ...draft, [name]: event.target.value })}
           />

@@ -66,7 +66,7 @@ describe('communication', () => {
         permissionStatuses: { overlay: 'denied' },
       });
 
-      await expect(phone.runAction(actionType)).rejects.toThrow();
+      await expect(phone.runAction(actionType)).rejects.toThrow('Display over other apps');
     },
   );
 

@@ -8,11 +8,17 @@ function defineFormScene(name: string, actionType: string, params: StepParams): 
 }
 
 export const scenes: Scene[] = [
-  defineFormScene('notification', 'showNotification', {
-    title: 'Backup finished',
-    text: '42 photos copied',
-    buttons: [{ label: 'Upload', macro: { id: 'upload', name: 'Upload photos' } }],
-  }),
+  {
+    name: 'device-notification',
+    async prepare(page) {
+      const macro = await page.evaluate(async () => {
+        const { id, name } = await window.tapwren.saveMacro('Upload photos', []);
+        return { id, name };
+      });
+      const params = { title: 'Backup finished', text: '42 photos copied', buttons: [{ label: 'Upload', macro }] };
+      await openStepForm(page, [{ actionType: 'showNotification', params }]);
+    },
+  },
   defineFormScene('geofence', 'isInsideGeofence', { center: { latitude: 52.52, longitude: 13.405 } }),
   defineFormScene('reply', 'replyToNotification', { replyText: 'Driving', titleText: 'Anna' }),
   defineFormScene('wifi', 'setWifiEnabled', { state: 'off' }),
