@@ -77,7 +77,8 @@ export function DevicePanel({ platform: { simulatedDevice } }: PreviewProps): JS
       ))}
       <label>
         Wi-Fi network
-        <input style={{ width: 170 }}
+        <input
+          style={{ width: 170 }}
           value={ssid ?? ''}
           placeholder="None in range"
           onChange={(event) => setState({ ssid: event.target.value || null })}
@@ -86,7 +87,8 @@ export function DevicePanel({ platform: { simulatedDevice } }: PreviewProps): JS
       {(['latitude', 'longitude'] as const).map((name) => (
         <label key={name}>
           Position, {name}
-          <input style={{ width: 170 }}
+          <input
+            style={{ width: 170 }}
             type="number"
             step={0.001}
             value={location[name]}

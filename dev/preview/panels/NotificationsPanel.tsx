@@ -21,7 +21,8 @@ export function NotificationsPanel({ platform: { simulatedDevice } }: PreviewPro
       {(['appName', 'title', 'text'] as const).map((name) => (
         <label key={name}>
           {FIELD_LABELS[name]}
-          <input style={{ width: 170 }}
+          <input
+            style={{ width: 170 }}
             value={draft[name]}
             onChange={(event) => setDraft({ ...draft, [name]: event.target.value })}
           />

@@ -124,7 +124,7 @@ const waitForNetwork = defineAction({
   permissions: ({ state, ssid }) =>
     state === 'wifi' && ssid ? ['location', 'backgroundLocation'] : [],
   output: { type: 'json', defaultName: 'network', mock: MOCK_NETWORK },
-  suggestedNextTypes: ['sendHttpRequest'],
+  suggestedNextTypes: ['showNotification'],
   example: { state: 'online', timeoutSeconds: 300 },
   getSentenceVariant: ({ state, ssid }) => (state === 'wifi' && ssid ? 'ssid' : undefined),
   async executeStep({ state, ssid, timeoutSeconds }, { deviceEvents, deviceSettings }) {

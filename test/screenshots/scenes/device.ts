@@ -4,7 +4,10 @@ import { openStepForm } from '../../browser/harness/step-form';
 import type { Scene } from '../scene';
 
 function defineFormScene(name: string, actionType: string, params: StepParams): Scene {
-  return { name: `device-${name}`, prepare: (page) => openStepForm(page, [{ actionType, params }]) };
+  return {
+    name: `device-${name}`,
+    prepare: (page) => openStepForm(page, [{ actionType, params }]),
+  };
 }
 
 export const scenes: Scene[] = [
@@ -15,11 +18,17 @@ export const scenes: Scene[] = [
         const { id, name } = await window.tapwren.saveMacro('Upload photos', []);
         return { id, name };
       });
-      const params = { title: 'Backup finished', text: '42 photos copied', buttons: [{ label: 'Upload', macro }] };
+      const params = {
+        title: 'Backup finished',
+        text: '42 photos copied',
+        buttons: [{ label: 'Upload', macro }],
+      };
       await openStepForm(page, [{ actionType: 'showNotification', params }]);
     },
   },
-  defineFormScene('geofence', 'isInsideGeofence', { center: { latitude: 52.52, longitude: 13.405 } }),
+  defineFormScene('geofence', 'isInsideGeofence', {
+    center: { latitude: 52.52, longitude: 13.405 },
+  }),
   defineFormScene('reply', 'replyToNotification', { replyText: 'Driving', titleText: 'Anna' }),
   defineFormScene('wifi', 'setWifiEnabled', { state: 'off' }),
   {

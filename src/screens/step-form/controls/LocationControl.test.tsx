@@ -7,9 +7,16 @@ import { ParamFields } from '../ParamFields';
 async function pressCurrentPosition(permissionStatus) {
   const testRuntime = await createTestRuntime();
   const onChange = jest.fn();
-  testRuntime.environment.conditions.setState({ permissionStatuses: { location: permissionStatus } });
+  testRuntime.environment.conditions.setState({
+    permissionStatuses: { location: permissionStatus },
+  });
   await renderWithRuntime(
-    <ParamFields definitions={{ center: defineCoordinatesParam() }} texts={{ params: { center: 'Place' } }} values={{}} onChange={onChange} />,
+    <ParamFields
+      definitions={{ center: defineCoordinatesParam() }}
+      texts={{ params: { center: 'Place' } }}
+      values={{}}
+      onChange={onChange}
+    />,
     testRuntime,
   );
   await act(async () => fireEvent.press(screen.getByText('Use my current position')));
