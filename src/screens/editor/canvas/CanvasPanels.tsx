@@ -1,5 +1,5 @@
 import { memo, type JSX } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
 import { ActionMenu } from '../../../components/ActionMenu';
@@ -97,16 +97,7 @@ export function SelectedStepPanel({
         style={FLOATING_SHADOW}
         className="w-full max-w-content flex-row items-center rounded-card border border-border bg-card"
       >
-        <View className="flex-1 flex-row items-center gap-3 py-2 pl-3">
-          <StepSummary step={step} problems={problems} />
-        </View>
-        <IconButton
-          icon="pencil"
-          iconSize={19}
-          color="link"
-          label={translate('common.edit')}
-          onPress={() => commands.editStep(step.id)}
-        />
+        <Pressable role="button" aria-label={translate('common.edit')} onPress={() => commands.editStep(step.id)} className="min-h-[52px] flex-1 flex-row items-center gap-3 py-2 pl-3 active:opacity-70"><StepSummary step={step} problems={problems} /></Pressable>
         <IconButton
           icon="trash"
           iconSize={19}
