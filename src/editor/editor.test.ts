@@ -14,7 +14,17 @@ import { getPointAfter, getStepEntries, START_POINT } from './step-entries';
 import { clearPositions, clearStalePositions, storePositions } from './step-positions';
 import { findProblems } from './step-problems';
 import { listScopeVariables } from './step-scope';
-import { cloneNodes, connectSteps, disconnectSteps, insertNodes, listOutermostNodes, moveSteps, removeSteps, updateSteps, wrapSteps } from './tree-edits';
+import {
+  cloneNodes,
+  connectSteps,
+  disconnectSteps,
+  insertNodes,
+  listOutermostNodes,
+  moveSteps,
+  removeSteps,
+  updateSteps,
+  wrapSteps,
+} from './tree-edits';
 
 let testRuntime;
 let registry;
@@ -61,11 +71,19 @@ describe('tree edits', () => {
 
   test('a wrapper takes the position of the first wrapped step', () => {
     const wrapper = createNode('w', 'repeatSteps').step;
-    expect(listIds(wrapSteps(tree, ['4', '2'], wrapper, 'loop'))).toEqual(['1', 'w', '.2', '..3', '.4']);
+    expect(listIds(wrapSteps(tree, ['4', '2'], wrapper, 'loop'))).toEqual([
+      '1',
+      'w',
+      '.2',
+      '..3',
+      '.4',
+    ]);
   });
 
   test('an insertion past the step limit is refused', () => {
-    const nodes = Array.from({ length: LIMITS.stepCount }, (_item, index) => createNode(`n${index}`));
+    const nodes = Array.from({ length: LIMITS.stepCount }, (_item, index) =>
+      createNode(`n${index}`),
+    );
     expect(() => insertNodes(tree, START_POINT, nodes)).toThrow(/up to 5,?000 steps/);
   });
 
@@ -100,26 +118,37 @@ describe('any sequence of edits', () => {
   const ACTION_TYPES = ['writeLog', 'evaluateCondition', 'repeatSteps', 'catchError'];
   let idCount = 0;
   const createId = () => `id${++idCount}`;
-  const getCurrentPositions = (tree) => new Map(layOutCanvas(tree, registry).nodes.map((node) => [node.step.id, node]));
+  const getCurrentPositions = (tree) =>
+    new Map(layOutCanvas(tree, registry).nodes.map((node) => [node.step.id, node]));
   const LIST_EDITS = {
-    insert: (tree, { point, number }) => insertNodes(tree, point, [createNode(createId(), ACTION_TYPES[number % 4])]),
+    insert: (tree, { point, number }) =>
+      insertNodes(tree, point, [createNode(createId(), ACTION_TYPES[number % 4])]),
     move: (tree, { stepIds, point }) => moveSteps(tree, stepIds, point),
-    wrap: (tree, { stepIds }) => wrapSteps(tree, stepIds, createNode(createId(), 'repeatSteps').step, 'loop'),
-    duplicate: (tree, { stepIds, point }) => insertNodes(tree, point, cloneNodes(listOutermostNodes(tree, stepIds), 'macro', createId)),
+    wrap: (tree, { stepIds }) =>
+      wrapSteps(tree, stepIds, createNode(createId(), 'repeatSteps').step, 'loop'),
+    duplicate: (tree, { stepIds, point }) =>
+      insertNodes(tree, point, cloneNodes(listOutermostNodes(tree, stepIds), 'macro', createId)),
     remove: (tree, { stepIds }) => removeSteps(tree, stepIds.slice(0, 1)),
     disable: (tree, { stepIds }) => updateSteps(tree, stepIds, { disabled: true }),
-    addErrorBlock: (tree, { stepIds }) => updateSteps(tree, stepIds, { params: { onError: 'else' } }),
+    addErrorBlock: (tree, { stepIds }) =>
+      updateSteps(tree, stepIds, { params: { onError: 'else' } }),
   };
   const EDITS = {
     ...LIST_EDITS,
     disconnect: (tree, { point }) => disconnectSteps(tree, point),
-    connect: (tree, { point, stepIds }) => connectSteps(tree, point, tree.detachedSequences[0]?.[0].step.id ?? stepIds[0] ?? 'absent'),
-    drag: (tree, { stepIds, number }) => storePositions(tree, getCurrentPositions(tree).set(stepIds[0], { x: number, y: -number })),
+    connect: (tree, { point, stepIds }) =>
+      connectSteps(tree, point, tree.detachedSequences[0]?.[0].step.id ?? stepIds[0] ?? 'absent'),
+    drag: (tree, { stepIds, number }) =>
+      storePositions(tree, getCurrentPositions(tree).set(stepIds[0], { x: number, y: -number })),
     tidy: (tree) => clearPositions(tree),
   };
 
   function generateEdits(names) {
-    const edit = fc.record({ name: fc.constantFrom('insert', 'insert', ...names), number: fc.nat(999), indices: fc.array(fc.nat(999), { minLength: 1, maxLength: 3 }) });
+    const edit = fc.record({
+      name: fc.constantFrom('insert', 'insert', ...names),
+      number: fc.nat(999),
+      indices: fc.array(fc.nat(999), { minLength: 1, maxLength: 3 }),
+    });
     return fc.array(edit, { maxLength: 25, size: 'max' });
   }
 
@@ -128,7 +157,11 @@ describe('any sequence of edits', () => {
     const { dropTargets } = buildListModel(tree, registry);
     const stepIds = ids.length === 0 ? [] : indices.map((index) => ids[index % ids.length]);
     try {
-      return EDITS[name](tree, { stepIds, number, point: dropTargets[number % dropTargets.length].point });
+      return EDITS[name](tree, {
+        stepIds,
+        number,
+        point: dropTargets[number % dropTargets.length].point,
+      });
     } catch (error) {
       if (error instanceof UserError) {
         return tree;
@@ -166,10 +199,15 @@ describe('any sequence of edits', () => {
     fc.assert(
       fc.property(generateEdits(Object.keys(EDITS)), (edits) => {
         const graph = buildStepGraph(buildTree(buildLog(), buildLoop(buildLog())));
-        const { getState } = createEditorStore({ ...createEmptyMacro('macro', 'Name', 0), graph }, false);
+        const { getState } = createEditorStore(
+          { ...createEmptyMacro('macro', 'Name', 0), graph },
+          false,
+        );
         const serializeGraph = () => JSON.stringify(buildStepGraph(getState().document.tree));
         const initialJson = serializeGraph();
-        edits.forEach((edit) => getState().updateDocument({ tree: applyEdit(getState().document.tree, edit) }));
+        edits.forEach((edit) =>
+          getState().updateDocument({ tree: applyEdit(getState().document.tree, edit) }),
+        );
         const editedJson = serializeGraph();
         edits.forEach(() => getState().undo());
         expect(serializeGraph()).toBe(initialJson);
@@ -183,8 +221,15 @@ describe('any sequence of edits', () => {
   test('is laid out without overlapping nodes once tidied', () => {
     fc.assert(
       fc.property(generateEdits(Object.keys(EDITS)), (edits) => {
-        const { nodes } = layOutCanvas(clearPositions(edits.reduce(applyEdit, buildTree())), registry);
-        expect(nodes.some((node) => nodes.some((other) => other !== node && doRectsIntersect(node, other)))).toBe(false);
+        const { nodes } = layOutCanvas(
+          clearPositions(edits.reduce(applyEdit, buildTree())),
+          registry,
+        );
+        expect(
+          nodes.some((node) =>
+            nodes.some((other) => other !== node && doRectsIntersect(node, other)),
+          ),
+        ).toBe(false);
       }),
       PROPERTY_OPTIONS,
     );
@@ -194,35 +239,68 @@ describe('any sequence of edits', () => {
 describe('canvas layout', () => {
   const tree = buildTree(buildLog(), buildLog(), buildLog());
   const listIdsByTop = (laidOutTree) =>
-    layOutCanvas(laidOutTree, registry).nodes.sort((first, second) => first.y - second.y).map(({ step }) => step.id);
+    layOutCanvas(laidOutTree, registry)
+      .nodes.sort((first, second) => first.y - second.y)
+      .map(({ step }) => step.id);
 
   test('a list reorder shows in the same order after nodes were dragged', () => {
-    const draggedTree = storePositions(tree, new Map([['1', { x: 5, y: 100 }], ['2', { x: 9, y: 300 }], ['3', { x: 0, y: 500 }]]));
-    const reorderedTree = clearStalePositions(draggedTree, moveSteps(draggedTree, ['3'], getPointAfter('1')));
+    const draggedTree = storePositions(
+      tree,
+      new Map([
+        ['1', { x: 5, y: 100 }],
+        ['2', { x: 9, y: 300 }],
+        ['3', { x: 0, y: 500 }],
+      ]),
+    );
+    const reorderedTree = clearStalePositions(
+      draggedTree,
+      moveSteps(draggedTree, ['3'], getPointAfter('1')),
+    );
     expect(listIdsByTop(reorderedTree)).toEqual(['1', '3', '2']);
   });
 
   test('both blocks of a condition end at its join', () => {
     const condition = buildStep('evaluateCondition', {}, { then: [buildLog(), buildLog()] });
     const { edges, joins } = layOutCanvas(buildTree(condition), registry);
-    const ends = edges.filter(({ targetId }) => targetId === null).map(({ waypoints }) => waypoints.at(-1));
-    expect(ends).toEqual([{ x: 0, y: joins[0].y }, { x: 0, y: joins[0].y }]);
+    const ends = edges
+      .filter(({ targetId }) => targetId === null)
+      .map(({ waypoints }) => waypoints.at(-1));
+    expect(ends).toEqual([
+      { x: 0, y: joins[0].y },
+      { x: 0, y: joins[0].y },
+    ]);
   });
 
   test('culling drops the nodes outside the area', () => {
-    const { nodes } = cullLayout(layOutCanvas(tree, registry), { x: -100, y: 0, width: 200, height: 100 });
+    const { nodes } = cullLayout(layOutCanvas(tree, registry), {
+      x: -100,
+      y: 0,
+      width: 200,
+      height: 100,
+    });
     expect(nodes.map(({ step }) => step.id)).toEqual(['1']);
   });
 });
 
 describe('problems', () => {
-  const environment = { storedNames: new Set(['total']), missingPermissions: new Set(['camera']), hasScreenBackend: false, hasShell: false, hasRoot: false };
-  const listMessages = (tree, actions = registry) => [...findProblems(tree, actions, environment).values()].flat().map(({ message }) => message);
+  const environment = {
+    storedNames: new Set(['total']),
+    missingPermissions: new Set(['camera']),
+    hasScreenBackend: false,
+    hasShell: false,
+    hasRoot: false,
+  };
+  const listMessages = (tree, actions = registry) =>
+    [...findProblems(tree, actions, environment).values()].flat().map(({ message }) => message);
 
   test.each([
     ['an empty required parameter', [buildStep('setVariable')], 'Fill this in'],
     ['a variable that is set later', [buildLog('{{count}}'), buildSet('count')], 'sets “count”'],
-    ['a variable of a disabled step', [{ ...buildSet('count'), disabled: true }, buildLog('{{count}}')], 'sets “count”'],
+    [
+      'a variable of a disabled step',
+      [{ ...buildSet('count'), disabled: true }, buildLog('{{count}}')],
+      'sets “count”',
+    ],
     ['a loop value outside a loop', [buildLog('{{loop.index}}')], 'sets “loop”'],
     ['a missing secret', [buildLog('{{secret.pin}}')], 'secret “pin”'],
     ['a break outside a loop', [buildStep('breakLoop')], 'only inside a loop'],
@@ -236,7 +314,10 @@ describe('problems', () => {
     ['an earlier variable', [buildSet('count'), buildLog('{{count}}')]],
     ['a global variable', [buildLog('{{total}}')]],
     ['a loop value in its loop', [buildLoop(buildLog('{{loop.index}}'), buildStep('breakLoop'))]],
-    ['the error in a catch block', [buildStep('catchError', {}, { else: [buildLog('{{error.message}}')] })]],
+    [
+      'the error in a catch block',
+      [buildStep('catchError', {}, { else: [buildLog('{{error.message}}')] })],
+    ],
     ['a disabled step', [{ ...buildLog('{{count}}'), disabled: true }]],
   ])('%s is not flagged', (_name, outlines) => {
     expect(listMessages(buildTree(...outlines))).toEqual([]);
@@ -253,7 +334,9 @@ describe('problems', () => {
   });
 
   test('a disconnected step is flagged', () => {
-    expect(listMessages(disconnectSteps(buildTree(buildLog()), START_POINT))).toEqual([expect.stringContaining('Does not run')]);
+    expect(listMessages(disconnectSteps(buildTree(buildLog()), START_POINT))).toEqual([
+      expect.stringContaining('Does not run'),
+    ]);
   });
 
   test('a form is offered the earlier variables and the values of the enclosing loop', () => {

@@ -1,7 +1,11 @@
 import { buildLogStep, buildSetStep, findButton, openEditor } from './editor-fixtures';
 import { openApp } from './harness/open-app';
 
-const COUNTING_STEPS = [buildSetStep('count', 41), buildSetStep('total', '{{count + 1}}'), buildLogStep('Done')];
+const COUNTING_STEPS = [
+  buildSetStep('count', 41),
+  buildSetStep('total', '{{count + 1}}'),
+  buildLogStep('Done'),
+];
 
 async function pauseAtSecondStep(startLabel = 'Start') {
   const page = await openApp();

@@ -1,4 +1,10 @@
-import { buildLogStep, chooseFromStepMenu, findButton, findStep, openEditor } from './editor-fixtures';
+import {
+  buildLogStep,
+  chooseFromStepMenu,
+  findButton,
+  findStep,
+  openEditor,
+} from './editor-fixtures';
 import { waitForApp } from './harness/app-page';
 import { openApp } from './harness/open-app';
 import { dragByTouch, getCenter, longPress } from './harness/touch';
@@ -22,7 +28,10 @@ function listMessagesByTop(page) {
 async function saveAndLoadSteps(page, macroId) {
   await findButton(page, 'Save').click();
   await page.getByText('Saved', { exact: true }).waitFor();
-  return page.evaluate(async (id) => (await window.tapwren.runtime.macroRepository.findMacro(id)).graph.steps, macroId);
+  return page.evaluate(
+    async (id) => (await window.tapwren.runtime.macroRepository.findMacro(id)).graph.steps,
+    macroId,
+  );
 }
 
 async function openCanvas(outlines) {
@@ -44,15 +53,39 @@ describe('step list', () => {
     expect(await listMessagesByTop(page)).toEqual(['C', 'A', 'B']);
   });
 
+  test('a step that is added to a long macro scrolls into view', async () => {
+    const { page } = await openSteps(Array.from({ length: 30 }, () => buildLogStep('A')));
+    await page.mouse.move(195, 500);
+    await page.mouse.wheel(0, 5000);
+    await findButton(page, 'Add Step').click();
+    await page.getByPlaceholder('Search actions').fill('write to the log');
+    await findButton(page, /^Write to the log/).click();
+    await page.getByRole('textbox', { name: 'Message' }).fill('Added');
+    await findButton(page, 'Done').click();
+    const { y } = await findButton(page, 'Step 31: Log “Added”').boundingBox();
+    expect(y).toBeLessThan(720);
+  });
+
   test('a step is dragged into an empty block', async () => {
     const { page, macroId } = await openSteps([{ actionType: 'repeatSteps' }, buildLogStep('A')]);
-    await dragByTouch(page, findButton(page, 'Options for step 2'), findButton(page, /^Add a step to “Repeat”/));
+    await dragByTouch(
+      page,
+      findButton(page, 'Options for step 2'),
+      findButton(page, /^Add a step to “Repeat”/),
+    );
     expect((await saveAndLoadSteps(page, macroId))[1].branch).toBe('loop');
   });
 
   test('a step held at the bottom edge scrolls the list', async () => {
-    const { page } = await openSteps(Array.from({ length: 40 }, (_item, index) => buildLogStep(`${index}`)));
-    await dragByTouch(page, findButton(page, 'Options for step 1'), { x: 350, y: 765 }, { isReleased: false });
+    const { page } = await openSteps(
+      Array.from({ length: 40 }, (_item, index) => buildLogStep(`${index}`)),
+    );
+    await dragByTouch(
+      page,
+      findButton(page, 'Options for step 1'),
+      { x: 350, y: 765 },
+      { isReleased: false },
+    );
     await findStep(page, 40).waitFor();
   });
 
@@ -141,7 +174,9 @@ describe('canvas', () => {
   });
 
   test('panning renders nodes that were culled', async () => {
-    const { page } = await openCanvas(Array.from({ length: 40 }, (_item, index) => buildLogStep(`${index}`)));
+    const { page } = await openCanvas(
+      Array.from({ length: 40 }, (_item, index) => buildLogStep(`${index}`)),
+    );
     await findStep(page, 1).waitFor();
     expect(await findStep(page, 14).count()).toBe(0);
     await dragByTouch(page, { x: 30, y: 740 }, { x: 30, y: 140 });
@@ -165,6 +200,8 @@ describe('canvas', () => {
   test('the canvas is shared as a picture', async () => {
     const { page } = await openCanvas();
     await findButton(page, 'Share as picture').click();
-    await page.waitForFunction(() => window.tapwren.platform.simulatedSharing.sharedItems[0]?.fileName === 'macro.png');
+    await page.waitForFunction(
+      () => window.tapwren.platform.simulatedSharing.sharedItems[0]?.fileName === 'macro.png',
+    );
   });
 });

@@ -97,7 +97,14 @@ export function SelectedStepPanel({
         style={FLOATING_SHADOW}
         className="w-full max-w-content flex-row items-center rounded-card border border-border bg-card"
       >
-        <Pressable role="button" aria-label={translate('common.edit')} onPress={() => commands.editStep(step.id)} className="min-h-[52px] flex-1 flex-row items-center gap-3 py-2 pl-3 active:opacity-70"><StepSummary step={step} problems={problems} /></Pressable>
+        <Pressable
+          role="button"
+          aria-label={translate('common.edit')}
+          onPress={() => commands.editStep(step.id)}
+          className="min-h-[52px] flex-1 flex-row items-center gap-3 py-2 pl-3 active:opacity-70"
+        >
+          <StepSummary step={step} problems={problems} />
+        </Pressable>
         <IconButton
           icon="trash"
           iconSize={19}
