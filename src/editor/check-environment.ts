@@ -20,13 +20,14 @@ export function listRequiredPermissions(
 }
 
 export async function loadCheckEnvironment(
-  { platform, globals, secrets, shell }: Runtime,
+  { platform, globals, secrets, shell, automation }: Runtime,
   permissions: PermissionName[],
 ): Promise<CheckEnvironment> {
   const [secretNames, statuses] = await Promise.all([
     secrets.listNames(),
     Promise.all(permissions.map((name) => platform.permissions.getStatus(name))),
   ]);
+  const { isLoaded, activeBackend } = automation.backendStatuses.getState();
   const hasRoot = selectAreRootActionsVisible(shell.status.getState());
   const hasShell = selectHasPrivilegedShell(shell.status.getState());
   return {
@@ -37,7 +38,7 @@ export async function loadCheckEnvironment(
     missingPermissions: new Set(
       permissions.filter((_name, index) => statuses[index] !== 'granted'),
     ),
-    hasScreenBackend: hasShell,
+    hasScreenBackend: !isLoaded || activeBackend !== null,
     hasShell,
     hasRoot,
   };
@@ -45,13 +46,14 @@ export async function loadCheckEnvironment(
 
 /** Calls listener when loadCheckEnvironment may give another result. */
 export function subscribeToEnvironment(
-  { platform, secrets, shell, runs }: Runtime,
+  { platform, secrets, shell, automation, runs }: Runtime,
   listener: () => void,
 ): Unsubscribe {
   const subscriptions = [
     platform.appLifecycle.subscribeToResume(listener),
     secrets.subscribeToChanges(listener),
     shell.status.subscribe(listener),
+    automation.backendStatuses.subscribe(listener),
     // A run may have created global variables.
     runs.subscribeToRunEnd(listener),
   ];
