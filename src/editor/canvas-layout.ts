@@ -70,12 +70,14 @@ interface Column {
 type OpenEdge = Pick<CanvasEdge, 'block'> & { point: InsertionPoint; start: Point };
 
 export function getBoundingRect(points: Point[]): Rect {
-  const xs = points.map(({ x }) => x);
-  const ys = points.map(({ y }) => y);
-  const x = xs.reduce((first, second) => Math.min(first, second));
-  const y = ys.reduce((first, second) => Math.min(first, second));
-  const width = xs.reduce((first, second) => Math.max(first, second)) - x;
-  return { x, y, width, height: ys.reduce((first, second) => Math.max(first, second)) - y };
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x);
+    bottom = Math.max(bottom, y);
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
 export function doRectsIntersect(first: Rect, second: Rect): boolean {

@@ -23,9 +23,23 @@ export interface DropTarget {
 }
 
 export type StepListRow = { key: string; depth: number } & (
-  | { type: 'step'; entry: StepEntry; hasBlocks: boolean; collapsedCount: number | null }
+  | {
+      type: 'step';
+      step: Step;
+      stepNumber: number;
+      isSkipped: boolean;
+      hasBlocks: boolean;
+      collapsedCount: number | null;
+    }
   | { type: 'heading'; owner: Step; outlet: Outlet }
-  | { type: 'blockEnd'; owner: Step; outlet: Outlet; point: InsertionPoint; isEmpty: boolean }
+  | {
+      type: 'blockEnd';
+      owner: Step;
+      ownerNumber: number;
+      outlet: Outlet;
+      point: InsertionPoint;
+      isEmpty: boolean;
+    }
   | { type: 'macroEnd'; point: InsertionPoint }
   | { type: 'detachedHeading' }
 );
@@ -62,19 +76,31 @@ export function buildListModel(
     addSequence(block, depth);
     const point = getEndPoint(block, startPoint);
     const isEmpty = block.length === 0;
-    rows.push({ type: 'blockEnd', key: `end:${key}`, depth, owner, outlet, point, isEmpty });
+    rows.push({
+      type: 'blockEnd',
+      key: `end:${key}`,
+      depth,
+      owner,
+      ownerNumber: entries.get(owner.id)!.stepNumber,
+      outlet,
+      point,
+      isEmpty,
+    });
   }
 
   function addSequence(sequence: StepNode[], depth: number): void {
     for (const node of sequence) {
       const { id } = node.step;
+      const { stepNumber, isSkipped } = entries.get(id)!;
       const outlets = listVisibleOutlets(node, registry);
       const isCollapsed = outlets.length > 0 && collapsedIds.has(id);
       rows.push({
         type: 'step',
         key: `step:${id}`,
         depth,
-        entry: entries.get(id)!,
+        step: node.step,
+        stepNumber,
+        isSkipped,
         hasBlocks: outlets.length > 0,
         collapsedCount: isCollapsed ? countNestedSteps(node) : null,
       });

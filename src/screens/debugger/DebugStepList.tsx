@@ -62,7 +62,7 @@ export function DebugStepList({ macro, snapshot, breakpoints }: DebugStepListPro
         </View>
       );
     }
-    const { step, stepNumber, isSkipped } = row.entry;
+    const { step, stepNumber, isSkipped } = row;
     const isSet = breakpoints.hasBreakpoint(step);
     const isCurrent = step.id === currentStepId;
     // While the run waits before a step, that step's entry is from an earlier iteration.

@@ -12,6 +12,7 @@ import { useTranslate } from '../../hooks/useTranslate';
 import type { RouteProps } from '../../navigation/route-types';
 import { createViewStore, EditorContext } from './editor-context';
 import { MacroEditor } from './MacroEditor';
+import { ProblemsProvider } from './ProblemsProvider';
 import { useStepCommands } from './useStepCommands';
 
 export function EditorScreen({ route, navigation }: RouteProps<'Editor'>): JSX.Element {
@@ -34,11 +35,13 @@ export function EditorScreen({ route, navigation }: RouteProps<'Editor'>): JSX.E
     const { store, environment } = loading.data;
     return (
       <EditorProvider key={store.getState().baseMacro.id} store={store}>
-        <MacroEditor
-          storage={storage}
-          initialEnvironment={environment}
-          requestedStepId={route.params?.stepId}
-        />
+        <ProblemsProvider initialEnvironment={environment}>
+          <MacroEditor
+            storage={storage}
+            initialEnvironment={environment}
+            requestedStepId={route.params?.stepId}
+          />
+        </ProblemsProvider>
       </EditorProvider>
     );
   }

@@ -20,7 +20,6 @@ import { SelectionHeader, SelectionToolbar } from './SelectionBars';
 import { StepSheets } from './StepSheets';
 import { useDraftBackup } from './useDraftBackup';
 import { useMacroSaving } from './useMacroSaving';
-import { useProblems } from './useProblems';
 
 const VIEW_NAMES = ['steps', 'canvas'] as const;
 
@@ -48,8 +47,7 @@ export function MacroEditor({
     (state) => hasDraft && state.document === openedDocument && hasUnsavedChanges(state),
   );
   const isSelecting = useViewState((state) => state.selectedIds !== null);
-  const problems = useProblems(initialEnvironment);
-  const { saveMacro, resolveNaming } = useMacroSaving(storage, problems);
+  const { saveMacro, resolveNaming } = useMacroSaving(storage, initialEnvironment);
   useDraftBackup(storage);
 
   useEffect(() => {
@@ -98,12 +96,8 @@ export function MacroEditor({
           />
         )}
       </View>
-      {viewName === 'canvas' && !isSelecting ? (
-        <CanvasView problems={problems} />
-      ) : (
-        <StepList problems={problems} />
-      )}
-      <StepSheets storage={storage} problems={problems} />
+      {viewName === 'canvas' && !isSelecting ? <CanvasView /> : <StepList />}
+      <StepSheets storage={storage} />
       {(isEditingDetails || resolveNaming) && (
         <MacroDetailsSheet
           isSaving={resolveNaming !== null}

@@ -8,7 +8,6 @@ import { useSnackbar } from '../../components/Snackbar';
 import type { EditorStorage } from '../../editor/editor-storage';
 import { buildListModel, listAllowedTargets } from '../../editor/list-rows';
 import { getOutletLabel, getStepEntries, type InsertionPoint } from '../../editor/step-entries';
-import type { ProblemsByStepId } from '../../editor/step-problems';
 import { listOutermostNodes } from '../../editor/tree-edits';
 import { getOwnOutlets } from '../../engine/action-definition';
 import { describeStep } from '../../engine/step-sentence';
@@ -18,12 +17,8 @@ import { useTranslate } from '../../hooks/useTranslate';
 import { getErrorMessage } from '../../i18n/user-error';
 import { formatSentence } from '../../macro/sentence';
 import { useEditor, useViewState } from './editor-context';
+import { useProblems } from './ProblemsProvider';
 import { StepMenu } from './StepMenu';
-
-export interface StepSheetsProps {
-  storage: EditorStorage;
-  problems: ProblemsByStepId;
-}
 
 interface SheetProps {
   stepIds: readonly string[];
@@ -31,7 +26,8 @@ interface SheetProps {
 }
 
 /** Shows the sheet that the view state names. */
-export function StepSheets({ storage, problems }: StepSheetsProps): JSX.Element | null {
+export function StepSheets({ storage }: { storage: EditorStorage }): JSX.Element | null {
+  const problems = useProblems();
   const { store, viewStore } = useEditor();
   const sheet = useViewState((state) => state.sheet);
   const entry = getStepEntries(store.getState().document.tree).get(sheet?.stepIds[0] ?? '');

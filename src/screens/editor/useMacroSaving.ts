@@ -3,7 +3,7 @@ import { useConfirm } from '../../components/ConfirmDialog';
 import { useSnackbar } from '../../components/Snackbar';
 import type { EditorStorage } from '../../editor/editor-storage';
 import { hasUnsavedChanges } from '../../editor/editor-store';
-import { listInvalidSteps, type ProblemsByStepId } from '../../editor/step-problems';
+import { findProblems, listInvalidSteps, type CheckEnvironment } from '../../editor/step-problems';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { getErrorMessage } from '../../i18n/user-error';
@@ -34,9 +34,10 @@ function useExternalChanges(): void {
   }, [store, macroRepository]);
 }
 
-export function useMacroSaving(storage: EditorStorage, problems: ProblemsByStepId): MacroSaving {
+/** environment need not be current: it decides only warnings, which do not hold up a save. */
+export function useMacroSaving(storage: EditorStorage, environment: CheckEnvironment): MacroSaving {
   const { store, commands } = useEditor();
-  const { macroRepository } = useRuntime();
+  const { macroRepository, registry } = useRuntime();
   const translate = useTranslate();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
@@ -45,7 +46,9 @@ export function useMacroSaving(storage: EditorStorage, problems: ProblemsByStepI
   useExternalChanges();
 
   async function confirmInvalidSteps(): Promise<boolean> {
-    const invalidSteps = listInvalidSteps(store.getState().document.tree, problems);
+    const { tree } = store.getState().document;
+    const problems = findProblems(tree, registry, environment);
+    const invalidSteps = listInvalidSteps(tree, problems);
     const [first] = invalidSteps;
     if (!first) {
       return true;

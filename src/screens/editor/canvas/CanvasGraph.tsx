@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { memo, type JSX } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -9,6 +10,7 @@ import {
   type CanvasNode,
 } from '../../../editor/canvas-layout';
 import { getOutletLabel, type StepEntry } from '../../../editor/step-entries';
+import type { Point } from '../../../editor/step-positions';
 import type { ProblemsByStepId, StepProblem } from '../../../editor/step-problems';
 import { describeStep } from '../../../engine/step-sentence';
 import { useRuntime } from '../../../hooks/useRuntime';
@@ -164,7 +166,7 @@ const NodeButton = memo(function NodeButton({
       <CanvasNodeCard {...cardProps} />
     </Pressable>
   );
-});
+}, isEqual);
 
 interface EdgeButtonProps {
   edge: CanvasEdge;
@@ -173,13 +175,17 @@ interface EdgeButtonProps {
 }
 
 /** The label of a block's edge, or the plus of any other, at the middle of the edge's first bend. */
-function EdgeButton({ edge, label, onPress }: EdgeButtonProps): JSX.Element {
+const EdgeButton = memo(function EdgeButton({
+  edge,
+  label,
+  onPress,
+}: EdgeButtonProps): JSX.Element {
   const { registry } = useRuntime();
   const { colors } = useTheme();
   const { block, waypoints, targetId } = edge;
   const [start, end] = (targetId === null && !block ? waypoints.slice(-2) : waypoints) as [
-    CanvasNode,
-    CanvasNode,
+    Point,
+    Point,
   ];
   const width = block ? LABEL_WIDTH : EDGE_BUTTON_SIZE;
   const color = BRANCH_COLORS[block?.outlet ?? 'none'];
@@ -213,4 +219,4 @@ function EdgeButton({ edge, label, onPress }: EdgeButtonProps): JSX.Element {
       )}
     </Pressable>
   );
-}
+}, isEqual);

@@ -16,11 +16,11 @@ import {
   type InsertionPoint,
 } from '../../../editor/step-entries';
 import { clearPositions, storePositions, type Point } from '../../../editor/step-positions';
-import type { ProblemsByStepId } from '../../../editor/step-problems';
 import { connectSteps, disconnectSteps } from '../../../editor/tree-edits';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { useEditor, useEditorState, useViewState } from '../editor-context';
+import { useProblems } from '../ProblemsProvider';
 import { CanvasGraph } from './CanvasGraph';
 import { CanvasTools, DotGrid, EdgeMenu, SelectedStepPanel } from './CanvasPanels';
 import { CanvasPicture, choosePictureArea } from './CanvasPicture';
@@ -34,7 +34,7 @@ const PORT_SIZE = 14;
 /** A dropped node this close to the column of a neighbour is aligned with it. */
 const SNAP_DISTANCE = 10;
 
-export function CanvasView({ problems }: { problems: ProblemsByStepId }): JSX.Element {
+export function CanvasView(): JSX.Element {
   const [size, setSize] = useState<Size | null>(null);
   return (
     <View
@@ -43,7 +43,7 @@ export function CanvasView({ problems }: { problems: ProblemsByStepId }): JSX.El
         layout.width > 0 && setSize({ width: layout.width, height: layout.height })
       }
     >
-      {size && <Canvas size={size} problems={problems} />}
+      {size && <Canvas size={size} />}
     </View>
   );
 }
@@ -53,7 +53,8 @@ function createPortSource({ x, y, point }: CanvasPort): DragSource {
   return { type: 'port', point, x: x - size / 2, y: y - size / 2, width: size, height: size };
 }
 
-function Canvas({ size, problems }: { size: Size; problems: ProblemsByStepId }): JSX.Element {
+function Canvas({ size }: { size: Size }): JSX.Element {
+  const problems = useProblems();
   const { registry, platform } = useRuntime();
   const { colors } = useTheme();
   const { commands, viewStore } = useEditor();
@@ -141,13 +142,16 @@ function Canvas({ size, problems }: { size: Size; problems: ProblemsByStepId }):
     [selectedId, commands],
   );
 
-  function handleEdgePress({ point, targetId }: CanvasEdge): void {
-    if (point && targetId === null) {
-      void commands.addStep(point);
-    } else {
-      setMenuPoint(point);
-    }
-  }
+  const handleEdgePress = useCallback(
+    ({ point, targetId }: CanvasEdge): void => {
+      if (point && targetId === null) {
+        void commands.addStep(point);
+      } else {
+        setMenuPoint(point);
+      }
+    },
+    [commands],
+  );
 
   function tidyLayout(): void {
     const tidyTree = clearPositions(tree);

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { memo, type JSX } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -82,4 +83,4 @@ export const EdgeLine = memo(function EdgeLine({
       ))}
     </>
   );
-});
+}, isEqual);

@@ -1,23 +1,18 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type JSX } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { Text } from '../../../components/Text';
-import { buildListModel, type DropTarget, type StepListRow } from '../../../editor/list-rows';
-import { getOutletLabel, getStepEntries, START_POINT } from '../../../editor/step-entries';
-import type { ProblemsByStepId } from '../../../editor/step-problems';
+import { buildListModel, type StepListRow } from '../../../editor/list-rows';
+import { getStepEntries, START_POINT } from '../../../editor/step-entries';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useTranslate } from '../../../hooks/useTranslate';
 import { FLOATING_SHADOW } from '../../../theme/tokens';
 import { useEditor, useEditorState, useViewState } from '../editor-context';
+import { useProblems } from '../ProblemsProvider';
 import { TriggerSummaryRow } from '../TriggerEntryPoints';
-import { BlockHeading } from './BlockHeading';
-import { getIndentation, IndentedRow } from './IndentedRow';
-import { StepRow } from './StepRow';
+import { ListItem, type ListItemProps } from './ListItem';
 import { StepSummary } from './StepSummary';
 import { useRowReveal } from './useRowReveal';
 import { useStepDrag, type StepDrag } from './useStepDrag';
@@ -25,10 +20,10 @@ import { useStepDrag, type StepDrag } from './useStepDrag';
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 88 };
 const NO_POSITION_KEEPING = { disabled: true };
 
-export function StepList({ problems }: { problems: ProblemsByStepId }): JSX.Element {
-  const translate = useTranslate();
+export function StepList(): JSX.Element {
+  const problems = useProblems();
   const { registry } = useRuntime();
-  const { commands, viewStore } = useEditor();
+  const { viewStore } = useEditor();
   const tree = useEditorState((state) => state.document.tree);
   const collapsedIds = useViewState((state) => state.collapsedIds);
   const revealRequest = useViewState((state) => state.revealRequest);
@@ -42,37 +37,11 @@ export function StepList({ problems }: { problems: ProblemsByStepId }): JSX.Elem
   useRowReveal(listRef, model.rows, revealRequest);
   useEffect(() => () => viewStore.setState({ revealRequest: null }), [viewStore]);
 
-  function renderContent(row: StepListRow): JSX.Element | null {
-    switch (row.type) {
-      case 'step':
-        return (
-          <StepRow
-            step={row.entry.step}
-            stepNumber={row.entry.stepNumber}
-            isSkipped={row.entry.isSkipped}
-            hasBlocks={row.hasBlocks}
-            collapsedCount={row.collapsedCount}
-            problems={problems.get(row.entry.step.id)}
-            isDragged={drag?.entry === row.entry}
-            dragControls={controls}
-          />
-        );
-      case 'heading':
-        return <BlockHeading owner={row.owner} outlet={row.outlet} />;
-      case 'blockEnd':
-        return isSelecting ? null : <BlockEndButton row={row} />;
-      case 'detachedHeading':
-        return <SectionHeading title={translate('editor.detachedHeading')} className="mt-3" />;
-      case 'macroEnd':
-        return isSelecting ? null : (
-          <Button
-            icon="plus"
-            label={translate('editor.addStep')}
-            variant="soft"
-            onPress={() => commands.addStep(row.point)}
-          />
-        );
+  function getDropLine(rowIndex: number): ListItemProps['dropLine'] {
+    if (dropTarget?.rowIndex !== rowIndex && dropTarget?.rowIndex !== rowIndex + 1) {
+      return undefined;
     }
+    return { edge: dropTarget.rowIndex === rowIndex ? 'top' : 'bottom', depth: dropTarget.depth };
   }
 
   if (getStepEntries(tree).size === 0) {
@@ -86,13 +55,14 @@ export function StepList({ problems }: { problems: ProblemsByStepId }): JSX.Elem
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={({ item, index }) => (
-          <View>
-            <IndentedRow depth={item.depth}>{renderContent(item)}</IndentedRow>
-            {dropTarget?.rowIndex === index && <DropIndicator target={dropTarget} edge="top" />}
-            {dropTarget?.rowIndex === index + 1 && (
-              <DropIndicator target={dropTarget} edge="bottom" />
-            )}
-          </View>
+          <ListItem
+            row={item}
+            problems={item.type === 'step' ? problems.get(item.step.id) : undefined}
+            isSelecting={isSelecting}
+            isDragged={item.type === 'step' && item.step === drag?.entry.step}
+            dragControls={controls}
+            dropLine={getDropLine(index)}
+          />
         )}
         ListHeaderComponent={isSelecting ? null : ListHeader}
         contentContainerStyle={CONTENT_STYLE}
@@ -130,48 +100,6 @@ function EmptyMacro(): JSX.Element {
         />
       </View>
     </ScrollView>
-  );
-}
-
-function BlockEndButton({ row }: { row: Extract<StepListRow, { type: 'blockEnd' }> }): JSX.Element {
-  const translate = useTranslate();
-  const { registry } = useRuntime();
-  const { commands } = useEditor();
-  const stepNumber = useEditorState(
-    (state) => getStepEntries(state.document.tree).get(row.owner.id)?.stepNumber ?? 0,
-  );
-  return (
-    <Pressable
-      role="button"
-      aria-label={translate('editor.addToBlockLabel', {
-        block: getOutletLabel(row.owner, row.outlet, registry),
-        stepNumber,
-      })}
-      onPress={() => commands.addStep(row.point)}
-      hitSlop={row.isEmpty ? 0 : 8}
-      className={`flex-row items-center gap-1.5 rounded-card border border-dashed px-3 active:opacity-70 ${row.isEmpty ? 'min-h-12 border-faint' : 'min-h-8 border-transparent'}`}
-    >
-      <Icon name="plus" color="link" size={16} />
-      <Text variant="caption" weight="semibold" color="link">
-        {translate('editor.addToBlock')}
-      </Text>
-    </Pressable>
-  );
-}
-
-/** Half of the line in the gap between two rows. Each row draws its own half. */
-function DropIndicator({
-  target,
-  edge,
-}: {
-  target: DropTarget;
-  edge: 'top' | 'bottom';
-}): JSX.Element {
-  return (
-    <View
-      className="absolute right-0 h-0.5 bg-link"
-      style={{ [edge]: 0, left: getIndentation(target.depth) }}
-    />
   );
 }
 

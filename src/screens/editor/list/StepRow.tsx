@@ -19,7 +19,7 @@ export interface StepRowProps extends StepSummaryProps {
   dragControls: DragControls;
 }
 
-export const StepRow = memo(function StepRow({
+export function StepRow({
   stepNumber,
   hasBlocks,
   isDragged,
@@ -95,7 +95,7 @@ export const StepRow = memo(function StepRow({
       )}
     </View>
   );
-});
+}
 
 interface DragHandleProps {
   stepId: string;
@@ -104,7 +104,11 @@ interface DragHandleProps {
 }
 
 /** Dragging moves the step; a tap opens its menu. */
-function DragHandle({ stepId, label, dragControls }: DragHandleProps): JSX.Element {
+const DragHandle = memo(function DragHandle({
+  stepId,
+  label,
+  dragControls,
+}: DragHandleProps): JSX.Element {
   const { commands } = useEditor();
   const { translationY, startDrag, endDrag } = dragControls;
   const startY = useSharedValue(0);
@@ -152,4 +156,4 @@ function DragHandle({ stepId, label, dragControls }: DragHandleProps): JSX.Eleme
       </View>
     </GestureDetector>
   );
-}
+});

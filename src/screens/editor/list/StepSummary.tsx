@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { memo, type JSX } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -58,7 +59,7 @@ export const StepSummary = memo(function StepSummary({
       </View>
     </>
   );
-});
+}, isEqual);
 
 function StepNote({
   icon,

@@ -17,9 +17,7 @@ export function useRowReveal(
     const frameId = requestAnimationFrame(() => {
       handledRequestRef.current = request;
       const list = listRef.current;
-      const index = rows.findIndex(
-        (row) => row.type === 'step' && row.entry.step.id === request.stepId,
-      );
+      const index = rows.findIndex((row) => row.type === 'step' && row.step.id === request.stepId);
       if (!list || index === -1) {
         return;
       }

@@ -84,7 +84,7 @@ export function useStepDrag(
         const { rows, dropTargets } = modelRef.current;
         const { tree } = store.getState().document;
         const entry = getStepEntries(tree).get(stepId);
-        const rowIndex = rows.findIndex((row) => row.type === 'step' && row.entry === entry);
+        const rowIndex = rows.findIndex((row) => row.type === 'step' && row.step.id === stepId);
         const list = listRef.current;
         if (entry && list) {
           dragRef.current = {

@@ -1,21 +1,43 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
 import {
-  findProblems,
-  type CheckEnvironment,
-  type ProblemsByStepId,
-} from '../../editor/step-problems';
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type JSX,
+  type ReactNode,
+} from 'react';
 import {
   listRequiredPermissions,
   loadCheckEnvironment,
   subscribeToEnvironment,
 } from '../../editor/check-environment';
+import {
+  findProblems,
+  type CheckEnvironment,
+  type ProblemsByStepId,
+} from '../../editor/step-problems';
 import { useRuntime } from '../../hooks/useRuntime';
 import { logWarning } from '../../runtime/run-alerts';
 import { useEditorState, useViewState } from './editor-context';
 
+const ProblemsContext = createContext<ProblemsByStepId>(new Map());
+
+export function useProblems(): ProblemsByStepId {
+  return useContext(ProblemsContext);
+}
+
+export interface ProblemsProviderProps {
+  initialEnvironment: CheckEnvironment;
+  children: ReactNode;
+}
+
 /** Checks the steps after each edit, and again when the phone's state may have changed. */
-export function useProblems(initialEnvironment: CheckEnvironment): ProblemsByStepId {
+export function ProblemsProvider({
+  initialEnvironment,
+  children,
+}: ProblemsProviderProps): JSX.Element {
   const runtime = useRuntime();
   const isFocused = useIsFocused();
   const tree = useEditorState((state) => state.document.tree);
@@ -44,8 +66,9 @@ export function useProblems(initialEnvironment: CheckEnvironment): ProblemsBySte
     // eslint-disable-next-line react-hooks/exhaustive-deps -- permissionsKey stands for permissions.
   }, [runtime, permissionsKey, isFocused, recheckCount]);
 
-  return useMemo(
+  const problems = useMemo(
     () => findProblems(tree, runtime.registry, environment),
     [tree, runtime, environment],
   );
+  return <ProblemsContext value={problems}>{children}</ProblemsContext>;
 }
