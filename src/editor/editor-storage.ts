@@ -32,7 +32,9 @@ export class EditorStorage {
   /** A draft is applied as the first edit. Resolves to null when macroId does not exist. */
   async openMacro(macroId?: string): Promise<EditorStore | null> {
     const { macroRepository, createId, platform } = this.core;
-    const draft = await this.drafts.findDocument(macroId ?? NEW_MACRO_KEY);
+    const draft = await (macroId === undefined
+      ? this.findNewMacroDraft()
+      : this.drafts.findDocument(macroId));
     const macro =
       macroId === undefined
         ? createEmptyMacro(draft?.id ?? createId(), '', platform.clock.getEpochMs())
@@ -90,6 +92,12 @@ export class EditorStorage {
       : [];
     await macroRepository.saveMacros([appendCopies(macro)], [], draftStatements);
     return macro;
+  }
+
+  /** Ignores a draft that was written during its macro's first save: it would overwrite that macro. */
+  private async findNewMacroDraft(): Promise<Macro | null> {
+    const draft = await this.drafts.findDocument(NEW_MACRO_KEY);
+    return draft && !(await this.core.macroRepository.findSummary(draft.id)) ? draft : null;
   }
 
   private getIsoTime(): string {

@@ -361,6 +361,14 @@ describe('storage', () => {
     expect(hasUnsavedChanges((await storage.openMacro()).getState())).toBe(false);
   });
 
+  test('a draft that is written during the first save is not offered as a new macro', async () => {
+    const { storage, store } = await openWithDraft(undefined, 'Saved slowly');
+    const stateBeforeSave = store.getState();
+    await storage.saveMacro(store);
+    await storage.saveDraft(stateBeforeSave);
+    expect((await storage.openMacro()).getState().document.name).toBe('');
+  });
+
   test('steps copied to a macro also reach its draft', async () => {
     const { id } = await testRuntime.saveMacro([buildLog()]);
     const { storage } = await openWithDraft(id, 'Renamed');
