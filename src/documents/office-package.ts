@@ -117,6 +117,11 @@ export class OfficePackage {
     return this.openParts.get(name)!.documentElement!;
   }
 
+  /** Tests the part's original XML without parsing it. */
+  matchesPart(name: string, pattern: RegExp): boolean {
+    return pattern.test(legacyHookDecode(this.parts[name] ?? new Uint8Array()));
+  }
+
   getMainPartName(): string {
     return this.listRelatedParts('', 'officeDocument')[0]?.name ?? '';
   }

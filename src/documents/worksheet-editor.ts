@@ -73,6 +73,15 @@ function insertChild(parent: Element, children: Element[], index: number, child:
   return child;
 }
 
+/** LibreOffice and file viewers show a formula's saved result without recalculating it. */
+export function deleteFormulaResults(worksheet: Element): void {
+  for (const formula of listDescendants(worksheet, 'f')) {
+    const cell = formula.parentNode as Element;
+    listChildren(cell, 'v').forEach(removeElement);
+    cell.removeAttribute('t');
+  }
+}
+
 /** Changes cell values in a worksheet's XML, and keeps styles, widths, merges and charts. */
 export class WorksheetEditor {
   private readonly sheetData: Element;

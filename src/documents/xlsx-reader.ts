@@ -11,6 +11,8 @@ export interface SheetOptions extends GridOptions {
   sheetName?: string;
   /** Every cell is the text that the spreadsheet shows. */
   isFormatted?: boolean;
+  /** The value of a formula without a saved result. When omitted, such a formula is an error. */
+  uncalculatedValue?: string;
 }
 
 function parseWorkbook(bytes: Uint8Array, options: ParsingOptions): WorkBook {
@@ -69,6 +71,9 @@ export function readSheetGrid(bytes: Uint8Array, options: SheetOptions): Grid {
   return (rows ?? []).map((cells, rowIndex) =>
     cells.map((cell, columnIndex) => {
       if (cell.f && cell.t === 'z') {
+        if (options.uncalculatedValue !== undefined) {
+          return options.uncalculatedValue;
+        }
         const address = utils.encode_cell({ r: rowIndex, c: columnIndex });
         throw new UserError('documents.error.notCalculated', { address });
       }

@@ -14,7 +14,7 @@ import {
   RELATIONSHIP_NAMESPACE,
   unzipPackage,
 } from './office-package';
-import { WorksheetEditor } from './worksheet-editor';
+import { deleteFormulaResults, WorksheetEditor } from './worksheet-editor';
 import { readSheetGrid } from './xlsx-reader';
 
 const NAMESPACE = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
@@ -22,6 +22,9 @@ const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.sprea
 const SHEET_NAME_PATTERN = /^(?!')[^\\/?*[\]:\p{Cc}]{1,31}$/u;
 /** The children of a workbook that the schema puts before calcPr. */
 const LEADING_ELEMENTS = ['sheets', 'functionGroups', 'externalReferences', 'definedNames'];
+
+/** Makes a formula without a result count as a filled cell, so that no appended row overwrites it. */
+const FORMULA_MARKER = '=';
 
 export interface SheetWriteOptions {
   sheetName?: string;
@@ -70,6 +73,10 @@ function addSheet(workbook: OfficePackage, sheets: Element, name: string): Eleme
 
 /** Formula results are stale after an edit, and the calculation chain may name a cleared cell. */
 function requestRecalculation(workbook: OfficePackage, root: Element): void {
+  workbook
+    .listRelatedParts(workbook.getMainPartName(), 'worksheet')
+    .filter(({ name }) => workbook.matchesPart(name, /<(\w+:)?f[ >]/))
+    .forEach(({ name }) => deleteFormulaResults(workbook.openPart(name)));
   workbook.deleteRelatedParts(workbook.getMainPartName(), 'calcChain');
   const previous = listChildren(root).filter(({ localName }) =>
     LEADING_ELEMENTS.includes(localName!),
@@ -149,7 +156,9 @@ export async function writeSheetTable(
     editor.clearValues();
   }
   const grid =
-    bytes && existingSheet && options.mode === 'append' ? readSheetGrid(bytes, options) : [];
+    bytes && existingSheet && options.mode === 'append'
+      ? readSheetGrid(bytes, { ...options, uncalculatedValue: FORMULA_MARKER })
+      : [];
   const block = planAppend(grid, table, options.hasHeader) ?? planBlock(table, options);
   for (const [offset, values] of block.rows.entries()) {
     editor.writeRow(block.rowIndex + offset, block.columnIndex, values, block.styleRowIndex);

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { pick } from 'es-toolkit';
 import { strFromU8, unzipSync } from 'fflate';
 import { createTestRuntime } from '../../../test/support/test-runtime';
 
@@ -45,15 +46,29 @@ describe('XLSX', () => {
   });
 
   test('an edit keeps the styles and the other sheets byte for byte', async () => {
-    const { 'xl/styles.xml': styles, 'xl/worksheets/sheet2.xml': otherSheet } = readParts(
-      XLSX.path,
+    const readKeptParts = () =>
+      pick(readParts(XLSX.path), ['xl/styles.xml', 'xl/worksheets/sheet1.xml']);
+    const expected = readKeptParts();
+    await runAction('writeXlsxSheet', {
+      ...XLSX,
+      sheetName: 'Total',
+      table: [{ A: 1 }],
+      mode: 'replace',
+    });
+    expect(readKeptParts()).toEqual(expected);
+  });
+
+  test('a formula is not read with its result from before an edit', async () => {
+    await runAction('writeXlsxSheet', { ...XLSX, table: [{ Price: 2 }] });
+    await expect(runAction('readXlsxSheet', { ...XLSX, sheetName: 'Total' })).rejects.toThrow(
+      'formula in A2',
     );
-    await runAction('writeXlsxSheet', { ...XLSX, table: [{ A: 1 }], mode: 'replace' });
-    const parts = readParts(XLSX.path);
-    expect([parts['xl/styles.xml'], parts['xl/worksheets/sheet2.xml']]).toEqual([
-      styles,
-      otherSheet,
-    ]);
+  });
+
+  test('an appended row goes below an uncalculated formula', async () => {
+    await runAction('writeXlsxSheet', { ...XLSX, table: [{ Price: 2 }] });
+    await runAction('writeXlsxSheet', { ...XLSX, sheetName: 'Total', table: [{ Sum: 7 }] });
+    expect(strFromU8(readParts(XLSX.path)['xl/worksheets/sheet2.xml'])).toMatch(/SUM\(.*<c r="A3"/);
   });
 
   test('a value written at a cell changes only that cell', async () => {

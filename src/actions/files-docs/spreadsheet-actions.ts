@@ -88,13 +88,15 @@ export const spreadsheetActions = [
       sheetName: SHEET_PARAM,
       ...HEADER_PARAMS,
       isFormatted: defineBooleanParam({ isAdvanced: true }),
+      skipsUncalculated: defineBooleanParam({ isAdvanced: true }),
     },
     effects: ['fileReader'],
     output: TABLE_OUTPUT,
     example: { path: 'prices.xlsx' },
-    async executeStep({ path, ...options }, { fileReader }) {
+    async executeStep({ path, skipsUncalculated, ...options }, { fileReader }) {
       const { readSheetTable } = await import('../../documents/xlsx-reader');
-      return readSheetTable(await fileReader.readBytes(path), options);
+      const uncalculatedValue = skipsUncalculated ? '' : undefined;
+      return readSheetTable(await fileReader.readBytes(path), { ...options, uncalculatedValue });
     },
   }),
   defineAction({

@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 import { findStep, openEditor } from '../../browser/editor-fixtures';
 import type { Scene } from '../scene';
 
+const RUN_BANNER_MS = 6000;
 const MERGE_PARAMS = { paths: ['Reports/cover.pdf', '/Documents/june.pdf'], outputPath: 'all.pdf' };
 
 async function openMergeForm(page: Page): Promise<void> {
@@ -35,14 +36,17 @@ async function openBrowser(page: Page, locationName?: string): Promise<void> {
 
 async function openPreview(page: Page): Promise<void> {
   await page.evaluate(async () => {
-    const { runtime, saveMacro, navigation } = window.tapwren;
+    const { runtime, saveMacro } = window.tapwren;
     const path = 'June report.pdf';
     const params = { path, title: 'June report', text: 'All is well.', ifExists: 'overwrite' };
-    const macro = await saveMacro('Report', [{ actionType: 'createPdf', params }]);
+    const macro = await saveMacro('Report', [
+      { actionType: 'createPdf', params },
+      { actionType: 'previewPdf', params: { path } },
+    ]);
     await runtime.runs.startRun({ macro }).result;
-    navigation.navigate('PdfPreview', { path });
   });
   await page.getByText('Page 1 of 1').waitFor();
+  await page.waitForTimeout(RUN_BANNER_MS);
 }
 
 export const scenes: Scene[] = [
@@ -53,7 +57,11 @@ export const scenes: Scene[] = [
   { name: 'files-pdf-preview', prepare: openPreview },
   {
     name: 'files-pdf-missing',
-    prepare: (page) =>
-      page.evaluate(() => window.tapwren.navigation.navigate('PdfPreview', { path: 'gone.pdf' })),
+    async prepare(page) {
+      await page.evaluate(() =>
+        window.tapwren.navigation.navigate('PdfPreview', { path: 'gone.pdf' }),
+      );
+      await page.getByText('Can’t show this PDF').waitFor();
+    },
   },
 ];
