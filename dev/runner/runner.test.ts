@@ -53,8 +53,19 @@ test('a successful run prints its variables and exits with 0', () => {
   });
 });
 
-test('a tap is listed under gestures', () => {
-  expect(runSteps([TAP_STEP]).gestures).toMatchObject([{ type: 'tap', x: 540, y: 1200 }]);
+test('--ui-dump taps an element of that screen through ADB', () => {
+  const dumpPath = writeTestFile(
+    'screen.xml',
+    `<hierarchy rotation="0"><node package="com.example" bounds="[0,0][1080,2400]" enabled="true">
+      <node text="Start" package="com.example" clickable="true" enabled="true" bounds="[400,1000][600,1200]"/>
+    </node></hierarchy>`,
+  );
+  expect(
+    runSteps([{ actionType: 'tapText', params: { text: 'Start' } }], '--ui-dump', dumpPath),
+  ).toMatchObject({
+    backend: 'adb',
+    gestures: [{ type: 'tap', x: 500, y: 1100 }],
+  });
 });
 
 test('--dry-run performs no gesture', () => {

@@ -1,14 +1,16 @@
+import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { UserError } from '../../../src/i18n/user-error';
 import { formatSentence } from '../../../src/macro/sentence';
 import { createRuntime } from '../../../src/runtime/create-runtime';
 import { createStandInPlatform } from '../../stand-ins/create-stand-in-platform';
 import { EXIT_CODES, printJson, type Command } from '../command';
-import { createRunnerEnvironment, importMacroFile } from '../runner-runtime';
+import { createRunnerEnvironment, importMacroFile, resolveArgumentPath } from '../runner-runtime';
 
 const OPTIONS = {
   'dry-run': { type: 'boolean' },
   'no-backend': { type: 'boolean' },
+  'ui-dump': { type: 'string' },
   offline: { type: 'boolean' },
   'files-directory': { type: 'string' },
 } as const;
@@ -26,8 +28,14 @@ export const runMacro: Command = async (args) => {
   environment.conditions.setState({ isOnline: !options.offline });
   const platform = createStandInPlatform(environment);
   const runtime = await createRuntime(platform);
-  if (options['no-backend']) {
+  if (options['no-backend'] || options['ui-dump']) {
     platform.simulatedAccessibility.setState({ status: 'off' });
+  }
+  if (options['ui-dump'] && !options['no-backend']) {
+    platform.simulatedShell.serveUiDump(
+      readFileSync(resolveArgumentPath(options['ui-dump']), 'utf8'),
+    );
+    await runtime.shell.adb.setUpTransport('usb');
   }
   const { macros } = await importMacroFile(runtime, positionals[0]!);
   if (!macros[0]) {

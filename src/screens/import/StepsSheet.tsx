@@ -1,6 +1,5 @@
 import { useMemo, type JSX } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { ScreenList } from '../../components/ScreenList';
 import { Sheet } from '../../components/Sheet';
 import { StepSentence } from '../../components/StepSentence';
@@ -50,8 +49,12 @@ export function StepsSheet({ macro, onClose }: { macro: Macro; onClose: () => vo
               <StepTile actionType={step.actionType} />
               <View className="flex-1">
                 <StepSentence parts={describeStep(registry.get(step.actionType), step)} />
+                {step.disabled && (
+                  <Text variant="caption" color="warning">
+                    {translate('import.stepOff')}
+                  </Text>
+                )}
               </View>
-              {step.disabled && <Badge label={translate('import.stepOff')} />}
             </View>
           </View>
         )}

@@ -16,7 +16,7 @@ const IMPORTED_STEPS = [
     actionType: 'sendHttpRequest',
     params: { url: 'https://api.example.com/readings?token={{secret.energy}}' },
   },
-  { actionType: 'exportMacroBackup' },
+  { actionType: 'runShellCommand', params: { command: 'curl https://meter.example.com' } },
   { actionType: 'teleportPhone' },
 ].map((step, index, steps) => ({
   ...step,
