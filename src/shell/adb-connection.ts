@@ -80,10 +80,14 @@ export class AdbConnection {
     this.handleConnectionLoss();
   }
 
-  /** Disconnects and stops connecting automatically. */
+  /** Closes the USB port if there is a connection, and stops connecting automatically. */
   async forgetTransports(): Promise<void> {
     this.retryController?.abort();
     await this.pendingAttempt;
+    const { adbState, knownTransports } = this.status.getState();
+    if (adbState === 'connected' && knownTransports.includes('usb')) {
+      await this.platform.adbClient.closeTcpPort();
+    }
     await this.saveTransports([]);
     await this.platform.adbClient.disconnect();
     this.markDisconnected();

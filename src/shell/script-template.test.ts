@@ -91,6 +91,7 @@ const ARITHMETIC_TEMPLATES = [
   'items[§]=1',
   'echo ${text:§:1}',
   'shift §',
+  'COLUMNS=§ ls',
   'cat <<EOF\n$((§))\nEOF',
 ];
 

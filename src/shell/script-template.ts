@@ -21,6 +21,9 @@ const WRAPPER_PROGRAM = /^(.*\/)?(env|nohup|nice|setsid|timeout|xargs|find|toybo
 const TEST_COMMAND = /^(test|\[\[?)$/;
 const NUMERIC_OPERATOR = /^-(eq|ne|lt|le|gt|ge)$/;
 const ARITHMETIC_BUILTIN = /^(let|integer|shift|exit|return|ulimit)$/;
+/** mksh evaluates an assignment to one of its integer variables. */
+const INTEGER_ASSIGNMENT = /^(COLUMNS|HISTSIZE|LINENO|LINES|OPTIND|RANDOM|SECONDS|TMOUT)\+?=/;
+const SUBSCRIPTED_ASSIGNMENT = /^\w+\[[^\]]*[\0$].*=/s;
 /** These take variable names, whose subscripts are arithmetic. */
 const NAMING_BUILTIN = /^(read|unset|export|readonly|local|typeset|declare|nameref|getopts|set)$/;
 
@@ -63,7 +66,6 @@ function checkCommand(command: ScannedCommand): void {
 /** Lists the words that mksh evaluates as arithmetic, even when they are quoted. */
 function listArithmeticWords(command: ScannedCommand): ScriptWord[] {
   const [name, ...operands] = getInvocation(command);
-  const subscriptedWords = command.words.filter(({ text }) => /^\w+\[[^\]]*[\0$].*=/s.test(text));
   const isIntegerDeclaration =
     NAMING_BUILTIN.test(name?.text ?? '') && operands.some(({ text }) => /^-\w*i/.test(text));
   if (ARITHMETIC_BUILTIN.test(name?.text ?? '') || isIntegerDeclaration) {
@@ -76,7 +78,9 @@ function listArithmeticWords(command: ScannedCommand): ScriptWord[] {
       ),
     );
   }
-  return subscriptedWords;
+  return command.words.filter(
+    ({ text }) => SUBSCRIPTED_ASSIGNMENT.test(text) || INTEGER_ASSIGNMENT.test(text),
+  );
 }
 
 /** Whether text that reached a shell variable could be evaluated as arithmetic by command. */

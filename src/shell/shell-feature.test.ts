@@ -72,6 +72,13 @@ describe('the ADB connection', () => {
     expect(context.getStatus()).toMatchObject({ adbTransport: 'wifi', knownTransports: ['wifi'] });
   });
 
+  test('leaves no port open when the user stops using it', async () => {
+    const context = await createShell();
+    await enableAdb(context);
+    await context.shell.adb.forgetTransports();
+    expect(context.conditions.getState().isUsbPortOpen).toBe(false);
+  });
+
   test('closing the port ends USB', async () => {
     const context = await createShell();
     await enableAdb(context);

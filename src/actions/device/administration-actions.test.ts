@@ -158,6 +158,8 @@ test('every privileged action says what to set up when it has no backend', async
   for (const { type, example } of administrationActions.filter(({ privilege }) => privilege)) {
     writeFileSync(path.join(withoutBackend.filesDirectory, 'notes.apk'), 'PK');
     const params = type === 'installApk' ? { path: 'notes.apk' } : example;
-    await expect(withoutBackend.runAction(type, params)).rejects.toThrow('Settings › Setup');
+    await expect(withoutBackend.runAction(type, params)).rejects.toThrow(
+      'Settings › Screen control',
+    );
   }
 });

@@ -79,7 +79,10 @@ export function AdbSetupScreen({ navigation }: RouteProps<'AdbSetup'>): JSX.Elem
         />
       )}
       {transport === 'usb' && usbError ? <Notice tone="danger" message={usbError} /> : null}
-      {transport === 'usb' && <UsbGuide />}
+      {transport === 'usb' && !isConnected && <UsbGuide />}
+      {transport === 'usb' && (
+        <Notice tone="warning" message={translate('setup.usb.portWarning')} />
+      )}
       {transport === 'wifi' && !isConnected && <WifiGuide />}
       {transport === 'wifi' && isConnected && (
         <Notice tone="success" message={translate('setup.wifi.paired')} />

@@ -67,6 +67,7 @@ export function AdbStatusCard(): JSX.Element | null {
         <ListRow
           icon="lock"
           title={translate('setup.usb.closePort')}
+          subtitle={translate('setup.usb.closePortHint')}
           titleColor="link"
           onPress={() => reportTask(closePort())}
         />

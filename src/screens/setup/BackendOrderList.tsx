@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { ActionMenu } from '../../components/ActionMenu';
+import { Text } from '../../components/Text';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import type { BackendName } from '../../macro/run';
@@ -31,6 +32,9 @@ export function BackendOrderList(): JSX.Element {
 
   return (
     <View className="bg-field">
+      <Text variant="caption" color="muted" className="bg-card px-3.5 pb-1 pt-3">
+        {translate('setup.order.hint')}
+      </Text>
       {backendOrder.map((name, index) => (
         <BackendOrderRow
           key={name}
