@@ -22,7 +22,8 @@ const TEST_COMMAND = /^(test|\[\[?)$/;
 const NUMERIC_OPERATOR = /^-(eq|ne|lt|le|gt|ge)$/;
 const ARITHMETIC_BUILTIN = /^(let|integer|shift|exit|return|ulimit)$/;
 /** mksh evaluates an assignment to one of its integer variables. */
-const INTEGER_ASSIGNMENT = /^(COLUMNS|HISTSIZE|LINENO|LINES|OPTIND|RANDOM|SECONDS|TMOUT)\+?=/;
+const INTEGER_ASSIGNMENT =
+  /^(COLUMNS|HISTSIZE|LINENO|PGRP|PPID|USER_ID|LINES|OPTIND|RANDOM|SECONDS|TMOUT)\+?=/;
 const SUBSCRIPTED_ASSIGNMENT = /^\w+\[[^\]]*[\0$].*=/s;
 /** These take variable names, whose subscripts are arithmetic. */
 const NAMING_BUILTIN = /^(read|unset|export|readonly|local|typeset|declare|nameref|getopts|set)$/;

@@ -3,32 +3,32 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { AccessibilityDisclosureSheet } from './AccessibilityDisclosureSheet';
 import { BackendCard } from './BackendCard';
 import { GuideStep } from './GuideStep';
 import type { BackendState } from './useBackendStates';
-import { useReportedTask } from './useReportedTask';
 
 const RESTRICTED_SETTINGS_STEPS = [1, 2, 3] as const;
 
 export function AccessibilityCard({ state }: { state: BackendState }): JSX.Element {
   const translate = useTranslate();
   const { accessibility, permissions } = useRuntime().platform;
-  const reportTask = useReportedTask();
+  const runCommand = useCommandRunner();
   const [openSheet, setOpenSheet] = useState<'disclosure' | 'restricted' | null>(null);
   const [hasOpenedSettings, setHasOpenedSettings] = useState(false);
   const closeSheet = (): void => setOpenSheet(null);
 
   function openSettings(): void {
     closeSheet();
-    reportTask(accessibility.openSettings().then(() => setHasOpenedSettings(true)));
+    runCommand(() => accessibility.openSettings().then(() => setHasOpenedSettings(true)));
   }
 
   function openAppInfo(): void {
     closeSheet();
-    reportTask(permissions.openAppSettings());
+    runCommand(() => permissions.openAppSettings());
   }
 
   const grantAction = {

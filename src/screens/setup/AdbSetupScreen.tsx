@@ -5,6 +5,7 @@ import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { getErrorMessage } from '../../i18n/user-error';
@@ -12,14 +13,14 @@ import type { RouteProps } from '../../navigation/route-types';
 import type { AdbTransport } from '../../platform/shell';
 import { AdbStatusCard } from './AdbStatusCard';
 import { UsbGuide } from './UsbGuide';
-import { useReportedTask } from './useReportedTask';
+
 import { WifiGuide } from './WifiGuide';
 
 const TRANSPORTS = ['wifi', 'usb'] as const;
 
 export function AdbSetupScreen({ navigation }: RouteProps<'AdbSetup'>): JSX.Element {
   const translate = useTranslate();
-  const reportTask = useReportedTask();
+  const runCommand = useCommandRunner();
   const { shell, platform } = useRuntime();
   const { adbState, adbTransport, rootState } = useStore(shell.status);
   const [transport, setTransport] = useState<AdbTransport>(adbTransport ?? 'wifi');
@@ -27,7 +28,7 @@ export function AdbSetupScreen({ navigation }: RouteProps<'AdbSetup'>): JSX.Elem
   const [areNotificationsOff, setAreNotificationsOff] = useState(false);
   const isConnected = adbTransport === transport;
 
-  useEffect(() => () => reportTask(shell.pairing.endPairing()), [shell, reportTask]);
+  useEffect(() => () => runCommand(() => shell.pairing.endPairing()), [shell, runCommand]);
 
   async function startPairing(): Promise<void> {
     const canEnterCode =
@@ -45,7 +46,7 @@ export function AdbSetupScreen({ navigation }: RouteProps<'AdbSetup'>): JSX.Elem
   }
 
   const guideButtons = {
-    wifi: { label: translate('setup.wifi.start'), onPress: () => reportTask(startPairing()) },
+    wifi: { label: translate('setup.wifi.start'), onPress: () => runCommand(startPairing) },
     usb: { label: translate('setup.usb.connect'), onPress: connectUsb },
   };
   const doneButton = { label: translate('common.done'), onPress: () => navigation.goBack() };
@@ -74,7 +75,7 @@ export function AdbSetupScreen({ navigation }: RouteProps<'AdbSetup'>): JSX.Elem
           message={translate('setup.wifi.notificationsOff')}
           action={{
             label: translate('setup.wifi.allowNotifications'),
-            onPress: () => reportTask(platform.permissions.openAppSettings()),
+            onPress: () => runCommand(() => platform.permissions.openAppSettings()),
           }}
         />
       )}

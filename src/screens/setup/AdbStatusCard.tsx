@@ -5,17 +5,17 @@ import { useConfirm } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useSnackbar } from '../../components/Snackbar';
+import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { BACKEND_TILES } from './useBackendStates';
-import { useReportedTask } from './useReportedTask';
 
 /** The state of a connection that has been set up, and the ways to end it. */
 export function AdbStatusCard(): JSX.Element | null {
   const translate = useTranslate();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
-  const reportTask = useReportedTask();
+  const runCommand = useCommandRunner();
   const { adb, status } = useRuntime().shell;
   const { adbState, adbTransport, knownTransports } = useStore(status);
   if (knownTransports.length === 0) {
@@ -69,14 +69,14 @@ export function AdbStatusCard(): JSX.Element | null {
           title={translate('setup.usb.closePort')}
           subtitle={translate('setup.usb.closePortHint')}
           titleColor="link"
-          onPress={() => reportTask(closePort())}
+          onPress={() => runCommand(closePort)}
         />
       )}
       <ListRow
         icon="unplug"
         title={translate('setup.adb.forget')}
         titleColor="danger"
-        onPress={() => reportTask(forgetConnection())}
+        onPress={() => runCommand(forgetConnection)}
       />
     </RowGroup>
   );

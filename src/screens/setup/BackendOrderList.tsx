@@ -4,17 +4,17 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { ActionMenu } from '../../components/ActionMenu';
 import { Text } from '../../components/Text';
+import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import type { BackendName } from '../../macro/run';
 import { BackendOrderRow, type RowDrag } from './BackendOrderRow';
 import { useBackendStates } from './useBackendStates';
-import { useReportedTask } from './useReportedTask';
 
 /** The rows of a RowGroup with the backends by priority. Drag a row's handle, or tap the row for a menu. */
 export function BackendOrderList(): JSX.Element {
   const translate = useTranslate();
-  const reportTask = useReportedTask();
+  const runCommand = useCommandRunner();
   const { settings } = useRuntime();
   const backendOrder = useStore(settings, (state) => state.backendOrder);
   const states = useBackendStates();
@@ -26,7 +26,7 @@ export function BackendOrderList(): JSX.Element {
   function moveBackend(sourceIndex: number, targetIndex: number): void {
     const reordered = [...backendOrder];
     reordered.splice(targetIndex, 0, ...reordered.splice(sourceIndex, 1));
-    reportTask(settings.updateSettings({ backendOrder: reordered }));
+    runCommand(() => settings.updateSettings({ backendOrder: reordered }));
     drag.set(null);
   }
 

@@ -1,16 +1,16 @@
 import type { JSX } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { BackendCard } from './BackendCard';
 import type { BackendState } from './useBackendStates';
-import { useReportedTask } from './useReportedTask';
 
 export function RootCard({ state }: { state: BackendState }): JSX.Element {
   const translate = useTranslate();
   const { shell, settings } = useRuntime();
-  const reportTask = useReportedTask();
+  const runCommand = useCommandRunner();
   return (
     <BackendCard
       name="root"
@@ -18,7 +18,7 @@ export function RootCard({ state }: { state: BackendState }): JSX.Element {
       action={{
         label: translate('setup.grant'),
         accessibilityLabel: translate('setup.grantNamed', { name: translate('setup.root.title') }),
-        onPress: () => reportTask(shell.root.grantAccess()),
+        onPress: () => runCommand(() => shell.root.grantAccess()),
       }}
     >
       {state === 'denied' && <Notice tone="warning" message={translate('setup.root.denied')} />}
@@ -28,7 +28,7 @@ export function RootCard({ state }: { state: BackendState }): JSX.Element {
           label={translate('setup.root.turnOff')}
           variant="neutral"
           size="compact"
-          onPress={() => reportTask(settings.updateSettings({ rootOptIn: false }))}
+          onPress={() => runCommand(() => settings.updateSettings({ rootOptIn: false }))}
         />
       )}
     </BackendCard>

@@ -6,6 +6,7 @@ import { Header } from '../../components/Header';
 import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import type { RouteProps } from '../../navigation/route-types';
@@ -13,19 +14,18 @@ import { AccessibilityCard } from './AccessibilityCard';
 import { AdbCard } from './AdbCard';
 import { RootCard } from './RootCard';
 import { useBackendStates } from './useBackendStates';
-import { useReportedTask } from './useReportedTask';
 
 /** The first screen of a fresh install, and later a page of Settings. */
 export function SetupScreen({ navigation }: RouteProps<'Setup'>): JSX.Element {
   const translate = useTranslate();
   const confirm = useConfirm();
-  const reportTask = useReportedTask();
+  const runCommand = useCommandRunner();
   const { settings } = useRuntime();
   const states = useBackendStates();
   const [isFirstScreen] = useState(() => !navigation.canGoBack());
 
   function finishSetup(): void {
-    reportTask(settings.updateSettings({ isSetupDone: true }));
+    runCommand(() => settings.updateSettings({ isSetupDone: true }));
     navigation.reset({ routes: [{ name: 'Tabs' }] });
   }
 

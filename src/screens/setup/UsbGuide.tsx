@@ -5,17 +5,17 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { useSnackbar } from '../../components/Snackbar';
 import { Text } from '../../components/Text';
+import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { GuideStep } from './GuideStep';
-import { useReportedTask } from './useReportedTask';
 
 const TCP_PORT_COMMAND = 'adb tcpip 5555';
 
 export function UsbGuide(): JSX.Element {
   const translate = useTranslate();
   const showSnackbar = useSnackbar();
-  const reportTask = useReportedTask();
+  const runCommand = useCommandRunner();
   const { adbClient, textCopier } = useRuntime().platform;
 
   function copyCommand(): void {
@@ -40,7 +40,7 @@ export function UsbGuide(): JSX.Element {
             label={translate('setup.usb.openSettings')}
             variant="soft"
             size="compact"
-            onPress={() => reportTask(adbClient.openDeveloperSettings())}
+            onPress={() => runCommand(() => adbClient.openDeveloperSettings())}
           />
         </GuideStep>
         <GuideStep

@@ -5,19 +5,19 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SectionHeading } from '../../components/SectionHeading';
 import { TextField } from '../../components/TextField';
+import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { GuideStep } from './GuideStep';
-import { useReportedTask } from './useReportedTask';
 
 export function WifiGuide(): JSX.Element {
   const translate = useTranslate();
-  const reportTask = useReportedTask();
+  const runCommand = useCommandRunner();
   const { pairing, status } = useRuntime().shell;
   const { phase, errorMessage } = useStore(pairing.state);
   const isRootGranted = useStore(status, ({ rootState }) => rootState === 'granted');
   const [code, setCode] = useState('');
-  const submitCode = (): void => reportTask(pairing.submitCode(code));
+  const submitCode = (): void => runCommand(() => pairing.submitCode(code));
   const stepKeys = [
     'setup.adb.developer',
     'setup.wifi.debugging',
