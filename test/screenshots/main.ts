@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 import { createAppPage, PHONE_VIEWPORT } from '../browser/harness/app-page';
-import { launchChromium } from '../browser/harness/chromium';
+import { launchChromium } from '../../dev/chromium';
 import { startPreviewServer } from '../browser/harness/preview-server';
 import { writeContactSheets } from './contact-sheets';
 import { applyFontScale } from './font-scale';

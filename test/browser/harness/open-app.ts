@@ -1,6 +1,6 @@
 import type { Browser, Page } from 'playwright-core';
 import { createAppPage, type AppOptions } from './app-page';
-import { launchChromium } from './chromium';
+import { launchChromium } from '../../../dev/chromium';
 
 let browser: Browser;
 const pageErrors: Error[] = [];
