@@ -17,6 +17,7 @@ import { uiActions } from './ui';
 import { variablesActions } from './variables';
 import { eventWaitActions } from './wait/event-wait-actions';
 import { fileWaitActions } from './wait/file-wait-actions';
+import { httpWaitActions } from './wait/http-wait-actions';
 import { imageWaitActions } from './wait/image-wait-actions';
 import { screenWaitActions } from './wait/screen-wait-actions';
 import { timeWaitActions } from './wait/time-wait-actions';
@@ -29,6 +30,7 @@ export const ALL_ACTIONS: ActionDefinition[] = [
   ...imageWaitActions,
   ...eventWaitActions,
   ...fileWaitActions,
+  ...httpWaitActions,
   ...ocrImageActions,
   ...logicActions,
   ...backupActions,

@@ -173,17 +173,16 @@ async function prepareAndInvoke(flow: StepFlow, compiled: CompiledStep): Promise
 }
 
 async function simulateStep(flow: StepFlow, message: string): Promise<Value> {
-  const { action } = flow.planned.compiled!;
+  const { action, assignedNames } = flow.planned.compiled!;
+  const { variables } = flow.frame;
+  const mock = getMockResult(action);
   flow.isSimulated = flow.frame.hasSimulatedStep = true;
   flow.addMessage(message);
+  assignedNames.forEach((name) => variables.setValue(name, variables.findValue(name) ?? mock));
   if (action.outlets?.includes('loop')) {
-    const mock = getMockResult(action);
-    flow.planned.compiled?.assignedNames.forEach((name) =>
-      flow.frame.variables.setValue(name, mock),
-    );
     await flow.runLoop({ maxIterations: 1, getIteration: () => ({ item: mock }) });
   }
-  return getMockResult(action);
+  return mock;
 }
 
 /** Makes Stop immediate even when the action ignores its signal. */
@@ -208,6 +207,7 @@ function rejectOnAbort(result: Promise<unknown>, flow: StepFlow): Promise<unknow
 function finishEntry(flow: StepFlow, result: RunStepLog['result']): void {
   const { entry, frame } = flow;
   const { session } = frame;
+  flow.clearProgress();
   entry.result = result;
   entry.durationMs = Math.round(session.readClock() + session.epochOffsetMs - entry.startedAtMs);
   entry.changes = frame.variables.takeChanges();

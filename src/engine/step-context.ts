@@ -21,6 +21,8 @@ export interface StepClock {
 export interface StepLog {
   /** Adds a line to the step's log entry. Secrets are redacted. */
   addMessage(message: string): void;
+  /** Shows text in the live log while the step runs. It is not kept. */
+  setProgress(text: string): void;
 }
 
 export interface LoopOptions {

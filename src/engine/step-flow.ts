@@ -40,6 +40,7 @@ export class StepFlow implements Flow, StepLog {
   isSimulated = false;
   /** The frame's signal when the step started. A block with a timeout replaces the frame's. */
   readonly signal: AbortSignal;
+  private messageBeforeProgress: string | undefined;
 
   constructor(
     readonly frame: Frame,
@@ -53,11 +54,26 @@ export class StepFlow implements Flow, StepLog {
   addMessage(message: string): void {
     const { entry, frame } = this;
     const line = frame.session.redactText(message);
+    this.clearProgress();
     entry.message = truncateText(
       entry.message ? `${entry.message}\n${line}` : line,
       MAX_MESSAGE_LENGTH,
     );
     frame.session.log.markRevised(entry);
+  }
+
+  setProgress(text: string): void {
+    const { entry, frame } = this;
+    if (entry.result === 'running') {
+      this.messageBeforeProgress ??= entry.message;
+      entry.message = frame.session.redactText(text);
+      frame.session.publishState();
+    }
+  }
+
+  clearProgress(): void {
+    this.entry.message = this.messageBeforeProgress ?? this.entry.message;
+    this.messageBeforeProgress = undefined;
   }
 
   hasBlock(outlet: Outlet): boolean {

@@ -65,7 +65,11 @@ const repeatForEach = defineAction({
   icon: 'list-restart',
   outlets: ['loop'],
   params: {
-    items: defineParam('list', {}, { parseValue: listLoopItems, describeValue: describeAnyValue }),
+    items: defineParam(
+      'list',
+      {},
+      { isJson: true, parseValue: listLoopItems, describeValue: describeAnyValue },
+    ),
     itemName: defineVariableNameParam({ access: 'assign', defaultValue: 'item' }),
     startIndex: defineNumberParam({ defaultValue: 1, min: 1, isInteger: true, isAdvanced: true }),
     maxIterations: defineMaxIterationsParam(),

@@ -1,3 +1,4 @@
+import { compileJsonTemplate } from '../../engine/expressions/json-template';
 import { EMPTY_SCOPE, type Resolver } from '../../engine/expressions/scope';
 import {
   compileExpressions,
@@ -27,6 +28,8 @@ export type ParamBehavior<Result> = Partial<
     | {
         /** Checks and converts the value once its templates are substituted. */
         parseValue(value: Value): Result;
+        /** Stored text is JSON, into which variables are substituted as values. */
+        isJson?: boolean;
       }
     | {
         /** For a kind that substitutes templates itself: lazily, or with an encoding. */
@@ -49,9 +52,9 @@ export function describeTemplate(stored: Value): SentencePart[] {
 
 function compileParsedValue<Result>(
   stored: Value,
-  parseValue: (value: Value) => Result,
+  { parseValue, isJson }: { parseValue(value: Value): Result; isJson?: boolean },
 ): Resolver<Result> {
-  const resolve = compileStoredValue(stored);
+  const resolve = isJson ? compileJsonTemplate(stored) : compileStoredValue(stored);
   if (typeof stored === 'object' || hasTemplate(stored)) {
     return (scope) => parseValue(resolve(scope));
   }
@@ -70,7 +73,7 @@ export function defineParam<Result, Options extends KindOptions>(
   const compileValue =
     'compileValue' in behavior
       ? behavior.compileValue
-      : (stored: Value) => compileParsedValue(stored, behavior.parseValue);
+      : (stored: Value) => compileParsedValue(stored, behavior);
 
   function validateValue(stored: Value): void {
     const resolve = compileValue(stored);

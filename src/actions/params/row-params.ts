@@ -48,7 +48,7 @@ export function defineKeyValueParam(options: KindOptions = {}): ParamDefinition<
   return defineParam(
     'keyValue',
     { defaultValue: [], ...options },
-    { parseValue: parseKeyValuePairs, describeValue: describeRowCount },
+    { isJson: true, parseValue: parseKeyValuePairs, describeValue: describeRowCount },
   );
 }
 

@@ -46,6 +46,7 @@ export function defineValueParam(
 
 export function defineListParam(options: KindOptions = {}): ParamDefinition<Value[]> {
   return defineParam('list', options, {
+    isJson: true,
     parseValue: convertToList,
     describeValue: describeAnyValue,
   });
@@ -53,6 +54,7 @@ export function defineListParam(options: KindOptions = {}): ParamDefinition<Valu
 
 export function defineTableParam(options: KindOptions = {}): ParamDefinition<Table> {
   return defineParam('table', options, {
+    isJson: true,
     parseValue: convertToTable,
     describeValue: describeAnyValue,
   });
@@ -60,7 +62,7 @@ export function defineTableParam(options: KindOptions = {}): ParamDefinition<Tab
 
 /** Any structured value. Text is parsed as JSON. */
 export function defineJsonParam(options: KindOptions = {}): ParamDefinition<Value> {
-  return defineParam('json', options, { parseValue: convertToJson });
+  return defineParam('json', options, { isJson: true, parseValue: convertToJson });
 }
 
 export interface DeferredSettings {

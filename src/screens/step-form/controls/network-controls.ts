@@ -1,3 +1,7 @@
+import { CertificateControl, HttpBodyControl } from './NetworkControls';
 import type { ParamControls } from './param-control';
 
-export const networkControls: ParamControls = {};
+export const networkControls: ParamControls = {
+  httpBody: HttpBodyControl,
+  certificateFingerprint: CertificateControl,
+};
