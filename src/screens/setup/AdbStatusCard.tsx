@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { useStore } from 'zustand';
-import { Badge } from '../../components/Badge';
 import { useConfirm } from '../../components/ConfirmDialog';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useSnackbar } from '../../components/Snackbar';
@@ -49,11 +49,7 @@ export function AdbStatusCard(): JSX.Element | null {
         tileColor={BACKEND_TILES.adb.color}
         title={translate(adbTransport ? `setup.adb.connected.${adbTransport}` : offlineKey)}
         subtitle={translate(adbTransport ? switchKey : 'setup.adb.disconnected')}
-        trailing={
-          adbTransport ? (
-            <Badge label={translate('setup.state.ready')} tone="success" hasDot />
-          ) : null
-        }
+        trailing={adbTransport ? <Icon name="check" color="success" /> : null}
       />
       {adbState === 'disconnected' && (
         <ListRow

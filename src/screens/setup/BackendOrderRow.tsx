@@ -7,7 +7,6 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -96,10 +95,8 @@ export function BackendOrderRow({
             icon={BACKEND_TILES[name].icon}
             tileColor={BACKEND_TILES[name].color}
             title={title}
-            subtitle={translate(`setup.state.${state}`)}
-            trailing={
-              isInUse ? <Badge label={translate('setup.order.inUse')} tone="success" /> : null
-            }
+            subtitle={translate(isInUse ? 'setup.order.inUse' : `setup.state.${state}`)}
+            trailing={isInUse ? <Icon name="check" color="success" /> : null}
             onPress={onPress}
           />
         </View>

@@ -64,6 +64,7 @@ export const scenes: Scene[] = [
   {
     name: 'setup-backend-order',
     async prepare(page) {
+      await connectEveryBackend(page);
       await page.getByRole('tab', { name: 'Settings' }).click();
       await page.getByRole('button', { name: /^Screen control/ }).click();
     },
