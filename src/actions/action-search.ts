@@ -24,6 +24,13 @@ function splitIndexedWords(text: string): string[] {
   );
 }
 
+/** Leaves out short words such as "the", which match most actions, unless there are no others. */
+function splitLongWords(text: string): string[] {
+  const words = splitWords(text);
+  const longWords = words.filter((word) => word.length > 3);
+  return longWords.length > 0 ? longWords : words;
+}
+
 function normalizeWord(word: string): string {
   return deburr(word).replaceAll('-', '');
 }
@@ -40,7 +47,7 @@ function getMaxEditCount(word: string): number {
 const ATTEMPTS: SearchOptions[] = [
   { combineWith: 'AND' },
   { combineWith: 'AND', fuzzy: getMaxEditCount },
-  { combineWith: 'OR', prefix: (word) => word.length > 3, fuzzy: getMaxEditCount },
+  { combineWith: 'OR', tokenize: splitLongWords, prefix: true, fuzzy: getMaxEditCount },
 ];
 
 /** Among equal matches, prefers actions that are often suggested and those with short titles. */

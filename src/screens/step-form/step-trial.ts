@@ -132,7 +132,7 @@ function createSampleValue(type: ValueType, fieldNames: string[]): Value {
   }[type];
 }
 
-/** isGlobal tells the names that have a real value. A local of the same name hides it. */
+/** isGlobal tells the names that have a real value and so need no sample. */
 export function listSampleVariables(
   action: ActionDefinition,
   params: StepParams,
