@@ -1,8 +1,10 @@
 import { memo, type JSX } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { formatSentence, type SentencePart } from '../macro/sentence';
 import { Text, type TextProps } from './Text';
 import { VariableChip } from './VariableChip';
+
+const WORD_SPACING = 4;
 
 export interface StepSentenceProps {
   parts: SentencePart[];
@@ -63,7 +65,8 @@ export const StepSentence = memo(function StepSentence({
     <View
       accessible
       aria-label={formatSentence(parts)}
-      className="flex-row flex-wrap items-center gap-x-1 gap-y-px"
+      className="flex-row flex-wrap items-center gap-y-px"
+      style={{ columnGap: WORD_SPACING * PixelRatio.getFontScale() }}
     >
       {splitIntoWords(parts).map((word, index) => (
         <View key={index} className="max-w-full flex-row items-center">

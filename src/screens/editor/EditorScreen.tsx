@@ -31,7 +31,7 @@ export function EditorScreen({ route, navigation }: RouteProps<'Editor'>): JSX.E
     }, [runtime, storage, macroId]),
   );
 
-  if (loading.data && !loading.error) {
+  if (loading.data && !loading.error && !loading.isLoading) {
     const { store, environment } = loading.data;
     return (
       <EditorProvider key={store.getState().baseMacro.id} store={store}>
@@ -47,7 +47,7 @@ export function EditorScreen({ route, navigation }: RouteProps<'Editor'>): JSX.E
   }
   return (
     <Screen header={<Header title="" />}>
-      <AsyncContent state={loading}>
+      <AsyncContent state={loading.isLoading ? { ...loading, data: undefined } : loading}>
         {() => (
           <EmptyState
             icon="search-x"

@@ -53,8 +53,7 @@ export function MacroEditor({
   useEffect(() => {
     if (requestedStepId !== undefined) {
       navigation.setParams({ stepId: undefined });
-      commands.revealStep(requestedStepId);
-      void commands.editStep(requestedStepId);
+      void commands.editStep(requestedStepId).then(() => commands.revealStep(requestedStepId));
     }
   }, [requestedStepId, commands, navigation]);
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
 import type { StepListRow } from '../../../editor/list-rows';
@@ -9,8 +10,10 @@ export function useRowReveal(
   request: { stepId: string } | null,
 ): void {
   const handledRequestRef = useRef<typeof request>(null);
+  // A list under another screen has no size to scroll within.
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (!request || request === handledRequestRef.current) {
+    if (!isFocused || !request || request === handledRequestRef.current) {
       return;
     }
     // The list has laid out the new rows by the next frame.
@@ -27,5 +30,5 @@ export function useRowReveal(
       }
     });
     return () => cancelAnimationFrame(frameId);
-  }, [listRef, rows, request]);
+  }, [listRef, rows, request, isFocused]);
 }
