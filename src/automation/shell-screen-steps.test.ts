@@ -1,0 +1,68 @@
+import { enableAdb } from '../../test/support/shell-backends';
+import { buildStep, createTestRuntime } from '../../test/support/test-runtime';
+import { PlatformError } from '../platform/platform-error';
+import { AppControl } from './app-control';
+
+describe.each([
+  ['the resident server', true],
+  ['input and uiautomator', false],
+])('with accessibility switched on but not bound, ADB with %s', (_title, canStartUiServer) => {
+  let app;
+  let phone;
+
+  beforeAll(async () => {
+    app = await createTestRuntime();
+    phone = app.platform.simulatedPhone;
+    app.platform.simulatedShell.conditions.setState({ canStartUiServer });
+    app.platform.simulatedAccessibility.setState({ status: 'unbound' });
+    await enableAdb(app);
+  });
+
+  beforeEach(() => {
+    phone.reset();
+    phone.launchApp('com.example.signup');
+  });
+
+  test('runs the step', async () => {
+    const { run } = await app.runSteps([buildStep('tapText', { text: 'I accept the terms' })]);
+    expect(run).toMatchObject({ status: 'ok', backend: 'adb' });
+  });
+
+  test.each([
+    ['append', 'Ada Grüße Привет 😀'],
+    ['replace', 'Grüße Привет 😀'],
+  ])('can %s any Unicode text', async (mode, expected) => {
+    phone.state.setState({ values: { name: 'Ada ' } });
+    await app.runAction('setElementText', { element: 'Name', text: 'Grüße Привет 😀', mode });
+    expect(phone.state.getState().values.name).toBe(expected);
+  });
+
+  test('unlocks with the PIN', async () => {
+    phone.state.setState({ isOn: false, isLocked: true, pin: '4821' });
+    await app.runAction('unlockScreen', { pin: '4821' });
+    expect(phone.state.getState().isLocked).toBe(false);
+  });
+
+  test('tries a wrong PIN once', async () => {
+    phone.state.setState({ isLocked: true, pin: '4821' });
+    await expect(app.runAction('unlockScreen', { pin: '1111' })).rejects.toThrow('only once');
+    expect(phone.state.getState().pressedKeyCodes).toEqual([8, 8, 8, 8, 66]);
+  });
+
+  test('force stops an app', async () => {
+    await app.runAction('closeApp', { appIdentifier: 'Sign up' });
+    expect(app.platform.simulatedShell.commands.pop().command).toBe(
+      'am force-stop com.example.signup',
+    );
+  });
+});
+
+test('a start that Android blocks in the background goes through the shell', async () => {
+  const apps = { sendIntent: () => Promise.reject(new PlatformError('BACKGROUND_START_BLOCKED', '')) };
+  const runScript = jest.fn(async () => ({ stdout: '', stderr: '', exitCode: 0 }));
+  const control = new AppControl(apps, { isAvailable: async () => true, runScript });
+  await control.sendIntent({ target: 'activity', data: 'https://example.com/?a=1&b=$(id)' });
+  expect(runScript).toHaveBeenCalledWith(
+    "am start -d 'https://example.com/?a=1&b=$(id)' -f 268435456",
+  );
+});
