@@ -50,6 +50,7 @@ describe.each([
   });
 
   test('force stops an app', async () => {
+    app.platform.simulatedShell.addCommandHandler(({ command }) => command.startsWith('am ') ? {} : undefined);
     await app.runAction('closeApp', { appIdentifier: 'Sign up' });
     expect(app.platform.simulatedShell.commands.pop().command).toBe(
       'am force-stop com.example.signup',
@@ -58,11 +59,30 @@ describe.each([
 });
 
 test('a start that Android blocks in the background goes through the shell', async () => {
-  const apps = { sendIntent: () => Promise.reject(new PlatformError('BACKGROUND_START_BLOCKED', '')) };
+  const apps = {
+    sendIntent: () => Promise.reject(new PlatformError('BACKGROUND_START_BLOCKED', '')),
+  };
   const runScript = jest.fn(async () => ({ stdout: '', stderr: '', exitCode: 0 }));
   const control = new AppControl(apps, { isAvailable: async () => true, runScript });
   await control.sendIntent({ target: 'activity', data: 'https://example.com/?a=1&b=$(id)' });
   expect(runScript).toHaveBeenCalledWith(
     "am start -d 'https://example.com/?a=1&b=$(id)' -f 268435456",
   );
+});
+
+test('appending ignores a hint that a dump reports as the text', async () => {
+  const app = await createTestRuntime();
+  const { simulatedPhone: phone, simulatedShell, simulatedAccessibility } = app.platform;
+  simulatedShell.conditions.setState({ canStartUiServer: false });
+  simulatedAccessibility.setState({ status: 'off' });
+  await enableAdb(app);
+  const backend = app.runtime.shell.screenBackends.adb;
+  const readTree = backend.readTree.bind(backend);
+  jest.spyOn(backend, 'readTree').mockImplementation(async () => {
+    const tree = await readTree();
+    return { ...tree, nodes: tree.nodes.map((node) => ({ ...node, text: node.text || node.hint, hint: '' })) };
+  });
+  phone.launchApp('com.example.signup');
+  await app.runAction('setElementText', { element: 'Your name', text: 'Grüße 😀', mode: 'append' });
+  expect(phone.state.getState().values.name).toBe('Grüße 😀');
 });

@@ -21,7 +21,7 @@ export type AccessibilityStatus = 'bound' | 'unbound' | 'off';
 
 export interface AutomationStandIns extends AutomationPlatform {
   simulatedPhone: SimulatedPhone;
-  /** The status starts as `bound` when permissions are granted by default. */
+  /** Granting or denying all permissions also sets this status. */
   simulatedAccessibility: StoreApi<{ status: AccessibilityStatus }>;
   simulatedStopButton: { press(): void };
 }
@@ -30,10 +30,14 @@ function createAccessibilityStore({
   conditions,
   storage,
 }: StandInEnvironment): AutomationStandIns['simulatedAccessibility'] {
-  const isGranted = conditions.getState().defaultPermissionStatus === 'granted';
-  const store = createStore<{ status: AccessibilityStatus }>(() => ({
-    status: isGranted ? 'bound' : 'off',
-  }));
+  const getDefaultStatus = (): AccessibilityStatus =>
+    conditions.getState().defaultPermissionStatus === 'granted' ? 'bound' : 'off';
+  const store = createStore(() => ({ status: getDefaultStatus() }));
+  conditions.subscribe((current, previous) => {
+    if (current.defaultPermissionStatus !== previous.defaultPermissionStatus) {
+      store.setState({ status: getDefaultStatus() });
+    }
+  });
   void storage
     .getItem(STORAGE_KEY)
     .then((status) => status && store.setState({ status: status as AccessibilityStatus }));

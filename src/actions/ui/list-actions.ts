@@ -51,6 +51,7 @@ const tapAllElements = defineAction({
   async executeStep({ element, timeoutSeconds, intervalSeconds, maxTapCount }, { screen, clock }) {
     await screen.pollTree((tree) => findMatches(tree, element).nodes[0], timeoutSeconds);
     const tappedKeys = new Set<string>();
+    let firstMatchKind: string | undefined;
     let previousMatchCount = 0;
     let tapCount = 0;
     for (; tapCount < maxTapCount; tapCount++) {
@@ -58,7 +59,9 @@ const tapAllElements = defineAction({
       const tree = await readSettledTree(screen);
       const { nodes, isPartial, alternativeIndex } = findMatches(tree, element);
       // Once the real matches are used up, a fallback would be some other element.
-      if (tapCount > 0 && (isPartial || alternativeIndex > 0)) {
+      const matchKind = `${alternativeIndex} ${isPartial}`;
+      firstMatchKind ??= matchKind;
+      if (matchKind !== firstMatchKind) {
         break;
       }
       if (nodes.length < previousMatchCount) {

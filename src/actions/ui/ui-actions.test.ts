@@ -364,3 +364,30 @@ test('copyElementText puts the text on the clipboard', async () => {
   await runIn('clock', 'copyElementText', { element: { resourceId: 'time' } });
   expect(await app.platform.clipboard.readText()).toBe('09:41');
 });
+
+test.each([
+  ['expand', 1],
+  ['collapse', 0],
+])('setExpandedState asked to %s a collapsed section taps %i times', async (state, tapCount) => {
+  phone.treeSource = () => createFixedTree([{ text: 'Advanced', isExpanded: false }]);
+  await app.runAction('setExpandedState', { element: 'Advanced', state });
+  expect(phone.state.getState().gestures).toHaveLength(tapCount);
+});
+
+test('tapAllElements taps each element of a list that shrinks', async () => {
+  const buttons = [0, 200, 400].map((top) => ({ text: 'Delete', bounds: createRectangle(0, top, 200, top + 100) }));
+  phone.treeSource = () => createFixedTree(buttons.slice(0, 3 - phone.state.getState().gestures.length));
+  expect(await app.runAction('tapAllElements', { element: 'Delete' })).toBe(3);
+});
+
+test('getFocusedElement describes the field with the cursor', async () => {
+  await runIn('signup', 'focusElement', { element: 'Email' });
+  expect(await app.runAction('getFocusedElement')).toMatchObject({ hint: 'you@example.com' });
+});
+
+test('waitForScreenChange ends at the first different screen', async () => {
+  const texts = ['Loading', 'Loading', 'Done', 'Later'];
+  phone.treeSource = () => createFixedTree([{ text: texts.shift() }]);
+  await app.runAction('waitForScreenChange');
+  expect(texts).toEqual(['Later']);
+});
