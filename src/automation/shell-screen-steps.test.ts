@@ -50,7 +50,9 @@ describe.each([
   });
 
   test('force stops an app', async () => {
-    app.platform.simulatedShell.addCommandHandler(({ command }) => command.startsWith('am ') ? {} : undefined);
+    app.platform.simulatedShell.addCommandHandler(({ command }) =>
+      command.startsWith('am ') ? {} : undefined,
+    );
     await app.runAction('closeApp', { appIdentifier: 'Sign up' });
     expect(app.platform.simulatedShell.commands.pop().command).toBe(
       'am force-stop com.example.signup',
@@ -80,7 +82,10 @@ test('appending ignores a hint that a dump reports as the text', async () => {
   const readTree = backend.readTree.bind(backend);
   jest.spyOn(backend, 'readTree').mockImplementation(async () => {
     const tree = await readTree();
-    return { ...tree, nodes: tree.nodes.map((node) => ({ ...node, text: node.text || node.hint, hint: '' })) };
+    return {
+      ...tree,
+      nodes: tree.nodes.map((node) => ({ ...node, text: node.text || node.hint, hint: '' })),
+    };
   });
   phone.launchApp('com.example.signup');
   await app.runAction('setElementText', { element: 'Your name', text: 'Grüße 😀', mode: 'append' });

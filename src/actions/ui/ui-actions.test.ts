@@ -375,8 +375,12 @@ test.each([
 });
 
 test('tapAllElements taps each element of a list that shrinks', async () => {
-  const buttons = [0, 200, 400].map((top) => ({ text: 'Delete', bounds: createRectangle(0, top, 200, top + 100) }));
-  phone.treeSource = () => createFixedTree(buttons.slice(0, 3 - phone.state.getState().gestures.length));
+  const buttons = [0, 200, 400].map((top) => ({
+    text: 'Delete',
+    bounds: createRectangle(0, top, 200, top + 100),
+  }));
+  phone.treeSource = () =>
+    createFixedTree(buttons.slice(0, 3 - phone.state.getState().gestures.length));
   expect(await app.runAction('tapAllElements', { element: 'Delete' })).toBe(3);
 });
 
