@@ -75,9 +75,23 @@ export function createShellStandIns(
     ...createSystemPrograms(system),
     ...createScreenPrograms(phone, () => simulatedDevice.state.getState().clipboardText),
   };
+  // The simulated phone's fields paste from the device's clipboard.
+  simulatedDevice.state.subscribe(({ clipboardText }, previous) => {
+    if (clipboardText !== previous.clipboardText) {
+      phone.state.setState({ clipboard: clipboardText });
+    }
+  });
   const commands: ShellStandIns['simulatedShell']['commands'] = [];
   const handlers: CommandHandler[] = [
     ({ command }) => executeDeviceCommand(simulatedDevice, command),
+    ({ command }) => {
+      const packageName = /^am force-stop (\S+)$/.exec(command)?.[1];
+      if (packageName === undefined) {
+        return undefined;
+      }
+      phone.closeApp(packageName);
+      return {};
+    },
   ];
   handleDumpCommand(() => {
     const tree = phone.readTree();
