@@ -13,7 +13,7 @@ import type { RouteProps } from '../../navigation/route-types';
 import { createViewStore, EditorContext } from './editor-context';
 import { MacroEditor } from './MacroEditor';
 import { ProblemsProvider } from './ProblemsProvider';
-import { useStepCommands } from './useStepCommands';
+import { useStepCommands } from './step-commands';
 
 export function EditorScreen({ route, navigation }: RouteProps<'Editor'>): JSX.Element {
   const runtime = useRuntime();

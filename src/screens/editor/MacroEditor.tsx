@@ -18,7 +18,7 @@ import { MacroDetailsSheet } from './MacroDetailsSheet';
 import { RunProgress } from './RunProgress';
 import { SelectionHeader, SelectionToolbar } from './SelectionBars';
 import { StepSheets } from './StepSheets';
-import { useDraftBackup } from './useDraftBackup';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import { useMacroSaving } from './useMacroSaving';
 
 const VIEW_NAMES = ['steps', 'canvas'] as const;
@@ -48,7 +48,6 @@ export function MacroEditor({
   );
   const isSelecting = useViewState((state) => state.selectedIds !== null);
   const { saveMacro, resolveNaming } = useMacroSaving(storage, initialEnvironment);
-  useDraftBackup(storage);
 
   useEffect(() => {
     if (requestedStepId !== undefined) {
@@ -96,6 +95,7 @@ export function MacroEditor({
         )}
       </View>
       {viewName === 'canvas' && !isSelecting ? <CanvasView /> : <StepList />}
+      <UnsavedChangesGuard storage={storage} />
       <StepSheets storage={storage} />
       {(isEditingDetails || resolveNaming) && (
         <MacroDetailsSheet

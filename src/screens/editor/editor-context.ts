@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { EditorState, EditorStore } from '../../editor/editor-store';
-import type { StepCommands } from './useStepCommands';
+import type { StepCommands } from './step-commands';
 
 /** What the editor shows, apart from the document. Undo leaves it alone. */
 export interface ViewState {

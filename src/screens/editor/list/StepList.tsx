@@ -18,6 +18,8 @@ import { useRowReveal } from './useRowReveal';
 import { useStepDrag, type StepDrag } from './useStepDrag';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 88 };
+/** Each edit visits every mounted row, so fewer are kept off screen than by default. */
+const DRAW_DISTANCE = 120;
 const NO_POSITION_KEEPING = { disabled: true };
 
 export function StepList(): JSX.Element {
@@ -65,6 +67,7 @@ export function StepList(): JSX.Element {
           />
         )}
         ListHeaderComponent={isSelecting ? null : ListHeader}
+        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={CONTENT_STYLE}
         maintainVisibleContentPosition={NO_POSITION_KEEPING}
       />

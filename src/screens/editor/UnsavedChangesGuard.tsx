@@ -13,8 +13,11 @@ import { useEditor, useEditorState, useViewState } from './editor-context';
 
 const DRAFT_DELAY_MS = 300;
 
-/** Keeps unsaved changes in a draft, and asks before leaving the screen discards them. */
-export function useDraftBackup(storage: EditorStorage): void {
+/**
+ * Keeps unsaved changes in a draft, and asks before leaving the screen discards them. It is a
+ * component rather than a hook so that its subscriptions do not render the whole editor again.
+ */
+export function UnsavedChangesGuard({ storage }: { storage: EditorStorage }): null {
   const { store, viewStore } = useEditor();
   const translate = useTranslate();
   const navigation = useAppNavigation();
@@ -64,4 +67,5 @@ export function useDraftBackup(storage: EditorStorage): void {
       navigation.dispatch(data.action);
     }
   });
+  return null;
 }
