@@ -6,7 +6,10 @@ import { applyDefaults } from './param-definition';
 
 const PLACEHOLDER_PATTERN = /\{(\w+)\}/;
 
-export function getParamLabel(action: ActionDefinition, paramName: string): string {
+/** An action or a trigger. */
+type Describable = Pick<ActionDefinition, 'params' | 'getTexts' | 'getSentenceVariant' | 'output'>;
+
+export function getParamLabel(action: Describable, paramName: string): string {
   const labelKey = action.params[paramName]?.labelKey;
   return action.getTexts().params?.[paramName] ?? (labelKey ? translate(labelKey) : paramName);
 }
@@ -14,7 +17,7 @@ export function getParamLabel(action: ActionDefinition, paramName: string): stri
 /** Replaces each `{paramName}` of pattern with the description of that parameter's value. */
 export function fillSentence(
   pattern: string,
-  action: ActionDefinition,
+  action: Describable,
   completeParams: StepParams,
 ): SentencePart[] {
   return pattern.split(PLACEHOLDER_PATTERN).flatMap((text, index): SentencePart[] => {
@@ -34,7 +37,7 @@ export function fillSentence(
 
 /** Describes a step as the sentence that the editor and the log show. */
 export function describeStep(
-  action: ActionDefinition | undefined,
+  action: Describable | undefined,
   step: { actionType: string; params: StepParams },
 ): SentencePart[] {
   if (!action) {
