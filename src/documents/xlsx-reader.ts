@@ -50,8 +50,7 @@ function readCell(cell: CellObject, isDate1904: boolean): Value {
     : normalizeNumber(cell.v);
 }
 
-export function readSheetGrid(bytes: Uint8Array, options: SheetOptions): Grid {
-  const workbook = parseWorkbook(bytes, { sheetStubs: true });
+function readWorkbookGrid(workbook: WorkBook, options: SheetOptions): Grid {
   const { SheetNames: names, Workbook: properties } = workbook;
   const name = names.find((candidate, index) =>
     options.sheetName
@@ -82,6 +81,35 @@ export function readSheetGrid(bytes: Uint8Array, options: SheetOptions): Grid {
   );
 }
 
+export function readSheetGrid(bytes: Uint8Array, options: SheetOptions): Grid {
+  return readWorkbookGrid(parseWorkbook(bytes, { sheetStubs: true }), options);
+}
+
+/** A first sheet of one column in front of a wider one is probably a cover, so the user must choose. */
+function assertNoCoverSheet({ SheetNames, Sheets, Workbook: properties }: WorkBook): void {
+  const [firstName, ...otherNames] = SheetNames.filter(
+    (_name, index) => !properties?.Sheets?.[index]?.Hidden,
+  );
+  const hasSeveralColumns = (name: string): boolean =>
+    (Sheets[name]?.['!data'] ?? []).some(
+      (cells) => cells.filter((cell) => cell.v !== undefined).length > 1,
+    );
+  if (
+    firstName !== undefined &&
+    !hasSeveralColumns(firstName) &&
+    otherNames.some(hasSeveralColumns)
+  ) {
+    throw new UserError('dataError.coverSheet', {
+      name: firstName,
+      sheets: [firstName, ...otherNames].join(', '),
+    });
+  }
+}
+
 export function readSheetTable(bytes: Uint8Array, options: SheetOptions): Table {
-  return convertGridToTable(readSheetGrid(bytes, options), options);
+  const workbook = parseWorkbook(bytes, { sheetStubs: true });
+  if (!options.sheetName) {
+    assertNoCoverSheet(workbook);
+  }
+  return convertGridToTable(readWorkbookGrid(workbook, options), options);
 }

@@ -17,6 +17,11 @@ export const HEADER_PARAMS = {
       isVisible: ({ hasHeader }) => hasHeader !== false,
     }),
   ),
+  keepsSummaryRows: defineBooleanParam({
+    isAdvanced: true,
+    labelKey: 'csv.keepsSummaryRows',
+    isVisible: ({ hasHeader }) => hasHeader !== false,
+  }),
 };
 
 /** Spread into an action's params. The resolved values are CsvReadOptions. */

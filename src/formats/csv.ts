@@ -25,6 +25,7 @@ export interface CsvReadOptions {
   delimiter?: CsvDelimiter | 'auto';
   hasHeader?: boolean;
   headerRowNumber?: number;
+  keepsSummaryRows?: boolean;
   /** The decimal separator of number columns. `text` converts nothing. */
   numberFormat?: 'auto' | 'point' | 'comma' | 'text';
   isTrimmed?: boolean;
@@ -109,14 +110,25 @@ export async function parseCsv(
   options: CsvReadOptions = {},
   yieldControl: () => Promise<void> = () => Promise.resolve(),
 ): Promise<Table> {
-  const { hasHeader, headerRowNumber, numberFormat = 'auto', isTrimmed = true } = options;
+  const {
+    hasHeader,
+    headerRowNumber,
+    keepsSummaryRows = false,
+    numberFormat = 'auto',
+    isTrimmed = true,
+  } = options;
   const { grid, delimiter } = await parseCsvGrid(source, options.delimiter);
   await yieldControl();
   const cleanGrid = grid.map((cells) =>
     cells.map((cell) => unescapeFormula(isTrimmed ? cell.trim() : cell)),
   );
   await yieldControl();
-  const table = convertGridToTable(cleanGrid, { hasHeader, headerRowNumber, isWidthChecked: true });
+  const table = convertGridToTable(cleanGrid, {
+    hasHeader,
+    headerRowNumber,
+    keepsSummaryRows,
+    isWidthChecked: true,
+  });
   if (numberFormat !== 'text') {
     await convertNumberColumns(table, {
       separator: ({ auto: undefined, point: '.', comma: ',' } as const)[numberFormat],

@@ -3,6 +3,7 @@ import { UserError } from '../i18n/user-error';
 import { convertToText } from '../macro/values/conversion';
 import { createTable, getColumnNames, type Table } from '../macro/values/table';
 import { getField, setField, type Value, type ValueObject } from '../macro/values/value';
+import { removeSummaryRows, startsWithSecondHeader } from './summary-rows';
 
 /** Rows of cells, as a spreadsheet or a CSV file holds them. Rows may be short or sparse. */
 export type Grid = (Value | undefined)[][];
@@ -14,6 +15,8 @@ export interface GridOptions {
   headerRowNumber?: number;
   /** Rejects a row with filled cells past the header row, which in CSV means a missing quote. */
   isWidthChecked?: boolean;
+  /** When false, rows of units and totals are dropped and a header of two rows is refused. */
+  keepsSummaryRows?: boolean;
 }
 
 const SAMPLE_ROW_COUNT = 50;
@@ -92,7 +95,12 @@ export function createUniqueColumnNames(headerCells: Grid[number]): string[] {
 
 /** Drops title rows, empty rows, and columns with neither a name nor a value. A missing cell is ''. */
 export function convertGridToTable(grid: Grid, options: GridOptions = {}): Table {
-  const { hasHeader = true, headerRowNumber, isWidthChecked = false } = options;
+  const {
+    hasHeader = true,
+    headerRowNumber,
+    isWidthChecked = false,
+    keepsSummaryRows = true,
+  } = options;
   if (hasHeader && headerRowNumber !== undefined && headerRowNumber > grid.length) {
     throw new UserError('dataError.noHeaderRow', { rowNumber: headerRowNumber });
   }
@@ -117,10 +125,21 @@ export function convertGridToTable(grid: Grid, options: GridOptions = {}): Table
       dataRows.push(cells);
     }
   }
+  const isLayoutChecked = hasHeader && !keepsSummaryRows;
+  if (
+    isLayoutChecked &&
+    headerRowNumber === undefined &&
+    startsWithSecondHeader(headerCells, dataRows)
+  ) {
+    throw new UserError('dataError.twoHeaderRows', {
+      first: headerIndex + 1,
+      second: headerIndex + 2,
+    });
+  }
   const columns = createUniqueColumnNames(usedColumns.map((_isUsed, index) => headerCells[index]))
     .map((name, index) => ({ name, index }))
     .filter(({ index }) => usedColumns[index]);
-  const rows = dataRows.map((cells) => {
+  const rows = (isLayoutChecked ? removeSummaryRows(dataRows) : dataRows).map((cells) => {
     const row: ValueObject = {};
     for (let position = 0; position < columns.length; position++) {
       const { name, index } = columns[position]!;
