@@ -11,13 +11,13 @@ const TITLE_KEYS = {
 } as const;
 
 function showRunBanner({ id, mode, status, cause, message }: Run, macroName: string): void {
-  // The debugger shows its own result, and a frequent trigger must not keep covering the header.
-  if (mode === 'debug' || !(status === 'failed' || (status === 'ok' && cause === 'manual'))) {
+  // A frequent trigger must not keep covering the header.
+  if (!(status === 'failed' || (status === 'ok' && cause === 'manual'))) {
     return;
   }
   showBanner({
     tone: status === 'ok' ? 'success' : 'danger',
-    title: translate(TITLE_KEYS[mode][status], { name: macroName }),
+    title: translate(TITLE_KEYS[mode === 'dry' ? 'dry' : 'real'][status], { name: macroName }),
     message: status === 'ok' ? translate('banner.openLog') : message,
     onPress: () => navigationRef.navigate('RunDetail', { runId: id }),
   });
@@ -28,8 +28,9 @@ export function useRunBanners(): void {
   const { runs, platform } = useRuntime();
   useEffect(
     () =>
-      runs.subscribeToRunEnd(({ run }, { macro, isTransient }) => {
-        if (!isTransient && platform.appLifecycle.isInForeground()) {
+      runs.subscribeToRunEnd(({ run }, { macro, isTransient, isDebug }) => {
+        // A step test and the debugger show their own results.
+        if (!isTransient && !isDebug && platform.appLifecycle.isInForeground()) {
           showRunBanner(run, macro.name);
         }
       }),
