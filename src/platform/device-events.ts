@@ -1,5 +1,6 @@
 import type { Unsubscribe } from './core';
 import type { ActiveNotification } from './device-notifications';
+import type { LocationFix } from './device-status';
 
 export type NetworkState = {
   /** The transport of the default network. */
@@ -29,6 +30,9 @@ export type HeadphoneState = { type: 'none' | 'wired' | 'bluetooth'; name: strin
 
 export type BluetoothEvent = { name: string; address: string; isConnected: boolean };
 
+/** Exactly one field is set: a launcher shortcut has its trigger's id, a tile its number. */
+export type ShortcutEvent = { triggerId: string | null; tileNumber: number | null };
+
 /** Sources that report their whole state: once when they are enabled, and then on each change. */
 export interface DeviceStates {
   network: NetworkState;
@@ -41,6 +45,13 @@ export interface DeviceEventPayloads extends DeviceStates {
   /** A notification was posted or updated. */
   notification: ActiveNotification;
   bluetooth: BluetoothEvent;
+  /** Another app came to the front, according to the usage statistics. */
+  foregroundApp: { packageName: string; appName: string };
+  location: LocationFix;
+  boot: Record<string, never>;
+  /** `restore`: Android cleared the alarms, or the time or the time zone changed. */
+  wakeup: { reason: 'alarm' | 'restore' };
+  shortcut: ShortcutEvent;
 }
 
 export type DeviceEventSource = keyof DeviceEventPayloads;
