@@ -26,9 +26,18 @@ export function createEmptyTriggerSet(): TriggerSet {
   return { activeTriggers: new Map(), invalidTriggers: [], globalNames: new Set() };
 }
 
-export async function loadTriggerSet({ macroRepository, triggerRepository, globals }: CoreServices): Promise<TriggerSet> {
-  const [summaries, triggers] = await Promise.all([macroRepository.listSummaries(), triggerRepository.listTriggers()]);
-  const macroNames = new Map(summaries.filter(({ enabled }) => enabled).map(({ id, name }) => [id, name]));
+export async function loadTriggerSet({
+  macroRepository,
+  triggerRepository,
+  globals,
+}: CoreServices): Promise<TriggerSet> {
+  const [summaries, triggers] = await Promise.all([
+    macroRepository.listSummaries(),
+    triggerRepository.listTriggers(),
+  ]);
+  const macroNames = new Map(
+    summaries.filter(({ enabled }) => enabled).map(({ id, name }) => [id, name]),
+  );
   const triggerSet = createEmptyTriggerSet();
   let isCompiling = true;
   const scope = {

@@ -1,5 +1,9 @@
 import type { Scope } from '../engine/expressions/scope';
-import { applyDefaults, getEffectiveValue, type ParamDefinitions } from '../engine/param-definition';
+import {
+  applyDefaults,
+  getEffectiveValue,
+  type ParamDefinitions,
+} from '../engine/param-definition';
 import { UserError } from '../i18n/user-error';
 import type { StepParams, Trigger } from '../macro/macro';
 import { CONSTRAINT_PARAMS, type Constraints } from './trigger-constraints';
@@ -17,7 +21,11 @@ export interface CompiledTrigger {
   paramsKey: string;
 }
 
-function resolveParams(definitions: ParamDefinitions, completeConfig: StepParams, scope: Scope): Record<string, unknown> {
+function resolveParams(
+  definitions: ParamDefinitions,
+  completeConfig: StepParams,
+  scope: Scope,
+): Record<string, unknown> {
   return Object.fromEntries(
     Object.entries(definitions).map(([name, param]) => {
       const stored = getEffectiveValue(name, param, completeConfig);
@@ -42,7 +50,9 @@ export function compileTrigger(trigger: Trigger, globals: Scope): CompiledTrigge
   const completeConfig = applyDefaults(definition.configParams, trigger.config);
   const params = resolveParams(definition.params, completeConfig, globals);
   // A date parameter resolves to a function of the time zone.
-  const paramsKey = JSON.stringify(params, (_name, value) => (typeof value === 'function' ? value('UTC') : value));
+  const paramsKey = JSON.stringify(params, (_name, value) =>
+    typeof value === 'function' ? value('UTC') : value,
+  );
   return {
     trigger,
     definition,

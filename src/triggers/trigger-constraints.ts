@@ -2,8 +2,16 @@ import { TZDate } from '@date-fns/tz';
 import type { ResolvedParams } from '../actions/define-action';
 import { isWithinTimeRange } from '../actions/logic/condition-actions';
 import {
-  defineBooleanParam, defineChoiceParam, defineConditionsParam, defineDurationParam, defineMatchModeParam,
-  defineTextParam, defineTimeOfDayParam, defineWeekdaysParam, makeOptional, WEEKDAYS,
+  defineBooleanParam,
+  defineChoiceParam,
+  defineConditionsParam,
+  defineDurationParam,
+  defineMatchModeParam,
+  defineTextParam,
+  defineTimeOfDayParam,
+  defineWeekdaysParam,
+  makeOptional,
+  WEEKDAYS,
 } from '../actions/params';
 import type { DeviceEventHub } from '../device/device-event-hub';
 import { translate } from '../i18n/i18n';
@@ -13,21 +21,52 @@ import type { Clock } from '../platform/core';
 /** The "only if" conditions. With their defaults, all of them pass. */
 export const CONDITION_PARAMS = {
   hasTimeRange: defineBooleanParam({ labelKey: 'triggers.only.timeRange' }),
-  onlyStartTime: defineTimeOfDayParam({ labelKey: 'triggers.only.startTime', defaultValue: '09:00', isVisible: ({ hasTimeRange }) => hasTimeRange === true }),
-  onlyEndTime: defineTimeOfDayParam({ labelKey: 'triggers.only.endTime', defaultValue: '17:00', isVisible: ({ hasTimeRange }) => hasTimeRange === true }),
+  onlyStartTime: defineTimeOfDayParam({
+    labelKey: 'triggers.only.startTime',
+    defaultValue: '09:00',
+    isVisible: ({ hasTimeRange }) => hasTimeRange === true,
+  }),
+  onlyEndTime: defineTimeOfDayParam({
+    labelKey: 'triggers.only.endTime',
+    defaultValue: '17:00',
+    isVisible: ({ hasTimeRange }) => hasTimeRange === true,
+  }),
   onlyDays: defineWeekdaysParam({ labelKey: 'triggers.only.days', defaultValue: [] }),
-  onlyPower: defineChoiceParam({ options: ['any', 'charging', 'battery'], labelKey: 'triggers.only.power', optionKeyPrefix: 'triggers.only.power' }),
-  onlyWifi: defineChoiceParam({ options: ['any', 'connected', 'disconnected'], labelKey: 'triggers.only.wifi', optionKeyPrefix: 'triggers.only.wifi' }),
-  onlySsid: makeOptional(defineTextParam({ labelKey: 'triggers.only.ssid', isVisible: ({ onlyWifi }) => onlyWifi !== 'any' })),
-  onlyScreen: defineChoiceParam({ options: ['any', 'on', 'off', 'unlocked'], labelKey: 'triggers.only.screen', optionKeyPrefix: 'triggers.only.screen' }),
+  onlyPower: defineChoiceParam({
+    options: ['any', 'charging', 'battery'],
+    labelKey: 'triggers.only.power',
+    optionKeyPrefix: 'triggers.only.power',
+  }),
+  onlyWifi: defineChoiceParam({
+    options: ['any', 'connected', 'disconnected'],
+    labelKey: 'triggers.only.wifi',
+    optionKeyPrefix: 'triggers.only.wifi',
+  }),
+  onlySsid: makeOptional(
+    defineTextParam({
+      labelKey: 'triggers.only.ssid',
+      isVisible: ({ onlyWifi }) => onlyWifi !== 'any',
+    }),
+  ),
+  onlyScreen: defineChoiceParam({
+    options: ['any', 'on', 'off', 'unlocked'],
+    labelKey: 'triggers.only.screen',
+    optionKeyPrefix: 'triggers.only.screen',
+  }),
   hasConditions: defineBooleanParam({ labelKey: 'triggers.only.hasConditions' }),
-  conditions: makeOptional(defineConditionsParam({ isVisible: ({ hasConditions }) => hasConditions === true })),
+  conditions: makeOptional(
+    defineConditionsParam({ isVisible: ({ hasConditions }) => hasConditions === true }),
+  ),
   matchMode: defineMatchModeParam(),
 };
 
 export const TIMING_PARAMS = {
   cooldownSeconds: makeOptional(defineDurationParam({ labelKey: 'triggers.cooldown' })),
-  deferUntil: defineChoiceParam({ options: ['none', 'unlocked', 'online', 'unlockedAndOnline'], labelKey: 'triggers.deferUntil', optionKeyPrefix: 'triggers.deferUntil' }),
+  deferUntil: defineChoiceParam({
+    options: ['none', 'unlocked', 'online', 'unlockedAndOnline'],
+    labelKey: 'triggers.deferUntil',
+    optionKeyPrefix: 'triggers.deferUntil',
+  }),
 };
 
 export const CONSTRAINT_PARAMS = { ...CONDITION_PARAMS, ...TIMING_PARAMS };
@@ -35,7 +74,10 @@ export type Constraints = ResolvedParams<typeof CONSTRAINT_PARAMS>;
 
 type StateReader = Pick<DeviceEventHub, 'getState'>;
 
-function findTimeFailure({ hasTimeRange, onlyStartTime, onlyEndTime, onlyDays }: Constraints, clock: Clock): string | null {
+function findTimeFailure(
+  { hasTimeRange, onlyStartTime, onlyEndTime, onlyDays }: Constraints,
+  clock: Clock,
+): string | null {
   if (!hasTimeRange && onlyDays.length === 0) {
     return null;
   }
@@ -44,14 +86,21 @@ function findTimeFailure({ hasTimeRange, onlyStartTime, onlyEndTime, onlyDays }:
     return translate('triggers.skip.day');
   }
   const time = { hour: now.getHours(), minute: now.getMinutes() };
-  return hasTimeRange && !isWithinTimeRange(time, onlyStartTime, onlyEndTime) ? translate('triggers.skip.time') : null;
+  return hasTimeRange && !isWithinTimeRange(time, onlyStartTime, onlyEndTime)
+    ? translate('triggers.skip.time')
+    : null;
 }
 
-async function findStateFailure({ onlyPower, onlyWifi, onlySsid, onlyScreen }: Constraints, device: StateReader): Promise<string | null> {
+async function findStateFailure(
+  { onlyPower, onlyWifi, onlySsid, onlyScreen }: Constraints,
+  device: StateReader,
+): Promise<string | null> {
   if (onlyPower !== 'any') {
     const { powerSource } = await device.getState('battery');
     if ((powerSource !== 'none') !== (onlyPower === 'charging')) {
-      return translate('triggers.skip.power', { state: translate(`triggers.only.power.${onlyPower}`) });
+      return translate('triggers.skip.power', {
+        state: translate(`triggers.only.power.${onlyPower}`),
+      });
     }
   }
   if (onlyWifi !== 'any') {
@@ -66,14 +115,21 @@ async function findStateFailure({ onlyPower, onlyWifi, onlySsid, onlyScreen }: C
   if (onlyScreen !== 'any') {
     const { isOn, isLocked } = await device.getState('screen');
     if (!{ on: isOn, off: !isOn, unlocked: isOn && !isLocked }[onlyScreen]) {
-      return translate('triggers.skip.screen', { state: translate(`triggers.only.screen.${onlyScreen}`) });
+      return translate('triggers.skip.screen', {
+        state: translate(`triggers.only.screen.${onlyScreen}`),
+      });
     }
   }
   return null;
 }
 
 /** Returns the user's message for the first condition that fails, or null when all pass. */
-export async function findConditionFailure(constraints: Constraints, triggerData: ValueObject, clock: Clock, device: StateReader): Promise<string | null> {
+export async function findConditionFailure(
+  constraints: Constraints,
+  triggerData: ValueObject,
+  clock: Clock,
+  device: StateReader,
+): Promise<string | null> {
   const { conditions, matchMode } = constraints;
   if (conditions && !conditions(matchMode, { trigger: triggerData })) {
     return translate('triggers.skip.conditions');
@@ -82,12 +138,22 @@ export async function findConditionFailure(constraints: Constraints, triggerData
 }
 
 /** The state sources that deferUntil waits on. */
-export function listDeferralSources(deferUntil: Constraints['deferUntil']): ('screen' | 'network')[] {
-  const sources = { none: [], unlocked: ['screen'], online: ['network'], unlockedAndOnline: ['screen', 'network'] } as const;
+export function listDeferralSources(
+  deferUntil: Constraints['deferUntil'],
+): ('screen' | 'network')[] {
+  const sources = {
+    none: [],
+    unlocked: ['screen'],
+    online: ['network'],
+    unlockedAndOnline: ['screen', 'network'],
+  } as const;
   return [...sources[deferUntil]];
 }
 
-export async function isReadyToRun(deferUntil: Constraints['deferUntil'], device: StateReader): Promise<boolean> {
+export async function isReadyToRun(
+  deferUntil: Constraints['deferUntil'],
+  device: StateReader,
+): Promise<boolean> {
   const sources = listDeferralSources(deferUntil);
   const screen = sources.includes('screen') ? await device.getState('screen') : null;
   const network = sources.includes('network') ? await device.getState('network') : null;

@@ -38,7 +38,10 @@ export interface MatchContext<Payload> {
   detectRisingEdge(isInside: boolean | null): boolean;
 }
 
-export type EventMatcher<Payload = never> = (payload: Payload, context: MatchContext<Payload>) => Firing | null;
+export type EventMatcher<Payload = never> = (
+  payload: Payload,
+  context: MatchContext<Payload>,
+) => Firing | null;
 
 interface TriggerTraits {
   type: TriggerType;
@@ -68,16 +71,20 @@ export interface TriggerDefinition extends TriggerTraits {
   createMatcher?(params: Record<string, unknown>): EventMatcher;
 }
 
-interface TriggerSpecification<Params extends ParamDefinitions, Source extends DeviceEventSource> extends TriggerTraits {
+interface TriggerSpecification<
+  Params extends ParamDefinitions,
+  Source extends DeviceEventSource,
+> extends TriggerTraits {
   params: Params;
   source?: Source;
   createMatcher?(params: ResolvedParams<Params>): EventMatcher<DeviceEventPayloads[Source]>;
 }
 
 /** One definition gives the picker entry, the form, the summary, the variables and the matching. */
-export function defineTrigger<Params extends ParamDefinitions, Source extends DeviceEventSource = never>(
-  specification: TriggerSpecification<Params, Source>,
-): TriggerDefinition {
+export function defineTrigger<
+  Params extends ParamDefinitions,
+  Source extends DeviceEventSource = never,
+>(specification: TriggerSpecification<Params, Source>): TriggerDefinition {
   return {
     ...specification,
     configParams: { ...specification.params, ...CONSTRAINT_PARAMS },

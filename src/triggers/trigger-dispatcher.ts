@@ -19,7 +19,8 @@ export const MAX_STARTS_PER_MINUTE = 60;
 /** Keeps a burst from flooding the log. Further refusals are only counted. */
 export const MAX_LOGGED_REFUSALS_PER_MINUTE = 20;
 
-export type RefusalReason = 'paused' | 'inactive' | 'conditions' | 'cooldown' | 'missed' | 'rateLimit' | 'queueFull';
+export type RefusalReason =
+  'paused' | 'inactive' | 'conditions' | 'cooldown' | 'missed' | 'rateLimit' | 'queueFull';
 
 /** message is written for the user. */
 export type FireOutcome =
@@ -30,7 +31,11 @@ export type FireOutcome =
 type Refusal = Extract<FireOutcome, { reason: RefusalReason }>;
 
 export function createRefusal(reason: RefusalReason, message: string): Refusal {
-  return { status: reason === 'rateLimit' || reason === 'queueFull' ? 'dropped' : 'skipped', reason, message };
+  return {
+    status: reason === 'rateLimit' || reason === 'queueFull' ? 'dropped' : 'skipped',
+    reason,
+    message,
+  };
 }
 
 /** Takes a firing through conditions, cooldown, rate limit and deferral. Notifies when deferred firings change. */
@@ -51,16 +56,28 @@ export class TriggerDispatcher extends ChangeNotifier {
   async fireTrigger(active: ActiveTrigger, bareFiring: Firing): Promise<FireOutcome> {
     const firing = this.addCommonFields(active, bareFiring);
     const { deferUntil } = active.constraints;
-    const refusal = (await this.checkConditions(active, firing)) ?? this.admitFiring(active, firing);
+    const refusal =
+      (await this.checkConditions(active, firing)) ?? this.admitFiring(active, firing);
     if (refusal) {
       return this.refuseFiring(active, firing, refusal);
     }
-    return (await isReadyToRun(deferUntil, this.device)) ? this.startRun(active, firing) : this.deferFiring(active, firing);
+    return (await isReadyToRun(deferUntil, this.device))
+      ? this.startRun(active, firing)
+      : this.deferFiring(active, firing);
   }
 
   /** Logs a firing that does not run. */
-  async refuseFiring(active: ActiveTrigger, firing: Firing, refusal: Refusal): Promise<FireOutcome> {
-    if (this.loggedRefusals.tryAcquire(`${active.trigger.id}:${refusal.reason}`, MAX_LOGGED_REFUSALS_PER_MINUTE)) {
+  async refuseFiring(
+    active: ActiveTrigger,
+    firing: Firing,
+    refusal: Refusal,
+  ): Promise<FireOutcome> {
+    if (
+      this.loggedRefusals.tryAcquire(
+        `${active.trigger.id}:${refusal.reason}`,
+        MAX_LOGGED_REFUSALS_PER_MINUTE,
+      )
+    ) {
       const request = await this.createRequest(active, this.addCommonFields(active, firing));
       if (request) {
         await this.core.runs.logSkippedRun(request, refusal.message);
@@ -81,7 +98,13 @@ export class TriggerDispatcher extends ChangeNotifier {
     await this.states.updateState(active, { deferredFirings: [] });
     for (const { firedEpochMs, ...firing } of deferredFirings) {
       const duration = formatDuration(this.core.platform.clock.getEpochMs() - firedEpochMs);
-      await this.startRun(active, { ...firing, causeDetail: translate('triggers.log.wasDeferred', { detail: firing.causeDetail, duration }) });
+      await this.startRun(active, {
+        ...firing,
+        causeDetail: translate('triggers.log.wasDeferred', {
+          detail: firing.causeDetail,
+          duration,
+        }),
+      });
     }
     this.notifyListeners();
   }
@@ -92,8 +115,16 @@ export class TriggerDispatcher extends ChangeNotifier {
     return { ...firing, triggerData: { ...firing.triggerData, type: trigger.type, time } };
   }
 
-  private async checkConditions({ constraints }: ActiveTrigger, { triggerData }: Firing): Promise<Refusal | null> {
-    const message = await findConditionFailure(constraints, triggerData, this.core.platform.clock, this.device).catch((error: unknown) =>
+  private async checkConditions(
+    { constraints }: ActiveTrigger,
+    { triggerData }: Firing,
+  ): Promise<Refusal | null> {
+    const message = await findConditionFailure(
+      constraints,
+      triggerData,
+      this.core.platform.clock,
+      this.device,
+    ).catch((error: unknown) =>
       translate('triggers.skip.conditionError', { message: getErrorMessage(error) }),
     );
     return message === null ? null : createRefusal('conditions', message);
@@ -104,17 +135,26 @@ export class TriggerDispatcher extends ChangeNotifier {
     const nowMs = this.core.platform.clock.getEpochMs();
     const cooldownMs = (active.constraints.cooldownSeconds ?? 0) * 1000;
     // A start in the future means that the clock was set back.
-    const cooldownStarts = (this.states.getState(active).cooldownStarts ?? []).filter(([, startMs]) => startMs <= nowMs && nowMs < startMs + cooldownMs);
+    const cooldownStarts = (this.states.getState(active).cooldownStarts ?? []).filter(
+      ([, startMs]) => startMs <= nowMs && nowMs < startMs + cooldownMs,
+    );
     const [, startMs] = cooldownStarts.find(([key]) => key === cooldownKey) ?? [];
     if (startMs !== undefined) {
-      return createRefusal('cooldown', translate('triggers.skip.cooldown', { duration: formatDuration(startMs + cooldownMs - nowMs) }));
+      return createRefusal(
+        'cooldown',
+        translate('triggers.skip.cooldown', {
+          duration: formatDuration(startMs + cooldownMs - nowMs),
+        }),
+      );
     }
     const limit = active.definition.maxStartsPerMinute ?? MAX_STARTS_PER_MINUTE;
     if (!this.starts.tryAcquire(`${active.trigger.macroId}:${limit}`, limit)) {
       return createRefusal('rateLimit', translate('triggers.skip.rateLimit', { limit }));
     }
     if (cooldownMs > 0) {
-      void this.states.updateState(active, { cooldownStarts: [...cooldownStarts, [cooldownKey, nowMs]] });
+      void this.states.updateState(active, {
+        cooldownStarts: [...cooldownStarts, [cooldownKey, nowMs]],
+      });
     }
     return null;
   }
@@ -122,12 +162,26 @@ export class TriggerDispatcher extends ChangeNotifier {
   private async deferFiring(active: ActiveTrigger, firing: Firing): Promise<FireOutcome> {
     const { deferredFirings = [] } = this.states.getState(active);
     if (deferredFirings.length >= LIMITS.queuedRunCount) {
-      return this.refuseFiring(active, firing, createRefusal('queueFull', translate('triggers.skip.tooManyDeferred', { limit: LIMITS.queuedRunCount })));
+      return this.refuseFiring(
+        active,
+        firing,
+        createRefusal(
+          'queueFull',
+          translate('triggers.skip.tooManyDeferred', { limit: LIMITS.queuedRunCount }),
+        ),
+      );
     }
     const firedEpochMs = this.core.platform.clock.getEpochMs();
-    await this.states.updateState(active, { deferredFirings: [...deferredFirings, { ...firing, firedEpochMs }] });
+    await this.states.updateState(active, {
+      deferredFirings: [...deferredFirings, { ...firing, firedEpochMs }],
+    });
     this.notifyListeners();
-    return { status: 'deferred', message: translate('triggers.log.deferred', { until: translate(`triggers.deferUntil.${active.constraints.deferUntil}`) }) };
+    return {
+      status: 'deferred',
+      message: translate('triggers.log.deferred', {
+        until: translate(`triggers.deferUntil.${active.constraints.deferUntil}`),
+      }),
+    };
   }
 
   private async startRun(active: ActiveTrigger, firing: Firing): Promise<FireOutcome> {
@@ -136,16 +190,27 @@ export class TriggerDispatcher extends ChangeNotifier {
     if (!request) {
       return createRefusal('inactive', translate('triggers.skip.inactive'));
     }
-    const isQueued = runs.activeRuns.getState().runs.some(({ run }) => run.macroId === request.macro.id && run.mode !== 'dry');
-    const causeDetail = isQueued ? translate('triggers.log.queued', { detail: firing.causeDetail }) : firing.causeDetail;
+    const isQueued = runs.activeRuns
+      .getState()
+      .runs.some(({ run }) => run.macroId === request.macro.id && run.mode !== 'dry');
+    const causeDetail = isQueued
+      ? translate('triggers.log.queued', { detail: firing.causeDetail })
+      : firing.causeDetail;
     // Before the run's own writes, whose change notification then shows this time too.
-    triggerRepository.recordFiring(active.trigger.id, new Date(platform.clock.getEpochMs()).toISOString()).catch(logWarning);
+    triggerRepository
+      .recordFiring(active.trigger.id, new Date(platform.clock.getEpochMs()).toISOString())
+      .catch(logWarning);
     const handle = runs.startRun({ ...request, causeDetail });
-    return handle.isDropped ? createRefusal('queueFull', (await handle.result).run.message) : { status: 'started', handle };
+    return handle.isDropped
+      ? createRefusal('queueFull', (await handle.result).run.message)
+      : { status: 'started', handle };
   }
 
   /** Returns null when the macro was turned off or deleted meanwhile. */
-  private async createRequest({ trigger }: ActiveTrigger, { cooldownKey, ...fields }: Firing): Promise<RunRequest | null> {
+  private async createRequest(
+    { trigger }: ActiveTrigger,
+    { cooldownKey, ...fields }: Firing,
+  ): Promise<RunRequest | null> {
     const macro = await this.core.macroRepository.findMacro(trigger.macroId);
     return macro?.enabled ? { ...fields, macro, cause: trigger.type, triggerId: trigger.id } : null;
   }

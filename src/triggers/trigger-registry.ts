@@ -5,9 +5,28 @@ import type { StepParams, Trigger } from '../macro/macro';
 import type { SentencePart } from '../macro/sentence';
 import type { ValueObject } from '../macro/values/value';
 import type { PermissionName } from '../platform/permissions';
-import { appOpenedTrigger, localServerTrigger, manualShortcutTrigger, notificationTrigger, overlayButtonTrigger, webhookTrigger } from './definitions/app-triggers';
-import { bluetoothTrigger, locationTrigger, networkChangeTrigger, wifiSsidTrigger } from './definitions/connection-triggers';
-import { batteryLevelTrigger, bootTrigger, chargingTrigger, headphoneTrigger, screenStateTrigger, unlockTrigger } from './definitions/device-triggers';
+import {
+  appOpenedTrigger,
+  localServerTrigger,
+  manualShortcutTrigger,
+  notificationTrigger,
+  overlayButtonTrigger,
+  webhookTrigger,
+} from './definitions/app-triggers';
+import {
+  bluetoothTrigger,
+  locationTrigger,
+  networkChangeTrigger,
+  wifiSsidTrigger,
+} from './definitions/connection-triggers';
+import {
+  batteryLevelTrigger,
+  bootTrigger,
+  chargingTrigger,
+  headphoneTrigger,
+  screenStateTrigger,
+  unlockTrigger,
+} from './definitions/device-triggers';
 import { scheduleTrigger } from './definitions/schedule-trigger';
 import type { TriggerDefinition } from './trigger-definition';
 
@@ -22,10 +41,15 @@ export const TRIGGER_GROUPS = {
 
 export const ALL_TRIGGERS: TriggerDefinition[] = Object.values(TRIGGER_GROUPS).flat();
 
-export const TRIGGER_REGISTRY: ReadonlyMap<string, TriggerDefinition> = new Map(ALL_TRIGGERS.map((definition) => [definition.type, definition]));
+export const TRIGGER_REGISTRY: ReadonlyMap<string, TriggerDefinition> = new Map(
+  ALL_TRIGGERS.map((definition) => [definition.type, definition]),
+);
 
 /** The plain summary: "Weekdays at 08:00". It also describes an unknown type or an invalid config. */
-export function describeTrigger({ type, config }: Pick<Trigger, 'type' | 'config'>): SentencePart[] {
+export function describeTrigger({
+  type,
+  config,
+}: Pick<Trigger, 'type' | 'config'>): SentencePart[] {
   const definition = TRIGGER_REGISTRY.get(type);
   if (!definition) {
     return [{ type: 'text', text: translate('triggers.unknownType', { type }) }];
@@ -38,11 +62,18 @@ export function describeTrigger({ type, config }: Pick<Trigger, 'type' | 'config
   }
 }
 
-export function listTriggerPermissions({ permissions = [], configParams }: TriggerDefinition, config: StepParams): PermissionName[] {
+export function listTriggerPermissions(
+  { permissions = [], configParams }: TriggerDefinition,
+  config: StepParams,
+): PermissionName[] {
   const completeConfig = applyDefaults(configParams, config);
   const ownNames = typeof permissions === 'function' ? permissions(completeConfig) : permissions;
   const readsSsid = completeConfig.onlyWifi !== 'any' && Boolean(completeConfig.onlySsid);
-  return [...new Set<PermissionName>(readsSsid ? [...ownNames, 'location', 'backgroundLocation'] : ownNames)];
+  return [
+    ...new Set<PermissionName>(
+      readsSsid ? [...ownNames, 'location', 'backgroundLocation'] : ownNames,
+    ),
+  ];
 }
 
 /** Every field of `{{trigger.*}}` that the type provides. */

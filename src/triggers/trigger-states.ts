@@ -44,10 +44,14 @@ export class TriggerStates {
 
   /** A trigger that was edited, turned off or paused starts afresh, with no missed run to make up. */
   async deleteObsoleteStates(activeTriggers: ReadonlyMap<string, ActiveTrigger>): Promise<void> {
-    const obsoleteIds = [...this.states].filter(([id, { paramsKey }]) => activeTriggers.get(id)?.paramsKey !== paramsKey).map(([id]) => id);
+    const obsoleteIds = [...this.states]
+      .filter(([id, { paramsKey }]) => activeTriggers.get(id)?.paramsKey !== paramsKey)
+      .map(([id]) => id);
     if (obsoleteIds.length > 0) {
       obsoleteIds.forEach((id) => this.states.delete(id));
-      await this.database.executeTransaction(obsoleteIds.map((id) => this.collection.buildDeleteStatement(id)));
+      await this.database.executeTransaction(
+        obsoleteIds.map((id) => this.collection.buildDeleteStatement(id)),
+      );
     }
   }
 }

@@ -9,6 +9,8 @@ import type { Firing, TriggerType } from './trigger-definition';
 import { createRefusal, TriggerDispatcher, type FireOutcome } from './trigger-dispatcher';
 import { TriggerStates } from './trigger-states';
 
+type Dependencies = { device: DeviceFeature } & Record<string, unknown>;
+
 export type TriggersEffects = object;
 
 export interface TriggersFeature extends Feature<TriggersEffects> {
@@ -19,7 +21,10 @@ export interface TriggersFeature extends Feature<TriggersEffects> {
   subscribeToChanges(listener: () => void): Unsubscribe;
 }
 
-export function createTriggersFeature(core: CoreServices, { device }: { device: DeviceFeature }): TriggersFeature {
+export function createTriggersFeature(
+  core: CoreServices,
+  { device }: Dependencies,
+): TriggersFeature {
   const states = new TriggerStates(core.platform.database);
   const dispatcher = new TriggerDispatcher(core, device.events, states);
   const changes = new ChangeNotifier();
@@ -33,13 +38,18 @@ export function createTriggersFeature(core: CoreServices, { device }: { device: 
   return {
     effects: {},
     subscribeToChanges: changes.subscribeToChanges,
-    listActiveTriggers: async (type) => [...(await triggerSet).activeTriggers.values()].filter(({ trigger }) => trigger.type === type),
+    listActiveTriggers: async (type) =>
+      [...(await triggerSet).activeTriggers.values()].filter(
+        ({ trigger }) => trigger.type === type,
+      ),
     async fireTrigger(triggerId, firing) {
       const active = (await triggerSet).activeTriggers.get(triggerId);
       if (!active) {
         return createRefusal('inactive', translate('triggers.skip.inactive'));
       }
-      return core.settings.getState().areTriggersPaused ? createRefusal('paused', translate('triggers.skip.paused')) : dispatcher.fireTrigger(active, firing);
+      return core.settings.getState().areTriggersPaused
+        ? createRefusal('paused', translate('triggers.skip.paused'))
+        : dispatcher.fireTrigger(active, firing);
     },
     async start() {
       core.macroRepository.subscribeToChanges(reloadTriggers);

@@ -1,5 +1,11 @@
 import { defineCoordinatesParam } from '../../actions/device/device-params';
-import { defineChoiceParam, defineNumberParam, defineParam, defineTextParam, makeOptional } from '../../actions/params';
+import {
+  defineChoiceParam,
+  defineNumberParam,
+  defineParam,
+  defineTextParam,
+  makeOptional,
+} from '../../actions/params';
 import { getDistanceMeters } from '../../device/location';
 import { foldText } from '../../device/notification-filter';
 import { translate } from '../../i18n/i18n';
@@ -26,7 +32,11 @@ export const networkChangeTrigger = defineTrigger({
   type: 'networkChange',
   icon: 'network',
   color: 'sky',
-  params: { change: defineChoiceParam({ options: ['online', 'offline', 'wifi', 'mobile', 'vpnConnected', 'vpnDisconnected', 'any'] }) },
+  params: {
+    change: defineChoiceParam({
+      options: ['online', 'offline', 'wifi', 'mobile', 'vpnConnected', 'vpnDisconnected', 'any'],
+    }),
+  },
   source: 'network',
   sample: { networkType: 'wifi', isOnline: true, isMetered: false, isVpn: false },
   example: { change: 'online' },
@@ -36,11 +46,15 @@ export const networkChangeTrigger = defineTrigger({
       const { type, isOnline, isMetered, isVpn } = network;
       const isMatch =
         previousPayload !== null &&
-        (change === 'any' ? previousPayload.type !== type : NETWORK_TESTS[change](network) && !NETWORK_TESTS[change](previousPayload));
+        (change === 'any'
+          ? previousPayload.type !== type
+          : NETWORK_TESTS[change](network) && !NETWORK_TESTS[change](previousPayload));
       return isMatch
         ? {
             triggerData: { networkType: type, isOnline, isMetered, isVpn },
-            causeDetail: translate('triggers.log.network', { network: translate(`triggers.network.${type}`) }),
+            causeDetail: translate('triggers.log.network', {
+              network: translate(`triggers.network.${type}`),
+            }),
           }
         : null;
     },
@@ -71,7 +85,9 @@ export const wifiSsidTrigger = defineTrigger({
       const name = ssid ?? (isConnected ? network.ssid : previousPayload?.ssid) ?? '';
       return {
         triggerData: { isConnected, ssid: name },
-        causeDetail: translate(`triggers.log.${change}`, { name: name || translate('triggers.network.wifi') }),
+        causeDetail: translate(`triggers.log.${change}`, {
+          name: name || translate('triggers.network.wifi'),
+        }),
       };
     },
 });
@@ -92,18 +108,28 @@ export const bluetoothTrigger = defineTrigger({
   createMatcher:
     ({ change, device }) =>
     ({ name, address, isConnected }) =>
-      isConnected === (change === 'connected') && (!device || [name, address].map(foldText).includes(foldText(device)))
-        ? { triggerData: { isConnected, name, address }, causeDetail: translate(`triggers.log.${change}`, { name }) }
+      isConnected === (change === 'connected') &&
+      (!device || [name, address].map(foldText).includes(foldText(device)))
+        ? {
+            triggerData: { isConnected, name, address },
+            causeDetail: translate(`triggers.log.${change}`, { name }),
+          }
         : null,
 });
 
 /** Returns null for a fix that is too inaccurate, or too near the edge, to tell. */
-function isInsideGeofence(fix: LocationFix, center: Coordinates, radiusMeters: number): boolean | null {
+function isInsideGeofence(
+  fix: LocationFix,
+  center: Coordinates,
+  radiusMeters: number,
+): boolean | null {
   const distanceMeters = getDistanceMeters(center, fix);
   if (distanceMeters <= radiusMeters) {
     return fix.accuracyMeters <= Math.max(radiusMeters, SUFFICIENT_ACCURACY_METERS) || null;
   }
-  return distanceMeters > radiusMeters + Math.max(fix.accuracyMeters, MIN_EXIT_MARGIN_METERS) ? false : null;
+  return distanceMeters > radiusMeters + Math.max(fix.accuracyMeters, MIN_EXIT_MARGIN_METERS)
+    ? false
+    : null;
 }
 
 export const locationTrigger = defineTrigger({
@@ -114,12 +140,28 @@ export const locationTrigger = defineTrigger({
     transition: defineChoiceParam({ options: ['enter', 'exit'] }),
     coordinates: { ...defineCoordinatesParam(), kind: 'place' },
     placeName: makeOptional(defineParam('text', {}, { parseValue: convertToText })),
-    radiusMeters: defineNumberParam({ defaultValue: 150, min: 50, max: 100_000, unitKey: 'unit.meters' }),
+    radiusMeters: defineNumberParam({
+      defaultValue: 150,
+      min: 50,
+      max: 100_000,
+      unitKey: 'unit.meters',
+    }),
   },
   source: 'location',
   permissions: ['location', 'backgroundLocation'],
-  sample: { transition: 'enter', placeName: 'Home', latitude: 52.52, longitude: 13.405, accuracyMeters: 12 },
-  example: { transition: 'enter', placeName: 'Home', coordinates: { latitude: 52.52, longitude: 13.405 }, radiusMeters: 150 },
+  sample: {
+    transition: 'enter',
+    placeName: 'Home',
+    latitude: 52.52,
+    longitude: 13.405,
+    accuracyMeters: 12,
+  },
+  example: {
+    transition: 'enter',
+    placeName: 'Home',
+    coordinates: { latitude: 52.52, longitude: 13.405 },
+    radiusMeters: 150,
+  },
   getSentenceVariant: ({ placeName }) => (placeName ? undefined : 'unnamed'),
   createMatcher:
     ({ transition, coordinates, placeName = '', radiusMeters }) =>
@@ -131,7 +173,9 @@ export const locationTrigger = defineTrigger({
       const { latitude, longitude, accuracyMeters } = fix;
       return {
         triggerData: { transition, placeName, latitude, longitude, accuracyMeters },
-        causeDetail: translate(`triggers.log.${transition}`, { place: placeName || `${coordinates.latitude}, ${coordinates.longitude}` }),
+        causeDetail: translate(`triggers.log.${transition}`, {
+          place: placeName || `${coordinates.latitude}, ${coordinates.longitude}`,
+        }),
       };
     },
 });

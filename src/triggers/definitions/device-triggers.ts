@@ -18,7 +18,8 @@ function findConnectedState<State>(
   if (previousState === null) {
     return null;
   }
-  const [connectedState, otherState] = change === 'connected' ? [state, previousState] : [previousState, state];
+  const [connectedState, otherState] =
+    change === 'connected' ? [state, previousState] : [previousState, state];
   return isConnected(connectedState) && !isConnected(otherState) ? connectedState : null;
 }
 
@@ -40,7 +41,13 @@ export const batteryLevelTrigger = defineTrigger({
   color: 'green',
   params: {
     direction: defineChoiceParam({ options: ['atOrBelow', 'atOrAbove'] }),
-    level: defineNumberParam({ defaultValue: 20, min: 1, max: 100, isInteger: true, unitKey: 'unit.percent' }),
+    level: defineNumberParam({
+      defaultValue: 20,
+      min: 1,
+      max: 100,
+      isInteger: true,
+      unitKey: 'unit.percent',
+    }),
   },
   source: 'battery',
   sample: { level: 20, isCharging: false, temperatureCelsius: 28.5 },
@@ -52,7 +59,10 @@ export const batteryLevelTrigger = defineTrigger({
       const isWellOutside = distance >= BATTERY_HYSTERESIS_PERCENT || level === 100;
       const isOutside = isWellOutside ? false : null;
       return detectRisingEdge(distance <= 0 || isOutside)
-        ? { triggerData: { level, isCharging, temperatureCelsius }, causeDetail: translate('triggers.log.battery', { level }) }
+        ? {
+            triggerData: { level, isCharging, temperatureCelsius },
+            causeDetail: translate('triggers.log.battery', { level }),
+          }
         : null;
     },
 });
@@ -78,7 +88,9 @@ export const chargingTrigger = defineTrigger({
       return (
         charger && {
           triggerData: { isConnected, powerSource: charger.powerSource, level: battery.level },
-          causeDetail: translate(isConnected ? 'triggers.log.chargerConnected' : 'triggers.log.chargerDisconnected'),
+          causeDetail: translate(
+            isConnected ? 'triggers.log.chargerConnected' : 'triggers.log.chargerDisconnected',
+          ),
         }
       );
     },
@@ -96,7 +108,10 @@ export const screenStateTrigger = defineTrigger({
     ({ state }) =>
     ({ isOn, isLocked }, { previousPayload }) =>
       previousPayload?.isOn === !isOn && isOn === (state === 'on')
-        ? { triggerData: { isOn, isLocked }, causeDetail: translate(isOn ? 'triggers.log.screenOn' : 'triggers.log.screenOff') }
+        ? {
+            triggerData: { isOn, isLocked },
+            causeDetail: translate(isOn ? 'triggers.log.screenOn' : 'triggers.log.screenOff'),
+          }
         : null,
 });
 
@@ -112,7 +127,12 @@ export const unlockTrigger = defineTrigger({
   createMatcher:
     () =>
     (screen, { previousPayload }) =>
-      findConnectedState('connected', previousPayload, screen, ({ isOn, isLocked }) => isOn && !isLocked) && {
+      findConnectedState(
+        'connected',
+        previousPayload,
+        screen,
+        ({ isOn, isLocked }) => isOn && !isLocked,
+      ) && {
         triggerData: {},
         causeDetail: translate('triggers.log.unlock'),
       },
@@ -130,13 +150,20 @@ export const headphoneTrigger = defineTrigger({
   sample: { isConnected: true, name: 'Earbuds', headphoneType: 'bluetooth' },
   example: { change: 'connected' },
   createMatcher({ change, headphoneType }) {
-    const isConnected = ({ type }: HeadphoneState): boolean => (headphoneType === 'any' ? type !== 'none' : type === headphoneType);
+    const isConnected = ({ type }: HeadphoneState): boolean =>
+      headphoneType === 'any' ? type !== 'none' : type === headphoneType;
     return (state, { previousPayload }) => {
       const headphones = findConnectedState(change, previousPayload, state, isConnected);
       return (
         headphones && {
-          triggerData: { isConnected: change === 'connected', name: headphones.name, headphoneType: headphones.type },
-          causeDetail: translate(`triggers.log.${change}`, { name: translate('triggers.headphones') }),
+          triggerData: {
+            isConnected: change === 'connected',
+            name: headphones.name,
+            headphoneType: headphones.type,
+          },
+          causeDetail: translate(`triggers.log.${change}`, {
+            name: translate('triggers.headphones'),
+          }),
         }
       );
     };

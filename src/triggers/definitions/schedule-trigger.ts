@@ -1,8 +1,14 @@
 import { range } from 'es-toolkit';
 import type { ResolvedParams } from '../../actions/define-action';
 import {
-  defineChoiceParam, defineDateTimeParam, defineDurationParam, defineMultiChoiceParam, defineParam,
-  defineTimeOfDayParam, defineWeekdaysParam, WEEKDAYS,
+  defineChoiceParam,
+  defineDateTimeParam,
+  defineDurationParam,
+  defineMultiChoiceParam,
+  defineParam,
+  defineTimeOfDayParam,
+  defineWeekdaysParam,
+  WEEKDAYS,
 } from '../../actions/params';
 import type { ParamDefinition } from '../../engine/param-definition';
 import { createWeeklyCron, getNextCronTime } from '../../formats/cron';
@@ -13,7 +19,9 @@ import { defineTrigger } from '../trigger-definition';
 
 const WORKDAYS: string[] = WEEKDAYS.slice(1, 6);
 
-function requireSelection<Result, Settings>(param: ParamDefinition<Result, Settings>): ParamDefinition<Result, Settings> {
+function requireSelection<Result, Settings>(
+  param: ParamDefinition<Result, Settings>,
+): ParamDefinition<Result, Settings> {
   return {
     ...param,
     validateValue(stored) {
@@ -27,7 +35,11 @@ function requireSelection<Result, Settings>(param: ParamDefinition<Result, Setti
 
 const cronExpression = defineParam(
   'text',
-  { isIdentifier: true, placeholder: '*/15 9-17 * * 1-5', isVisible: ({ mode }: StepParams) => mode === 'cron' },
+  {
+    isIdentifier: true,
+    placeholder: '*/15 9-17 * * 1-5',
+    isVisible: ({ mode }: StepParams) => mode === 'cron',
+  },
   {
     parseValue(value) {
       const expression = convertToText(value).trim();
@@ -43,12 +55,28 @@ const cronExpression = defineParam(
 
 const params = {
   mode: defineChoiceParam({ options: ['weekly', 'interval', 'monthly', 'once', 'cron'] }),
-  time: defineTimeOfDayParam({ defaultValue: '08:00', isVisible: ({ mode }) => mode === 'weekly' || mode === 'monthly' }),
-  days: requireSelection(defineWeekdaysParam({ defaultValue: [...WEEKDAYS], isVisible: ({ mode }) => mode === 'weekly' })),
-  monthDays: requireSelection(
-    defineMultiChoiceParam({ options: [...range(1, 32).map(String), 'last'], defaultValue: ['1'], isVisible: ({ mode }) => mode === 'monthly' }),
+  time: defineTimeOfDayParam({
+    defaultValue: '08:00',
+    isVisible: ({ mode }) => mode === 'weekly' || mode === 'monthly',
+  }),
+  days: requireSelection(
+    defineWeekdaysParam({
+      defaultValue: [...WEEKDAYS],
+      isVisible: ({ mode }) => mode === 'weekly',
+    }),
   ),
-  intervalSeconds: defineDurationParam({ defaultValue: 3600, minSeconds: 60, isVisible: ({ mode }) => mode === 'interval' }),
+  monthDays: requireSelection(
+    defineMultiChoiceParam({
+      options: [...range(1, 32).map(String), 'last'],
+      defaultValue: ['1'],
+      isVisible: ({ mode }) => mode === 'monthly',
+    }),
+  ),
+  intervalSeconds: defineDurationParam({
+    defaultValue: 3600,
+    minSeconds: 60,
+    isVisible: ({ mode }) => mode === 'interval',
+  }),
   dateTime: defineDateTimeParam({ isVisible: ({ mode }) => mode === 'once' }),
   cronExpression,
   ifMissed: defineChoiceParam({ options: ['skip', 'run'] }),
@@ -57,7 +85,11 @@ const params = {
 export type Schedule = ResolvedParams<typeof params>;
 
 /** Returns the first time after afterEpochMs, or null when there is none. */
-export function getNextRunTime(schedule: Schedule, afterEpochMs: number, timeZone: string): number | null {
+export function getNextRunTime(
+  schedule: Schedule,
+  afterEpochMs: number,
+  timeZone: string,
+): number | null {
   const { mode, time } = schedule;
   switch (mode) {
     case 'once': {
@@ -83,7 +115,12 @@ export function getNextRunTime(schedule: Schedule, afterEpochMs: number, timeZon
 }
 
 /** Returns fewer than runCount times when the schedule ends. */
-export function listNextRunTimes(schedule: Schedule, afterEpochMs: number, timeZone: string, runCount: number): number[] {
+export function listNextRunTimes(
+  schedule: Schedule,
+  afterEpochMs: number,
+  timeZone: string,
+  runCount: number,
+): number[] {
   const times: number[] = [];
   while (times.length < runCount) {
     const epochMs = getNextRunTime(schedule, times.at(-1) ?? afterEpochMs, timeZone);
@@ -102,7 +139,9 @@ function getSentenceVariant({ mode, days }: StepParams): string | undefined {
   if (WEEKDAYS.every((day) => days.includes(day))) {
     return 'daily';
   }
-  return days.length === WORKDAYS.length && WORKDAYS.every((day) => days.includes(day)) ? 'workdays' : undefined;
+  return days.length === WORKDAYS.length && WORKDAYS.every((day) => days.includes(day))
+    ? 'workdays'
+    : undefined;
 }
 
 export const scheduleTrigger = defineTrigger({
