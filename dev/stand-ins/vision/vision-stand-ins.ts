@@ -1,11 +1,37 @@
+import type { Screenshot } from '../../../src/platform/automation';
 import type { VisionPlatform } from '../../../src/platform/vision';
+import type { AutomationStandIns } from '../automation/automation-stand-ins';
 import type { StandInEnvironment } from '../environment';
 
-export type VisionStandIns = VisionPlatform;
+export interface VisionStandIns extends VisionPlatform {
+  simulatedDisplay: {
+    /** Replaces the simulated phone's picture in screenshots. */
+    svgSource: () => string;
+    /** Makes every screenshot this file, and gives the phone its size. */
+    showImageFile(path: string): Promise<void>;
+  };
+}
 
 export function createVisionStandIns(
-  _environment: StandInEnvironment,
-  _standIns: object,
+  { host }: StandInEnvironment,
+  { simulatedPhone }: Pick<AutomationStandIns, 'simulatedPhone'>,
 ): VisionStandIns {
-  return {};
+  let last: { svg: string; screenshot: Screenshot } | undefined;
+  const simulatedDisplay: VisionStandIns['simulatedDisplay'] = {
+    svgSource: () => simulatedPhone.renderSvg(),
+    async showImageFile(path) {
+      const { width, height } = await host.images.readInfo(path);
+      simulatedPhone.state.setState({ screenSize: { width, height } });
+      simulatedPhone.screenshotSource = async () => ({ path, width, height });
+    },
+  };
+  simulatedPhone.screenshotSource = async () => {
+    const svg = simulatedDisplay.svgSource();
+    if (last?.svg !== svg) {
+      const path = await host.fileSystem.createTemporaryPath('.png');
+      last = { svg, screenshot: await host.svgRenderer.writeScreenshot(svg, path) };
+    }
+    return last.screenshot;
+  };
+  return { images: host.images, textRecognizer: host.textRecognizer, simulatedDisplay };
 }
