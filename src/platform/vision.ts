@@ -104,7 +104,7 @@ export interface Images {
   renderDrawing(drawing: Drawing, output: ImageOutput): Promise<void>;
   /** With a threshold from 0 to 255, brighter pixels become white and the others black. */
   convertToGray(path: string, threshold: number | null, output: ImageOutput): Promise<void>;
-  /** The matches do not overlap, and the most similar is first. */
+  /** The most similar match is first. Of matches that overlap mostly, only the best is kept. */
   findTemplate(area: ImageArea, query: TemplateQuery): Promise<TemplateMatch[]>;
   /** Both areas have the same size. changedBounds is in the coordinates of first. */
   compareAreas(first: ImageArea, second: ImageArea, tolerance: number): Promise<ImageDifference>;

@@ -47,7 +47,12 @@ export function comparePixels(
   const changed = listPixels(
     first,
     (index) =>
-      !isWithinTolerance(first.data, index, (channel) => second.data[index * 3 + channel]!, tolerance),
+      !isWithinTolerance(
+        first.data,
+        index,
+        (channel) => second.data[index * 3 + channel]!,
+        tolerance,
+      ),
   );
   return {
     similarity: 1 - changed.length / (first.width * first.height),
@@ -76,7 +81,12 @@ export function findColor(image: PixelImage, color: string, tolerance: number): 
     unvisited.delete(seed);
     for (const index of patch) {
       const x = index % width;
-      const neighbors = [index - width, index + width, x > 0 ? index - 1 : -1, x < width - 1 ? index + 1 : -1];
+      const neighbors = [
+        index - width,
+        index + width,
+        x > 0 ? index - 1 : -1,
+        x < width - 1 ? index + 1 : -1,
+      ];
       patch.push(...neighbors.filter((neighbor) => unvisited.delete(neighbor)));
     }
     largest = patch.length > largest.length ? patch : largest;
@@ -87,7 +97,10 @@ export function findColor(image: PixelImage, color: string, tolerance: number): 
   const bounds = getEnclosingBounds(largest, width);
   const getDistance = (index: number): number => {
     const { x, y } = getPoint(index, width);
-    return Math.hypot(x - ((bounds.left + bounds.right) >> 1), y - ((bounds.top + bounds.bottom) >> 1));
+    return Math.hypot(
+      x - ((bounds.left + bounds.right) >> 1),
+      y - ((bounds.top + bounds.bottom) >> 1),
+    );
   };
   const nearest = largest.reduce((best, index) =>
     getDistance(index) < getDistance(best) ? index : best,

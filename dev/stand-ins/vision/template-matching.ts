@@ -35,7 +35,11 @@ function createScorer(
   return ({ x, y }) => {
     let [covariance, imageVariance, templateVariance, colorError] = [0, 0, 0, 0];
     for (let channel = 0; channel < 3; channel++) {
-      let sum = 0, squares = 0, templateSum = 0, templateSquares = 0, products = 0;
+      let sum = 0,
+        squares = 0,
+        templateSum = 0,
+        templateSquares = 0,
+        products = 0;
       for (let row = 0; row < template.height; row++) {
         for (let column = 0; column < template.width; column++) {
           const value = image.data[((y + row) * image.width + x + column) * 3 + channel]!;
@@ -52,7 +56,8 @@ function createScorer(
       covariance += products / count - (sum * templateSum) / count ** 2;
       imageVariance += variance;
       templateVariance += expectedVariance;
-      colorError += ((sum - templateSum) / count) ** 2 + (sqrt(variance) - sqrt(expectedVariance)) ** 2;
+      colorError +=
+        ((sum - templateSum) / count) ** 2 + (sqrt(variance) - sqrt(expectedVariance)) ** 2;
     }
     const contrast = sqrt(templateVariance / 3);
     const colorSimilarity = 1 - sqrt(colorError / 3) / (2 * max(contrast, MIN_CONTRAST));
@@ -67,7 +72,10 @@ function createScorer(
 function removeOverlaps(matches: TemplateMatch[], maxCount: number): TemplateMatch[] {
   const kept: TemplateMatch[] = [];
   for (const match of matches.sort((first, second) => second.similarity - first.similarity)) {
-    if (kept.length < maxCount && !kept.some(({ bounds }) => hasArea(intersectBounds(bounds, match.bounds)))) {
+    if (
+      kept.length < maxCount &&
+      !kept.some(({ bounds }) => hasArea(intersectBounds(bounds, match.bounds)))
+    ) {
       kept.push(match);
     }
   }
@@ -85,23 +93,41 @@ function scorePositions(
   const getScore = createScorer(image, template, ignoresColor);
   const { width, height } = template;
   const matches: TemplateMatch[] = [];
-  for (let y = Math.max(0, center.y - radius); y <= Math.min(image.height - height, center.y + radius); y++) {
-    for (let x = Math.max(0, center.x - radius); x <= Math.min(image.width - width, center.x + radius); x++) {
+  for (
+    let y = Math.max(0, center.y - radius);
+    y <= Math.min(image.height - height, center.y + radius);
+    y++
+  ) {
+    for (
+      let x = Math.max(0, center.x - radius);
+      x <= Math.min(image.width - width, center.x + radius);
+      x++
+    ) {
       const similarity = getScore({ x, y });
       if (similarity > 0) {
-        matches.push({ similarity, bounds: { left: x, top: y, right: x + width, bottom: y + height } });
+        matches.push({
+          similarity,
+          bounds: { left: x, top: y, right: x + width, bottom: y + height },
+        });
       }
     }
   }
   return matches;
 }
 
-export function findTemplate(image: PixelImage, template: PixelImage, query: TemplateQuery): TemplateMatch[] {
+export function findTemplate(
+  image: PixelImage,
+  template: PixelImage,
+  query: TemplateQuery,
+): TemplateMatch[] {
   const { ignoresColor, maxCount, threshold } = query;
   const { width, height } = template;
   if (Math.min(width, height) < 8 || width * height < 4 * COARSE_CELL_COUNT) {
     const matches = scorePositions(image, template, ignoresColor, { x: 0, y: 0 }, Infinity);
-    return removeOverlaps(matches.filter(({ similarity }) => similarity >= threshold), maxCount);
+    return removeOverlaps(
+      matches.filter(({ similarity }) => similarity >= threshold),
+      maxCount,
+    );
   }
   const candidates = findTemplate(downsample(image, 2), downsample(template, 2), {
     ...query,
@@ -111,5 +137,8 @@ export function findTemplate(image: PixelImage, template: PixelImage, query: Tem
   const matches = candidates.flatMap(({ bounds }) =>
     scorePositions(image, template, ignoresColor, { x: bounds.left * 2, y: bounds.top * 2 }, 2),
   );
-  return removeOverlaps(matches.filter(({ similarity }) => similarity >= threshold), maxCount);
+  return removeOverlaps(
+    matches.filter(({ similarity }) => similarity >= threshold),
+    maxCount,
+  );
 }

@@ -46,9 +46,16 @@ export async function recognizeWords(area: ImageArea, language: OcrLanguage): Pr
     // tesseract.js recognizes compressed data by its content.
     writeFileSync(path.join(langPath, `${code}.traineddata`), readFileSync(LANGUAGE_FILES[code]!));
   }
-  const worker = await createWorker(codes, OEM.LSTM_ONLY, { langPath, gzip: false, cacheMethod: 'none' });
+  const worker = await createWorker(codes, OEM.LSTM_ONLY, {
+    langPath,
+    gzip: false,
+    cacheMethod: 'none',
+  });
   try {
-    await worker.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_BLOCK, debug_file: '/dev/null' });
+    await worker.setParameters({
+      tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
+      debug_file: '/dev/null',
+    });
     const { data } = await worker.recognize(page, {}, { blocks: true });
     return (data.blocks ?? [])
       .flatMap(({ paragraphs }) => paragraphs)

@@ -4,7 +4,14 @@ import type { ImageArea, Images, VisionPlatform } from '../../../src/platform/vi
 import { scaleSize } from '../../../src/vision/drawings';
 import type { HostOptions } from '../create-host-stand-ins';
 import { comparePixels, findColor, getAverageColor } from './pixel-analysis';
-import { offsetBounds, openArea, openImage, readPixels, writeImage, type PixelImage } from './pixel-image';
+import {
+  offsetBounds,
+  openArea,
+  openImage,
+  readPixels,
+  writeImage,
+  type PixelImage,
+} from './pixel-image';
 import { formatDrawing, renderSvg } from './svg-rendering';
 import { findTemplate } from './template-matching';
 import { recognizeWords } from './tesseract-recognizer';
@@ -38,8 +45,15 @@ const images: Images = {
     }));
   },
   async compareAreas(first, second, tolerance) {
-    const { similarity, changedBounds } = comparePixels(await readArea(first), await readArea(second), tolerance);
-    return { similarity, changedBounds: changedBounds && offsetBounds(changedBounds, first.bounds) };
+    const { similarity, changedBounds } = comparePixels(
+      await readArea(first),
+      await readArea(second),
+      tolerance,
+    );
+    return {
+      similarity,
+      changedBounds: changedBounds && offsetBounds(changedBounds, first.bounds),
+    };
   },
   getAverageColor: async (area) => getAverageColor(await readArea(area)),
   async findColor(area, color, tolerance) {
