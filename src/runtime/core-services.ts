@@ -12,6 +12,7 @@ import { loadSettingsStore, type SettingsStore } from '../storage/settings-store
 import { TriggerRepository } from '../storage/trigger-repository';
 import { UserSecrets } from '../storage/user-secrets';
 import { BackgroundService } from './background-service';
+import { startLanguageSync } from './language-sync';
 import { createPermissionCheck } from './permission-check';
 import { logWarning } from './run-alerts';
 
@@ -39,10 +40,9 @@ export async function createCoreServices(
   effectProviders: Record<string, EffectProvider>,
 ): Promise<CoreServices> {
   const { database, clock, random } = platform;
-  const [settings] = await Promise.all([
-    loadSettingsStore(platform.keyValueStorage),
-    migrateDatabase(database),
-  ]);
+  const settings = await loadSettingsStore(platform.keyValueStorage);
+  await startLanguageSync(settings, platform.appLifecycle);
+  await migrateDatabase(database);
   const registry = new Map(actions.map((action) => [action.type, action]));
   const triggerRepository = new TriggerRepository(database);
   const macroRepository = new MacroRepository(database, triggerRepository);

@@ -19,6 +19,7 @@ const { values: options, positionals: nameFilters } = parseArgs({
     width: { type: 'string' },
     height: { type: 'string' },
     'font-scale': { type: 'string' },
+    language: { type: 'string' },
   },
 });
 
@@ -49,6 +50,13 @@ async function captureScene(browser: Browser, previewUrl: string, scene: Scene):
     await applyFontScale(page, Number(options['font-scale']));
   }
   await scene.prepare?.(page).catch((error: Error) => errors.push(error));
+  if (options.language) {
+    // Scenes find their controls by English labels, so the language changes afterwards.
+    await page.evaluate(
+      (language) => window.tapwren.runtime.settings.updateSettings({ language }),
+      options.language,
+    );
+  }
   await page.evaluate(() => document.fonts.ready);
 
   const optionSuffix = Object.entries(options)
