@@ -9,6 +9,7 @@ const FEATURES = [
   'actions',
   'ai',
   'automation',
+  'billing',
   'device',
   'files',
   'integrations',

@@ -3,6 +3,7 @@ import {
   createAutomationStandIns,
   type AutomationStandIns,
 } from './automation/automation-stand-ins';
+import { createBillingStandIns, type BillingStandIns } from './billing/billing-stand-ins';
 import { createCoreStandIns, type CoreStandIns } from './core/core-stand-ins';
 import { createDeviceStandIns, type DeviceStandIns } from './device/device-stand-ins';
 import { createFilesStandIns, type FilesStandIns } from './files/files-stand-ins';
@@ -23,6 +24,7 @@ import type { StandInEnvironment } from './environment';
 
 /** A Platform, plus the `simulated…` handles through which tests and the preview control it. */
 export type StandInPlatform = CoreStandIns &
+  BillingStandIns &
   FilesStandIns &
   NetworkStandIns &
   AutomationStandIns &
@@ -167,6 +169,7 @@ export function createStandInPlatform(environment: StandInEnvironment): StandInP
   });
   return {
     ...core,
+    ...createBillingStandIns(environment),
     ...files,
     ...network,
     ...automation,

@@ -10,6 +10,9 @@ import { RunSession } from './run-session';
 
 export type RunEndListener = (result: RunResult, request: RunRequest) => void;
 
+/** Returns the reason why a run may not start, in the user's words. */
+export type RunGuard = (request: RunRequest) => string | undefined;
+
 /** Starts, queues and stops runs. A macro has one real run at a time; dry runs never wait. */
 export class RunManager {
   readonly activeRuns = createStore<{ runs: ActiveRun[] }>(() => ({ runs: [] }));
@@ -19,6 +22,7 @@ export class RunManager {
   private readonly queues = new Map<string, RunSession[]>();
   private readonly startCallbacks = new Map<RunSession, () => void>();
   private readonly endListeners = new Set<RunEndListener>();
+  private runGuard: RunGuard = () => undefined;
 
   constructor(private readonly dependencies: EngineDependencies) {}
 
@@ -26,14 +30,13 @@ export class RunManager {
     const session = new RunSession(request, this.dependencies, () => this.publishSession(session));
     const queue = this.queues.get(request.macro.id) ?? [];
     const isDropped = !session.isDry && queue.length > LIMITS.queuedRunCount;
-    const result = isDropped
-      ? this.refuseRun(
-          session,
-          'dropped',
-          translate('log.queueFull', { limit: LIMITS.queuedRunCount }),
-        )
-      : this.scheduleRun(session);
+    const result = this.admitRun(session, isDropped);
     return { runId: session.record.id, isDropped, debugSession: session.debugSession, result };
+  }
+
+  /** A run that runGuard refuses is logged as skipped. */
+  setRunGuard(runGuard: RunGuard): void {
+    this.runGuard = runGuard;
   }
 
   /** Logs a run that a trigger did not start, with the reason. */
@@ -67,6 +70,20 @@ export class RunManager {
   subscribeToRunEnd(listener: RunEndListener): Unsubscribe {
     this.endListeners.add(listener);
     return () => this.endListeners.delete(listener);
+  }
+
+  private admitRun(session: RunSession, isDropped: boolean): Promise<RunResult> {
+    if (isDropped) {
+      return this.refuseRun(
+        session,
+        'dropped',
+        translate('log.queueFull', { limit: LIMITS.queuedRunCount }),
+      );
+    }
+    const reason = this.runGuard(session.request);
+    return reason === undefined
+      ? this.scheduleRun(session)
+      : this.refuseRun(session, 'skipped', reason);
   }
 
   private async refuseRun(

@@ -1,6 +1,7 @@
 import type { Platform } from '../platform/platform';
 import { createAndroidAiPlatform } from './ai/android-ai-platform';
 import { createAndroidAutomationPlatform } from './automation/android-automation-platform';
+import { createAndroidBillingPlatform } from './billing/android-billing-platform';
 import { createAndroidCorePlatform } from './core/android-core-platform';
 import { createAndroidDevicePlatform } from './device/android-device-platform';
 import { createAndroidFilesPlatform } from './files/android-files-platform';
@@ -18,6 +19,7 @@ import { createAndroidVisionPlatform } from './vision/android-vision-platform';
 export function createAndroidPlatform(): Platform {
   return {
     ...createAndroidCorePlatform(),
+    ...createAndroidBillingPlatform(),
     ...createAndroidFilesPlatform(),
     ...createAndroidNetworkPlatform(),
     ...createAndroidShellPlatform(),

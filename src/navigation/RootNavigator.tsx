@@ -5,6 +5,7 @@ import { StatusBar } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useRunBanners } from '../hooks/useRunBanners';
 import { usePdfPreviewRequests } from '../screens/files/usePdfPreviewRequests';
+import { useUnlockRequests } from '../screens/unlock/useLicense';
 import { useTheme } from '../theme/ThemeProvider';
 import { linking } from './linking';
 import { navigationRef } from './navigation-ref';
@@ -23,6 +24,7 @@ export function RootNavigator({ isSetupDone }: RootNavigatorProps): JSX.Element 
   const { colorScheme, colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   useRunBanners();
+  useUnlockRequests();
   usePdfPreviewRequests();
   const navigationTheme = useMemo<Theme>(() => {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;

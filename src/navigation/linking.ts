@@ -7,6 +7,7 @@ export const linking: LinkingOptions<RootParamList> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
+      Unlock: 'unlock',
       RunDetail: 'run/:runId',
       Editor: 'macro/:macroId?',
       Permissions: 'permissions',

@@ -1,5 +1,6 @@
 import type { AiPlatform } from './ai';
 import type { AutomationPlatform } from './automation';
+import type { BillingPlatform } from './billing';
 import type { CorePlatform } from './core';
 import type { DevicePlatform } from './device';
 import type { FilesPlatform } from './files';
@@ -29,4 +30,5 @@ export type Platform = CorePlatform &
   TriggersPlatform &
   AiPlatform &
   IntegrationsPlatform &
-  ServerPlatform;
+  ServerPlatform &
+  BillingPlatform;

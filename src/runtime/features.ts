@@ -4,6 +4,7 @@ import {
   type AutomationEffects,
   type AutomationFeature,
 } from '../automation/automation-feature';
+import { createBillingFeature, type BillingFeature } from '../billing/billing-feature';
 import {
   createDeviceFeature,
   type DeviceEffects,
@@ -60,6 +61,7 @@ import {
 } from './macro-control-feature';
 
 export interface Features {
+  billing: BillingFeature;
   macroControl: MacroControlFeature;
   files: FilesFeature;
   network: NetworkFeature;
@@ -189,6 +191,8 @@ export function createFeatures(core: CoreServices): Features {
     integrations,
   });
   return {
+    // First, so that its guard is set before another feature starts a run.
+    billing: createBillingFeature(core),
     macroControl,
     files,
     network,

@@ -1,5 +1,6 @@
 import { z } from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { LANGUAGES } from '../i18n/languages';
 import { BACKEND_NAMES } from '../macro/run';
 import type { KeyValueStorage } from '../platform/core';
 
@@ -8,6 +9,7 @@ export const LOG_RETENTION_DAYS = { min: 1, max: 90, default: 14 };
 
 // A missing or invalid field takes its default and leaves the others intact.
 const settingsSchema = z.object({
+  language: z.catch(z.enum(['system', ...LANGUAGES]), 'system'),
   theme: z.catch(z.enum(['system', 'dark', 'light']), 'system'),
   isSetupDone: z.catch(z.boolean(), false),
   rootOptIn: z.catch(z.boolean(), false),
@@ -16,6 +18,10 @@ const settingsSchema = z.object({
     z.int().check(z.gte(LOG_RETENTION_DAYS.min), z.lte(LOG_RETENTION_DAYS.max)),
     LOG_RETENTION_DAYS.default,
   ),
+  purchased: z.catch(z.boolean(), false),
+  isPurchasePending: z.catch(z.boolean(), false),
+  trialStartedAtMs: z.catch(z.nullable(z.number()), null),
+  announcedTrialStage: z.catch(z.enum(['none', 'ending', 'expired']), 'none'),
   areTriggersPaused: z.catch(z.boolean(), false),
   recentActionTypes: z.catch(z.array(z.string()), []),
 });

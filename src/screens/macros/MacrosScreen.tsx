@@ -12,6 +12,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { filterMacros, type MacroListItem } from '../../library/macro-list';
 import { useOpenedDocuments } from '../import/useFileTransfer';
+import { TrialNotice } from '../unlock/TrialNotice';
 import { HeaderActions } from './HeaderActions';
 import { MacroMenu } from './MacroMenu';
 import { MacroRow } from './MacroRow';
@@ -28,6 +29,7 @@ function MacroList({ macros }: { macros: MacroListItem[] }): JSX.Element {
   return (
     <>
       <View className="gap-2.5 px-4 pb-1.5">
+        <TrialNotice />
         <SearchField label={translate('macros.search')} value={query} onChangeText={setQuery} />
         <RunningBanner />
       </View>

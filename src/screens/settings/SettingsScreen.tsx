@@ -5,18 +5,22 @@ import { useTranslate } from '../../hooks/useTranslate';
 import { AboutSection } from './AboutSection';
 import { AppearanceSection } from './AppearanceSection';
 import { BackupSection } from './BackupSection';
+import { LanguageSection } from './LanguageSection';
 import { LogsSection } from './LogsSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PrivacySection } from './PrivacySection';
+import { PurchaseSection } from './PurchaseSection';
 import { ScreenControlSection } from './ScreenControlSection';
 import type { SectionProps } from './SettingsSection';
 
 const SECTIONS: ComponentType<SectionProps>[] = [
   AppearanceSection,
+  LanguageSection,
   ScreenControlSection,
   PermissionsSection,
   LogsSection,
   BackupSection,
+  PurchaseSection,
   PrivacySection,
   AboutSection,
 ];
