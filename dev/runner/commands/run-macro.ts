@@ -11,6 +11,7 @@ const OPTIONS = {
   'dry-run': { type: 'boolean' },
   'no-backend': { type: 'boolean' },
   'ui-dump': { type: 'string' },
+  screenshot: { type: 'string' },
   offline: { type: 'boolean' },
   'files-directory': { type: 'string' },
 } as const;
@@ -36,6 +37,9 @@ export const runMacro: Command = async (args) => {
       readFileSync(resolveArgumentPath(options['ui-dump']), 'utf8'),
     );
     await runtime.shell.adb.setUpTransport('usb');
+  }
+  if (options.screenshot) {
+    await platform.simulatedDisplay.showImageFile(resolveArgumentPath(options.screenshot));
   }
   const { macros } = await importMacroFile(runtime, positionals[0]!);
   if (!macros[0]) {
