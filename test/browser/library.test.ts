@@ -122,10 +122,13 @@ test('the jump brings the failed step into view', async () => {
   await page.evaluate((steps) => window.tapwren.saveMacro('Print', steps), outlines);
   await openRunDetail(page, await runSavedMacro(page, 'Print'));
   await getButton(page, 'Jump to failed step').click();
-  // The list scrolls in several frames while it measures its rows.
-  await page.waitForFunction(
-    (row) => row.getBoundingClientRect().bottom <= window.innerHeight,
-    await getButton(page, /Out of paper/).elementHandle(),
+  // The list recycles its rows while it scrolls, so the row is looked up on each poll.
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[role=button]')].some(
+      (row) =>
+        row.textContent.includes('Out of paper') &&
+        row.getBoundingClientRect().bottom <= window.innerHeight,
+    ),
   );
 });
 

@@ -7,8 +7,9 @@ const filesDirectory = process.argv[2]!;
 mkdirSync(filesDirectory, { recursive: true });
 
 const services = createHostStandIns({ filesDirectory });
+// The callback absorbs the error of an answer that is sent after the page has closed.
 const peer = new RpcPeer(
-  (text) => process.connected && process.send?.(text),
+  (text) => process.send?.(text, undefined, undefined, () => undefined),
   (path: string[], args: unknown[]) => callServiceMethod(services, path, args),
 );
 
