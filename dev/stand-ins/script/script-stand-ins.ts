@@ -4,8 +4,13 @@ import type { StandInEnvironment } from '../environment';
 export type ScriptStandIns = ScriptPlatform;
 
 export function createScriptStandIns(
-  _environment: StandInEnvironment,
+  { host }: StandInEnvironment,
   _standIns: object,
 ): ScriptStandIns {
-  return {};
+  return {
+    scriptEngine: { runScript: (request, signal) => host.scriptEngine.runScript(request, signal) },
+    userDatabases: {
+      executeStatements: (request, signal) => host.userDatabases.executeStatements(request, signal),
+    },
+  };
 }
