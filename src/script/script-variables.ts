@@ -27,3 +27,11 @@ export function listScriptVariables(source: string, language: ScriptLanguage): S
     ],
   };
 }
+
+/** Returns the code that reads a path such as `row.price`. */
+export function formatVariableAccess(path: string, isPython: boolean): string {
+  const code = `variables.${path}`;
+  return isPython
+    ? code.replace(/"[^"]*"|\.(\w+)/g, (match, name) => (name ? `["${name}"]` : match))
+    : code;
+}
