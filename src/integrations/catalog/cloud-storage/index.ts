@@ -1,0 +1,3 @@
+import type { Connector } from '../../connector-schema';
+
+export const cloudStorageConnectors: Connector[] = [];

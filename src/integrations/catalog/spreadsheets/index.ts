@@ -1,0 +1,4 @@
+import type { Connector } from '../../connector-schema';
+import { googleSheets } from './google-sheets';
+
+export const spreadsheetConnectors: Connector[] = [googleSheets];
