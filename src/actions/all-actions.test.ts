@@ -14,7 +14,8 @@ const ALLOWED_SERVICE_NAMES = [
   'fileSystem',
 ];
 
-const READ_ONLY_CALLS = ['apps.listApps', 'apps.getAppDetails'];
+// queryTableWithSql executes its statements on a database in memory.
+const READ_ONLY_CALLS = ['userDatabases.executeStatements', 'apps.listApps', 'apps.getAppDetails'];
 
 /** Makes every other service throw, and records the calls in case an action swallows the error. */
 function forbidEffects(platform, calls) {

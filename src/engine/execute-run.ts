@@ -21,12 +21,13 @@ function getOutcome(error: unknown, session: RunSession, frame: Frame | undefine
       : { status: 'stopped' };
   }
   if (error instanceof StepFailure && frame) {
-    const { step, loopPosition, message } = error;
+    const { step, loopPosition, message, fields } = error;
     const remainingSteps = frame.plan.sequence
       .filter(({ stepNumber }) => stepNumber > step.stepNumber)
       .slice(0, MAX_REMAINING_STEP_COUNT)
       .map(getStepSummary);
-    return { status: 'failed', message, failure: { step, loopPosition, remainingSteps } };
+    const line = typeof fields.line === 'number' ? fields.line : undefined;
+    return { status: 'failed', message, failure: { step, loopPosition, remainingSteps, line } };
   }
   return { status: 'failed', message: session.redactText(getErrorMessage(error)) };
 }

@@ -30,6 +30,8 @@ export interface RunFailure {
   loopPosition: LoopPosition | null;
   /** The first top-level steps that the failure prevented. */
   remainingSteps: StepSummary[];
+  /** The line of the step's script that failed. */
+  line?: number;
 }
 
 export interface Run {

@@ -41,6 +41,8 @@ export interface CodeEditorProps {
   value: string;
   onChangeText(text: string): void;
   isInvalid?: boolean;
+  /** Marked in the gutter. Lines count from 1. */
+  errorLine?: number;
   /** Renders buttons at the end of the symbol row. */
   renderTools?(insertText: (text: string) => void): ReactNode;
 }
@@ -51,6 +53,7 @@ export function CodeEditor({
   value,
   onChangeText,
   isInvalid,
+  errorLine,
   renderTools,
 }: CodeEditorProps): JSX.Element {
   const translate = useTranslate();
@@ -62,10 +65,20 @@ export function CodeEditor({
     () => (value.length <= MAX_HIGHLIGHTED_LENGTH ? highlightCode?.(value, language) : undefined),
     [highlightCode, language, value],
   );
-  const lineNumbers = value
-    .split('\n')
-    .map((_line, index) => index + 1)
-    .join('\n');
+  const lineNumbers = value.split('\n').flatMap((_line, index) => [
+    index > 0 ? '\n' : '',
+    index + 1 === errorLine ? (
+      <NativeText
+        key={index}
+        testID="error-line"
+        style={{ color: colors.card, backgroundColor: colors.danger }}
+      >
+        {`\u00A0${errorLine}\u00A0`}
+      </NativeText>
+    ) : (
+      String(index + 1)
+    ),
+  ]);
   const validClassName = isFocused ? 'border-link' : 'border-border';
 
   function insertSymbol(symbol: string): void {

@@ -18,6 +18,7 @@ import type { RouteProps } from '../../navigation/route-types';
 import { recordRecentAction } from '../action-picker/recent-actions';
 import { useRequestPermissions } from '../permissions/useRequestPermissions';
 import { STEP_PREVIEWS } from './controls/control-registry';
+import { TestOutcomeContext } from './controls/ScriptControl';
 import { FormVariablesContext, SampleValuesContext } from './form-variables';
 import { LiveResult } from './LiveResult';
 import type { StepEditingSession } from './step-editing';
@@ -27,7 +28,7 @@ import {
   listAssignedNames,
   removeBlankParams,
 } from './step-params';
-import { canTryAction, hasLiveResult } from './step-trial';
+import { canTryAction, hasLiveResult, type TrialOutcome } from './step-trial';
 import { StepFields } from './StepFields';
 import { StepNotices } from './StepNotices';
 import { TestStepSheet } from './TestStepSheet';
@@ -71,6 +72,7 @@ function StepForm({ sessionId, session, action }: StepFormProps): JSX.Element {
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const [isTestOpen, setIsTestOpen] = useState(false);
+  const [testOutcome, setTestOutcome] = useState<TrialOutcome>();
   const releaseGuard = useUnsavedChangesGuard(
     haveParamsChanged(action.params, initialParams, params),
   );
@@ -123,8 +125,16 @@ function StepForm({ sessionId, session, action }: StepFormProps): JSX.Element {
     }
   }
 
-  const changeParams = (changes: StepParams): void =>
+  function closeTest(outcome: TrialOutcome | undefined): void {
+    setIsTestOpen(false);
+    setTestOutcome(outcome);
+  }
+
+  function changeParams(changes: StepParams): void {
     setParams((oldParams) => ({ ...oldParams, ...changes }));
+    setTestOutcome(undefined);
+  }
+
   const trialProps = { macro, action, params, samples };
   return (
     <Screen
@@ -158,16 +168,18 @@ function StepForm({ sessionId, session, action }: StepFormProps): JSX.Element {
       <FormVariablesContext value={variables}>
         <SampleValuesContext value={samples.values}>
           {Preview && <Preview action={action} params={completeParams} />}
-          <StepFields
-            action={action}
-            params={params}
-            errors={areErrorsShown ? errors : {}}
-            onChange={changeParams}
-          />
+          <TestOutcomeContext value={testOutcome}>
+            <StepFields
+              action={action}
+              params={params}
+              errors={areErrorsShown ? errors : {}}
+              onChange={changeParams}
+            />
+          </TestOutcomeContext>
         </SampleValuesContext>
       </FormVariablesContext>
       {hasLiveResult(action) && <LiveResult {...trialProps} isValid={!firstInvalidName} />}
-      {isTestOpen && <TestStepSheet {...trialProps} onClose={() => setIsTestOpen(false)} />}
+      {isTestOpen && <TestStepSheet {...trialProps} onClose={closeTest} />}
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ const SCREEN_DELAY_SECONDS = 5;
 
 export interface TestStepSheetProps extends Pick<TrialRequest, 'macro' | 'action' | 'params'> {
   samples: Samples;
-  onClose(): void;
+  onClose(outcome: TrialOutcome | undefined): void;
 }
 
 /** Runs the step for real and shows its result. It is open while it is mounted. */
@@ -80,7 +80,7 @@ export function TestStepSheet({
     <Sheet
       isOpen
       title={translate('form.testStep')}
-      onClose={onClose}
+      onClose={() => onClose(outcome)}
       footer={
         isRunning ? (
           <Button

@@ -45,6 +45,8 @@ export interface TrialOutcome {
   status: 'ok' | 'failed' | 'stopped';
   /** The error, or what the step logged. */
   message: string;
+  /** The line of the step's script that failed. */
+  errorLine?: number;
   output: Value | undefined;
   changedVariables: ValueObject;
 }
@@ -231,6 +233,7 @@ export function readTrialOutcome(
   return {
     status: run.status === 'ok' || run.status === 'failed' ? run.status : 'stopped',
     message: run.status === 'ok' ? (entry?.message ?? '') : run.message,
+    errorLine: run.failure?.line,
     output: getField(variables, OUTPUT_NAME),
     changedVariables: Object.fromEntries(
       changedNames.map((name) => [name, getField(variables, name) ?? null]),

@@ -148,6 +148,15 @@
         </service>
 
         <service
+            android:name=".script.JavaScriptService"
+            android:exported="false"
+            android:process=":javascript" />
+        <service
+            android:name=".script.PythonService"
+            android:exported="false"
+            android:process=":python" />
+
+        <service
             android:name=".automation.TapwrenAccessibilityService"
             android:exported="true"
             android:label="@string/app_name"

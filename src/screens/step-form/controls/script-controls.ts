@@ -1,5 +1,5 @@
 import type { ParamControls } from './param-control';
+import { ScriptControl } from './ScriptControl';
 import { SqlControl } from './SqlControl';
-import { CodeControl } from './TextControls';
 
-export const scriptControls: ParamControls = { script: CodeControl, sql: SqlControl };
+export const scriptControls: ParamControls = { script: ScriptControl, sql: SqlControl };
