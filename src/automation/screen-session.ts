@@ -1,6 +1,7 @@
 import type { RunContext, RunResource } from '../engine/step-context';
 import { throwIfAborted } from '../engine/run-session';
 import { translate } from '../i18n/i18n';
+import { UserError } from '../i18n/user-error';
 import type { Bounds, Point, ScreenBackend, Size } from '../platform/automation';
 import type { Unsubscribe } from '../platform/core';
 import type { Platform } from '../platform/platform';
@@ -43,14 +44,11 @@ export class ScreenSession implements RunResource {
   }
 
   /** Takes the screen unless the run has it, and returns a backend that is available now. */
-  acquire(signal: AbortSignal): Promise<ScreenBackend> {
+  acquire(signal: AbortSignal, needsShell = false): Promise<ScreenBackend> {
     return this.enqueueTransition(async () => {
       throwIfAborted(signal);
-      const { backends, mutex, platform } = this.dependencies;
-      const backend =
-        this.backend && (await this.backend.isAvailable())
-          ? this.backend
-          : await backends.getActiveBackend();
+      const { mutex, platform } = this.dependencies;
+      const backend = await this.selectBackend(needsShell);
       if (!this.isHeld) {
         await mutex.acquire(this.run, signal);
         this.isHeld = true;
@@ -96,6 +94,20 @@ export class ScreenSession implements RunResource {
     return this.enqueueTransition(async () => {
       this.suspendedPackageName = '';
     });
+  }
+
+  private async selectBackend(needsShell: boolean): Promise<ScreenBackend> {
+    const { backends } = this.dependencies;
+    if (needsShell) {
+      const shellBackend = await backends.findShellBackend();
+      if (!shellBackend) {
+        throw new UserError('shell.error.unavailable.privilegedShell');
+      }
+      return shellBackend;
+    }
+    return this.backend && (await this.backend.isAvailable())
+      ? this.backend
+      : backends.getActiveBackend();
   }
 
   private refreshStopButton(): Promise<void> {

@@ -32,6 +32,8 @@ export interface AccessOptions {
   allowsLocked?: boolean;
   /** The step does not depend on the app that was in front before an idle wait. */
   ignoresApp?: boolean;
+  /** The step must not act through the accessibility service. */
+  needsShell?: boolean;
 }
 
 type Check<Result> = () => Result | undefined | Promise<Result | undefined>;
@@ -42,6 +44,7 @@ export class Screen {
   readonly log: StepLog;
   private readonly session: ScreenSession;
   private backend: ScreenBackend | undefined;
+  private needsShell = false;
   private size: Size = { width: 0, height: 0 };
 
   constructor(
@@ -57,7 +60,8 @@ export class Screen {
   /** Takes the screen and wakes it. Call it first to pass options; other methods use the defaults. */
   async acquire(options: AccessOptions = {}): Promise<ScreenBackend> {
     if (!this.backend) {
-      const backend = await this.session.acquire(this.context.signal);
+      this.needsShell = options.needsShell ?? this.needsShell;
+      const backend = await this.session.acquire(this.context.signal, this.needsShell);
       const { isLocked, size } = await this.wakeDisplay(backend);
       if (isLocked && !options.allowsLocked) {
         throw new UserError('screen.error.locked');
@@ -103,7 +107,7 @@ export class Screen {
       if (getErrorCode(error) !== 'BACKEND_DISCONNECTED') {
         throw error;
       }
-      this.backend = await this.session.acquire(this.context.signal);
+      this.backend = await this.session.acquire(this.context.signal, this.needsShell);
       return this.backend.readTree();
     }
   }

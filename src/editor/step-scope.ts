@@ -53,22 +53,24 @@ export function listContextVariables(entry: StepEntry, registry: ActionRegistry)
 /** Lists the variables that step creates. An agent step also provides `ai.last`. */
 export function listAssignedNames(action: ActionDefinition, step: Step): string[] {
   const { assigned } = getStepFacts(action, step).variables;
-  return action.category === 'ai' && action.group === 'agents' ? [...assigned, 'ai'] : assigned;
+  return [...assigned, ...Object.keys(action.getMockVariables?.(step.params) ?? {})];
 }
 
 function describeAssignedVariable(
   name: string,
-  { output }: ActionDefinition,
+  { output, getMockVariables }: ActionDefinition,
   { params }: Step,
   earlierVariables: ReadonlyMap<string, ScopeVariable>,
 ): ScopeVariable {
   if (output && name === params.outputName) {
-    const sample =
-      Array.isArray(output.mock) && output.type === 'table' ? output.mock[0] : output.mock;
-    return { name, type: output.type, fieldNames: listFieldPaths(sample) };
+    const mock = output.getMock?.(params) ?? output.mock;
+    const type = output.getMock && mock !== undefined ? getValueType(mock) : output.type;
+    const sample = Array.isArray(mock) && type === 'table' ? mock[0] : mock;
+    return { name, type, fieldNames: listFieldPaths(sample) };
   }
-  if (name === 'ai') {
-    return defineObjectVariable(name, ['last']);
+  const mockVariable = getMockVariables?.(params)[name];
+  if (isValueObject(mockVariable)) {
+    return defineObjectVariable(name, listFieldPaths(mockVariable));
   }
   // The item of a loop over a table has that table's columns.
   const sourceName = /^\{\{\s*(\w+)\s*\}\}$/.exec(String(params.items))?.[1];

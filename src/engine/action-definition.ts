@@ -1,6 +1,6 @@
 import type { ActionTexts } from '../i18n/action-texts';
 import type { Outlet, StepParams } from '../macro/macro';
-import type { Value, ValueType } from '../macro/values/value';
+import type { Value, ValueObject, ValueType } from '../macro/values/value';
 import type { PermissionName } from '../platform/permissions';
 import type { IconName } from '../theme/tokens';
 import type { ParamDefinitions } from './param-definition';
@@ -29,6 +29,8 @@ export interface OutputDefinition {
   defaultName: string;
   /** The result in a dry run. The variable list offers the fields of an object or of a row. */
   mock?: Value;
+  /** Replaces mock when the parameters decide the result's shape. They may be invalid. */
+  getMock?(params: StepParams): Value;
 }
 
 /** What the user should know before adding or importing a step. */
@@ -55,6 +57,8 @@ export interface ActionTraits {
   suggestedNextTypes?: string[];
   /** Valid parameters, for the reference page, the assistant and the library-wide tests. */
   example: StepParams;
+  /** Samples of the local variables that the step sets by itself, such as `ai`. */
+  getMockVariables?(params: StepParams): ValueObject;
   /** Selects one of the texts' sentenceVariants; undefined selects the sentence. */
   getSentenceVariant?(params: StepParams): string | undefined;
 }

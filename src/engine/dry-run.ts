@@ -19,8 +19,10 @@ const DEFAULT_MOCKS: Record<OutputDefinition['type'], Value> = {
   any: '',
 };
 
-export function getMockResult({ output, isCondition }: ActionDefinition): Value {
-  return isCondition ? true : (output?.mock ?? DEFAULT_MOCKS[output?.type ?? 'any']);
+export function getMockResult({ action, completeParams }: CompiledStep): Value {
+  const { output, isCondition } = action;
+  const mock = output?.getMock?.(completeParams) ?? output?.mock;
+  return isCondition ? true : (mock ?? DEFAULT_MOCKS[output?.type ?? 'any']);
 }
 
 /** Keeps the stored form of a parameter that needs names of its own, such as a filter's `item`. */

@@ -173,12 +173,16 @@ async function prepareAndInvoke(flow: StepFlow, compiled: CompiledStep): Promise
 }
 
 async function simulateStep(flow: StepFlow, message: string): Promise<Value> {
-  const { action, assignedNames } = flow.planned.compiled!;
+  const compiled = flow.planned.compiled!;
+  const { action, assignedNames, completeParams } = compiled;
   const { variables } = flow.frame;
-  const mock = getMockResult(action);
+  const mock = getMockResult(compiled);
   flow.isSimulated = flow.frame.hasSimulatedStep = true;
   flow.addMessage(message);
   assignedNames.forEach((name) => variables.setValue(name, variables.findValue(name) ?? mock));
+  for (const [name, value] of Object.entries(action.getMockVariables?.(completeParams) ?? {})) {
+    variables.setValue(name, value, 'local');
+  }
   if (action.outlets?.includes('loop')) {
     await flow.runLoop({ maxIterations: 1, getIteration: () => ({ item: mock }) });
   }
