@@ -1,7 +1,13 @@
 import { i18n, translate } from '../i18n/i18n';
 import type { ActionTexts } from '../i18n/action-texts';
 import type { TranslationKey, TranslationValues } from '../i18n/translation-key';
-import { getFields, getParams, splitOperationName, type CatalogConnector } from './connector';
+import {
+  getFields,
+  getParams,
+  listChoiceNames,
+  splitOperationName,
+  type CatalogConnector,
+} from './connector';
 import type { Connector, Operation, ParamOptions } from './connector-schema';
 
 /** Translates `connector.<key>`. The catalog test checks the keys that definitions imply. */
@@ -60,9 +66,14 @@ function buildSentence(connector: Connector, operationName: string, operation: O
   }).replace(/<(\w+)>/g, '{$1}');
 }
 
-function getOptionLabels({ options }: ParamOptions): Record<string, string> {
-  const names = options && !Array.isArray(options) ? Object.keys(options) : [];
-  return Object.fromEntries(names.map((name) => [name, translateTerm(`option.${name}`)]));
+function getOptionLabels(param: ParamOptions): Record<string, string> {
+  const verbatimNames = Array.isArray(param.options) ? param.options : [];
+  return Object.fromEntries(
+    listChoiceNames(param).map((name) => [
+      name,
+      verbatimNames.includes(name) ? name : translateTerm(`option.${name}`),
+    ]),
+  );
 }
 
 /** Composes an operation's texts from the shared vocabulary, in the current language. */

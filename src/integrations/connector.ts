@@ -1,4 +1,5 @@
 import { mapValues } from 'es-toolkit';
+import type { Value } from '../macro/values/value';
 import type {
   Connector,
   FieldOptions,
@@ -60,11 +61,32 @@ export function getFields({ auth, fields = {} }: Connector): Record<string, Fiel
 /** The parameters of the step form, the item limit that paging implies included. */
 export function getParams({ params = {}, paging }: Operation): Record<string, ParamOptions> {
   return {
-    ...mapValues(params, (declaration) => expandShorthand<ParamOptions>(declaration)),
+    ...mapValues(params, (declaration) => {
+      const param = expandShorthand<ParamOptions>(declaration);
+      // A switch has no third position for leaving a value as it is.
+      return param.type === 'boolean' && param.isOptional && param.default === undefined
+        ? { ...param, type: 'choice' as const, options: { true: true, false: false } }
+        : param;
+    }),
     ...(paging && {
       maxItems: { type: 'integer', min: 1, max: 10_000, default: DEFAULT_MAX_ITEM_COUNT },
     }),
   };
+}
+
+/** The value sent for each option of a choice. An optional choice starts with `notSet`. */
+export function getChoiceValues({ options, isOptional }: ParamOptions): Record<string, Value> {
+  const values = Array.isArray(options)
+    ? Object.fromEntries(options.map((option) => [option, option]))
+    : options;
+  return values && isOptional ? { notSet: null, ...values } : (values ?? {});
+}
+
+/** In the order of the definition, which an object does not keep for numeric names. */
+export function listChoiceNames(param: ParamOptions): string[] {
+  return Array.isArray(param.options)
+    ? [...(param.isOptional ? ['notSet'] : []), ...param.options]
+    : Object.keys(getChoiceValues(param));
 }
 
 /** False for a public service, whose steps run without being connected. */
