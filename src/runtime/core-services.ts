@@ -2,6 +2,7 @@ import type { ActionDefinition, EffectProvider } from '../engine/action-definiti
 import { RunManager } from '../engine/run-manager';
 import { GlobalVariables } from '../engine/variables/global-variables';
 import { translate } from '../i18n/i18n';
+import { LazyActionRegistry } from '../integrations/actions/action-registry';
 import { createUuid } from '../macro/uuid';
 import type { Platform } from '../platform/platform';
 import { createGlobalVariableRepository } from '../storage/global-variable-repository';
@@ -20,7 +21,7 @@ import { logWarning } from './run-alerts';
 export interface CoreServices {
   platform: Platform;
   settings: SettingsStore;
-  registry: Map<string, ActionDefinition>;
+  registry: LazyActionRegistry;
   macroRepository: MacroRepository;
   triggerRepository: TriggerRepository;
   runRepository: RunRepository;
@@ -43,7 +44,7 @@ export async function createCoreServices(
   const settings = await loadSettingsStore(platform.keyValueStorage);
   await startLanguageSync(settings, platform.appLifecycle);
   await migrateDatabase(database);
-  const registry = new Map(actions.map((action) => [action.type, action]));
+  const registry = new LazyActionRegistry(actions);
   const triggerRepository = new TriggerRepository(database);
   const macroRepository = new MacroRepository(database, triggerRepository);
   const runRepository = new RunRepository(database);

@@ -6,7 +6,6 @@ import {
   startServiceServer,
 } from '../../dev/stand-ins/integrations/service-server';
 import { nodeHttpTransport } from '../../dev/stand-ins/network/node-http';
-import { createConnectorActions } from '../../src/integrations/actions/connector-actions';
 import { findConnector } from '../../src/integrations/catalog';
 import { getConnectorId, getFields } from '../../src/integrations/connector';
 import { createTestRuntime } from './test-runtime';
@@ -72,10 +71,7 @@ export async function createConnectorRuntime(overrides = {}) {
       ),
   };
   const testRuntime = await createTestRuntime({ ...overrides, platformOverrides: { http } });
-  const { registry, integrations } = testRuntime.runtime;
-  if (!registry.has('telegram.sendMessage')) {
-    createConnectorActions().forEach((action) => registry.set(action.type, action));
-  }
+  const { integrations } = testRuntime.runtime;
   writeFileSync(path.join(testRuntime.filesDirectory, 'sample.txt'), 'Sample');
 
   /** Saves a connection without testing it, and forgets earlier requests. */

@@ -3,6 +3,13 @@ import { mapValues } from 'es-toolkit';
 import { ALL_ACTIONS } from '../../../src/actions/all-actions';
 import type { ActionDefinition } from '../../../src/engine/action-definition';
 import type { ParamDefinitions } from '../../../src/engine/param-definition';
+import { createConnectorActions } from '../../../src/integrations/actions/connector-actions';
+import { CONNECTORS } from '../../../src/integrations/catalog';
+import {
+  getActionType,
+  splitRequestLine,
+  type CatalogConnector,
+} from '../../../src/integrations/connector';
 import { EXIT_CODES, printJson, type Command } from '../command';
 
 function describeParams(definitions: ParamDefinitions): object {
@@ -32,12 +39,26 @@ function describeAction(action: ActionDefinition): object {
   };
 }
 
+function describeConnector(connector: CatalogConnector): object {
+  const { id, name, category, baseUrl, docsUrl, auth } = connector;
+  const operations = Object.entries(connector.operations).map(([operationName, operation]) => {
+    const { method, target } = splitRequestLine(operation);
+    return {
+      id: operationName,
+      actionType: getActionType(connector, operationName),
+      method,
+      path: target,
+    };
+  });
+  return { id, name, category, baseUrl, docsUrl, authType: auth.type, operations };
+}
+
 export const describeCatalog: Command = async (args) => {
   parseArgs({ args });
   await printJson({
-    actions: ALL_ACTIONS.map(describeAction),
+    actions: [...ALL_ACTIONS, ...createConnectorActions()].map(describeAction),
     triggerTypes: [],
-    connectors: [],
+    connectors: CONNECTORS.map(describeConnector),
     templates: [],
   });
   return EXIT_CODES.ok;

@@ -69,7 +69,7 @@ function decodePercentEscapes(text: string): string {
 }
 
 /** The name that the server proposes, else the last part of the address. */
-function getProposedFileName({ headers, url }: ClientResponse): string {
+export function getProposedFileName({ headers, url }: ClientResponse): string {
   const disposition = findHeader(headers, 'content-disposition') ?? '';
   const encodedName = /filename\*=utf-8''([^;]+)/i.exec(disposition)?.[1];
   const plainName = /filename="?([^";]+)/i.exec(disposition)?.[1];

@@ -1,4 +1,5 @@
 import { describeUpload } from '../../actions/http/request-actions';
+import { getProposedFileName } from '../../actions/http/transfer-actions';
 import type { StepContext } from '../../engine/step-context';
 import type { FileReader } from '../../files/file-reader';
 import type { ConflictMode } from '../../files/file-writer';
@@ -68,7 +69,8 @@ async function downloadFile(
     ? undefined
     : renderText(operation.downloadName ?? '', session.createScope(values));
   const fileName =
-    (params.downloadName as string | undefined) ?? (getFileName(declaredName ?? '') || 'download');
+    (params.downloadName as string | undefined) ??
+    (getFileName(declaredName ?? '') || getProposedFileName(response));
   const path = joinPath(params.downloadDirectory as string, sanitizeFileName(fileName));
   return fileWriter.commitFile(downloadPath, path, params.ifExists as ConflictMode);
 }

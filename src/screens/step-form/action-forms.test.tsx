@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { mapValues } from 'es-toolkit';
+import { mapValues, uniqBy } from 'es-toolkit';
 import { renderWithRuntime } from '../../../test/components/render-with-runtime';
 import { ALL_ACTIONS } from '../../actions/all-actions';
 import { getRequiredPermissions } from '../../engine/action-definition';
@@ -7,11 +7,14 @@ import { applyDefaults } from '../../engine/param-definition';
 import { validateParams } from '../../engine/step-validation';
 import { RuntimeContext } from '../../hooks/useRuntime';
 import { i18n } from '../../i18n/i18n';
+import { createConnectorActions } from '../../integrations/actions/connector-actions';
 import { findParamControl } from './controls/control-registry';
 import { StepFields } from './StepFields';
 
 // Drawing the icons of several thousand fields would take most of this file's time.
 jest.mock('../../components/Icon', () => ({ Icon: () => null }));
+
+const CONNECTOR_ACTIONS = createConnectorActions();
 
 /** Lists each parameter, and each field of a rows parameter, under the name that its texts use. */
 function listParams(definitions, prefix = '') {
@@ -42,7 +45,7 @@ function listMissingTexts(action) {
 
 /** Returns one line for each defect that listDefects finds in any action. */
 function collectDefects(listDefects) {
-  return ALL_ACTIONS.flatMap((action) =>
+  return [...ALL_ACTIONS, ...CONNECTOR_ACTIONS].flatMap((action) =>
     listDefects(action).map((defect) => `${action.type}: ${defect}`),
   );
 }
@@ -74,7 +77,11 @@ test('every parameter kind has a control', () => {
 test('the form of every action renders a control for each parameter', async () => {
   const { runtime } = await renderWithRuntime(<></>);
   const defects = [];
-  for (const action of ALL_ACTIONS) {
+  // Connector forms are generated alike, so one for each set of parameter kinds stands for the rest.
+  const connectorSamples = uniqBy(CONNECTOR_ACTIONS, ({ params }) =>
+    [...new Set(Object.values(params).map(({ kind }) => kind))].sort().join(),
+  );
+  for (const action of [...ALL_ACTIONS, ...connectorSamples]) {
     const params = mapValues(action.params, (param) => ({
       ...param,
       isAdvanced: false,
