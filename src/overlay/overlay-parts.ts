@@ -1,5 +1,5 @@
-import type { OverlayColor, OverlayNode, StackNode, TextNode } from '../platform/overlay';
-import type { IconName } from '../theme/tokens';
+import type { OverlayNode, StackNode, TextNode } from '../platform/overlay';
+import type { ColorToken, IconName } from '../theme/tokens';
 
 export const TOUCH_TARGET_SIZE = 48;
 
@@ -20,7 +20,7 @@ const BUTTON_COLORS = {
   soft: { background: 'primary-soft', color: 'link' },
   neutral: { background: 'field', color: 'text' },
   danger: { background: 'field', color: 'danger' },
-} satisfies Record<string, Record<string, OverlayColor>>;
+} satisfies Record<string, Record<string, ColorToken>>;
 
 export const CARD_STYLE: StackStyle = { background: 'card', borderColor: 'border', radius: 18 };
 
@@ -44,7 +44,7 @@ export function buildText(
   return { type: 'text', text, ...TEXT_VARIANTS[variant], ...style };
 }
 
-export function buildIcon(name: IconName, color: OverlayColor, size = 20): OverlayNode {
+export function buildIcon(name: IconName, color: ColorToken, size = 20): OverlayNode {
   return { type: 'icon', name, color, size };
 }
 

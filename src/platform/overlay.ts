@@ -62,7 +62,7 @@ export type OverlayNode =
   | TextNode
   | InputNode
   | MediaNode
-  | (NodeLayout & { type: 'icon'; name: IconName; size: number; color: OverlayColor })
+  | (NodeLayout & { type: 'icon'; name: IconName; size: number; color: ColorToken })
   | (NodeLayout & { type: 'scroll'; maxHeight: number; child: OverlayNode })
   | (NodeLayout & { type: 'horizontalScroll'; child: OverlayNode })
   /** Without a fraction, the bar is indeterminate. */
