@@ -34,7 +34,7 @@ export interface AutomationFeature extends Feature<AutomationEffects> {
 
 export function createAutomationFeature(
   { platform, settings, runs }: CoreServices,
-  { shell }: Pick<Features, 'files' | 'network' | 'shell' | 'device' | 'overlay'>,
+  { shell, overlay }: Pick<Features, 'files' | 'network' | 'shell' | 'device' | 'overlay'>,
 ): AutomationFeature {
   const backends = new BackendSelector(
     { accessibility: platform.accessibility, ...shell.screenBackends },
@@ -50,6 +50,7 @@ export function createAutomationFeature(
         platform,
         backends,
         mutex,
+        overlays: overlay.windows,
         launchApp: (packageName) => apps.launchApp(packageName),
       }),
   };

@@ -2,6 +2,7 @@ import type { RunContext, RunResource } from '../engine/step-context';
 import { throwIfAborted } from '../engine/run-session';
 import { translate } from '../i18n/i18n';
 import { UserError } from '../i18n/user-error';
+import type { WindowManager } from '../overlay/window-manager';
 import type { Bounds, Point, ScreenBackend, Size } from '../platform/automation';
 import type { Unsubscribe } from '../platform/core';
 import type { Platform } from '../platform/platform';
@@ -18,6 +19,7 @@ export interface ScreenDependencies {
   platform: Pick<Platform, 'clock' | 'screenControl' | 'apps'>;
   backends: BackendSelector;
   mutex: ScreenMutex;
+  overlays: Pick<WindowManager, 'avoidOverlays' | 'runWithoutOverlays'>;
   /** Brings an app to the front, also from the background. */
   launchApp(packageName: string): Promise<void>;
 }

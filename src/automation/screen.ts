@@ -157,7 +157,9 @@ export class Screen {
     const result = await this.clock.waitIdle(() =>
       this.poll(async () => {
         const { isOn } = await this.getState();
-        return isOn ? check(await (await backends.getActiveBackend()).takeScreenshot()) : undefined;
+        return isOn
+          ? check(await this.captureScreen(await backends.getActiveBackend()))
+          : undefined;
       }, timeoutSeconds),
     );
     if (result !== undefined) {
@@ -168,14 +170,20 @@ export class Screen {
   }
 
   async takeScreenshot(): Promise<Screenshot> {
-    return (await this.acquire({ allowsLocked: true })).takeScreenshot();
+    return this.captureScreen(await this.acquire({ allowsLocked: true }));
+  }
+
+  private captureScreen(backend: ScreenBackend): Promise<Screenshot> {
+    return this.dependencies.overlays.runWithoutOverlays(() => backend.takeScreenshot());
   }
 
   async performGesture(strokes: Stroke[]): Promise<void> {
     await this.acquire();
-    await this.session.avoidStopButton(
-      strokes.map(({ points }) => points[0]!),
-      async () => (await this.acquire()).performGesture(strokes),
+    const touchPoints = strokes.map(({ points }) => points[0]!);
+    await this.dependencies.overlays.avoidOverlays(touchPoints, () =>
+      this.session.avoidStopButton(touchPoints, async () =>
+        (await this.acquire()).performGesture(strokes),
+      ),
     );
   }
 

@@ -22,6 +22,10 @@ function parseAttributes(source: string): Attributes {
   return attributes;
 }
 
+/** OverlayRootView.kt reports this class. Its subtree is left out. */
+const OVERLAY_CLASS_NAME = 'com.tapwren.Overlay';
+const SKIPPED_INDEX = -2;
+
 function decodeText(text = ''): string {
   return text.replace(ENTITY_PATTERN, (entity, decimal?: string, hex?: string, name?: string) =>
     name
@@ -82,6 +86,10 @@ export function parseUiDump(xml: string, screenSize?: Size): UiTree | null {
       windowAttributes = attributes;
     } else if (closingSlash) {
       openIndexes.pop();
+    } else if (attributes.class === OVERLAY_CLASS_NAME || openIndexes.at(-1) === SKIPPED_INDEX) {
+      if (!selfClosingSlash) {
+        openIndexes.push(SKIPPED_INDEX);
+      }
     } else if (isOnMainDisplay) {
       if (openIndexes.length === 0) {
         const packageName = attributes.package ?? '';

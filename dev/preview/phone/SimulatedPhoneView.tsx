@@ -5,6 +5,7 @@ import type { Point } from '../../../src/platform/automation';
 import { SCREEN_SIZE, type RecordedGesture } from '../../stand-ins/automation/phone-state';
 import { renderPhoneSvg } from '../../stand-ins/automation/render-phone-svg';
 import type { PreviewProps } from '../preview-props';
+import { SimulatedOverlays } from './SimulatedOverlays';
 import './simulated-phone.css';
 
 const TOUCH_SLOP_PIXELS = 30;
@@ -74,6 +75,7 @@ export function SimulatedPhoneView({ platform }: PreviewProps): JSX.Element {
             </g>
           )}
         </svg>
+        <SimulatedOverlays platform={platform} />
       </div>
       <div className="phone-buttons">
         {NAVIGATION_BUTTONS.map(([action, label]) => (

@@ -16,7 +16,8 @@
   touch-action: none;
 }
 
-.phone-screen svg {
+.phone-screen > svg,
+.phone-screen > [aria-hidden] > svg {
   position: absolute;
   inset: 0;
   width: 100%;

@@ -18,6 +18,7 @@ import type { RunStatus } from '../../macro/run';
 import type { RouteProps } from '../../navigation/route-types';
 import { DebugControls } from './DebugControls';
 import { DebugStepList } from './DebugStepList';
+import { FloatingControlOffer } from './FloatingControlOffer';
 import { useBreakpoints } from './useBreakpoints';
 import { useDebugRun, type DebugSnapshot } from './useDebugRun';
 import { WatchPanel } from './WatchPanel';
@@ -93,6 +94,7 @@ function Debugger({ macro }: { macro: Macro }): JSX.Element {
       }
     >
       <DebugStepList macro={callStack.at(-1)!} snapshot={snapshot} breakpoints={breakpoints} />
+      {!snapshot && <FloatingControlOffer />}
       <DebugNotice snapshot={snapshot} />
       {snapshot && <WatchPanel snapshot={snapshot} />}
     </Screen>
