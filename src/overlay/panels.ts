@@ -149,7 +149,7 @@ export function buildPanel(content: PanelContent, { onTap, onClose }: PanelCallb
 const TOAST_ICONS = {
   info: ['info', 'link'],
   success: ['circle-check', 'success'],
-  warning: ['circle-alert', 'warning'],
+  warning: ['triangle-exclamation-point', 'warning'],
   error: ['circle-x', 'danger'],
 } as const;
 export type ToastTone = keyof typeof TOAST_ICONS;
