@@ -1,33 +1,10 @@
 import { useMemo, type JSX } from 'react';
-import { View } from 'react-native';
 import { ScreenList } from '../../components/ScreenList';
 import { Sheet } from '../../components/Sheet';
-import { StepSentence } from '../../components/StepSentence';
-import { StepTile } from '../../components/StepTile';
-import { Text } from '../../components/Text';
-import { describeStep } from '../../engine/step-sentence';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useTranslate } from '../../hooks/useTranslate';
-import type { Macro, Step } from '../../macro/macro';
-
-const INDENT_WIDTH = 14;
-const MAX_INDENT_DEPTH = 5;
-
-/** steps are in list order, so a step's predecessor comes before it. */
-function getStepDepths(steps: Step[]): Map<string, number> {
-  const predecessorDepths = new Map<string, number>();
-  return new Map(
-    steps.map(({ id, branch, nextIds }) => {
-      const depth = (predecessorDepths.get(id) ?? 0) + (branch === 'none' ? 0 : 1);
-      nextIds.forEach((nextId) => predecessorDepths.set(nextId, depth));
-      return [id, depth];
-    }),
-  );
-}
+import { getStepDepths, StepLine } from '../../components/StepLine';
+import type { Macro } from '../../macro/macro';
 
 export function StepsSheet({ macro, onClose }: { macro: Macro; onClose: () => void }): JSX.Element {
-  const translate = useTranslate();
-  const { registry } = useRuntime();
   const { steps } = macro.graph;
   const depths = useMemo(() => getStepDepths(steps), [steps]);
   return (
@@ -35,29 +12,7 @@ export function StepsSheet({ macro, onClose }: { macro: Macro; onClose: () => vo
       <ScreenList
         data={steps}
         keyExtractor={({ id }) => id}
-        renderItem={({ item: step }) => (
-          <View
-            className="gap-2"
-            style={{ marginLeft: Math.min(depths.get(step.id)!, MAX_INDENT_DEPTH) * INDENT_WIDTH }}
-          >
-            {step.branch === 'else' && (
-              <Text variant="label" color="muted">
-                {translate('import.otherwise')}
-              </Text>
-            )}
-            <View className="min-h-9 flex-row items-center gap-3">
-              <StepTile actionType={step.actionType} />
-              <View className="flex-1">
-                <StepSentence parts={describeStep(registry.get(step.actionType), step)} />
-                {step.disabled && (
-                  <Text variant="caption" color="warning">
-                    {translate('import.stepOff')}
-                  </Text>
-                )}
-              </View>
-            </View>
-          </View>
-        )}
+        renderItem={({ item: step }) => <StepLine step={step} depth={depths.get(step.id)!} />}
       />
     </Sheet>
   );

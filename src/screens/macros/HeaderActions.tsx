@@ -1,11 +1,13 @@
 import { useState, type JSX } from 'react';
 import { ActionMenu } from '../../components/ActionMenu';
 import { IconButton } from '../../components/IconButton';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTranslate } from '../../hooks/useTranslate';
 import { useFileTransfer } from '../import/useFileTransfer';
 
 export function HeaderActions({ hasMacros }: { hasMacros: boolean }): JSX.Element {
   const translate = useTranslate();
+  const navigation = useAppNavigation();
   const { importFile, saveBackup } = useFileTransfer();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
@@ -20,6 +22,12 @@ export function HeaderActions({ hasMacros }: { hasMacros: boolean }): JSX.Elemen
         onClose={() => setIsMenuOpen(false)}
         title={translate('tabs.macros')}
         items={[
+          {
+            label: translate('templates.start'),
+            description: translate('templates.startHint'),
+            icon: 'layout-template',
+            onPress: () => navigation.navigate('Templates'),
+          },
           {
             label: translate('macros.importFile'),
             description: translate('macros.importFileHint'),

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTranslate } from '../../hooks/useTranslate';
 import { useFileTransfer } from '../import/useFileTransfer';
+import { FeaturedTemplates } from '../templates/FeaturedTemplates';
 
 interface ExampleStepProps extends IconTileProps {
   label: string;
@@ -83,6 +84,7 @@ export function MacrosEmptyState(): JSX.Element {
           className="flex-1"
         />
       </View>
+      <FeaturedTemplates />
     </ScrollView>
   );
 }
