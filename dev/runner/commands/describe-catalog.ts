@@ -3,7 +3,6 @@ import { mapValues } from 'es-toolkit';
 import { ALL_ACTIONS } from '../../../src/actions/all-actions';
 import type { ActionDefinition } from '../../../src/engine/action-definition';
 import type { ParamDefinitions } from '../../../src/engine/param-definition';
-<<<<<<< Updated upstream
 import { createConnectorActions } from '../../../src/integrations/actions/connector-actions';
 import { CONNECTORS } from '../../../src/integrations/catalog';
 import {
@@ -11,10 +10,8 @@ import {
   splitRequestLine,
   type CatalogConnector,
 } from '../../../src/integrations/connector';
-=======
 import { ALL_TEMPLATES, getTemplateTexts } from '../../../src/templates/template-catalog';
 import type { Template } from '../../../src/templates/template-definition';
->>>>>>> Stashed changes
 import { EXIT_CODES, printJson, type Command } from '../command';
 
 function describeParams(definitions: ParamDefinitions): object {
@@ -44,7 +41,6 @@ function describeAction(action: ActionDefinition): object {
   };
 }
 
-<<<<<<< Updated upstream
 function describeConnector(connector: CatalogConnector): object {
   const { id, name, category, baseUrl, docsUrl, auth } = connector;
   const operations = Object.entries(connector.operations).map(([operationName, operation]) => {
@@ -57,11 +53,11 @@ function describeConnector(connector: CatalogConnector): object {
     };
   });
   return { id, name, category, baseUrl, docsUrl, authType: auth.type, operations };
-=======
+}
+
 function describeTemplate(template: Template): object {
   const { title, description } = getTemplateTexts(template);
   return { id: template.id, title, description, inputs: describeParams(template.inputs) };
->>>>>>> Stashed changes
 }
 
 export const describeCatalog: Command = async (args) => {
@@ -69,13 +65,8 @@ export const describeCatalog: Command = async (args) => {
   await printJson({
     actions: [...ALL_ACTIONS, ...createConnectorActions()].map(describeAction),
     triggerTypes: [],
-<<<<<<< Updated upstream
     connectors: CONNECTORS.map(describeConnector),
-    templates: [],
-=======
-    connectors: [],
     templates: ALL_TEMPLATES.map(describeTemplate),
->>>>>>> Stashed changes
   });
   return EXIT_CODES.ok;
 };
