@@ -65,3 +65,39 @@
   border-radius: 10px;
   background: light-dark(#ffffff, #1c1c1e);
 }
+
+.picker-bar {
+  position: absolute;
+  inset-inline: 10px;
+  display: grid;
+  gap: 8px;
+  padding: 10px;
+  border: 1px solid;
+  border-radius: 15px;
+  font-size: 11px;
+  line-height: 15px;
+  cursor: grab;
+}
+
+.picker-bar div {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+}
+
+.picker-bar p {
+  display: grid;
+  flex: 1;
+}
+
+.picker-bar :is(strong, button) {
+  font:
+    13px/18px Inter_600SemiBold,
+    sans-serif;
+}
+
+.picker-bar button {
+  min-width: 38px;
+  height: 38px;
+  border-radius: 10px;
+}

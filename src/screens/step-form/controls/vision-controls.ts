@@ -1,3 +1,4 @@
 import type { ParamControls } from './param-control';
+import { TemplateImageControl } from './TemplateImageControl';
 
-export const visionControls: ParamControls = {};
+export const visionControls: ParamControls = { templateImage: TemplateImageControl };
