@@ -3,7 +3,7 @@ import { throwIfAborted } from '../engine/run-session';
 import { translate } from '../i18n/i18n';
 import { UserError } from '../i18n/user-error';
 import type { WindowManager } from '../overlay/window-manager';
-import type { Bounds, Point, ScreenBackend, Size } from '../platform/automation';
+import type { Bounds, Point, ScreenBackend, Screenshot, Size } from '../platform/automation';
 import type { Unsubscribe } from '../platform/core';
 import type { Platform } from '../platform/platform';
 import { logWarning } from '../runtime/run-alerts';
@@ -14,6 +14,8 @@ import { WakeSignal } from './wake-signal';
 
 /** A removed window receives touches until the next frames are composed. */
 const WINDOW_REMOVAL_MS = 100;
+/** Three frames at 60 Hz: a changed view is drawn, then composed. */
+const REDRAW_MS = 50;
 
 export interface ScreenDependencies {
   platform: Pick<Platform, 'clock' | 'screenControl' | 'apps'>;
@@ -80,6 +82,21 @@ export class ScreenSession implements RunResource {
       await performGesture();
     } finally {
       await this.refreshStopButton();
+    }
+  }
+
+  /** Takes a screenshot that does not show the Stop button. */
+  async takeScreenshot(backend: ScreenBackend): Promise<Screenshot> {
+    if (!this.isHeld || !this.stopButtonBounds) {
+      return backend.takeScreenshot();
+    }
+    const { screenControl, clock } = this.dependencies.platform;
+    await screenControl.setStopButtonTransparent(true);
+    try {
+      await clock.sleep(REDRAW_MS);
+      return await backend.takeScreenshot();
+    } finally {
+      await screenControl.setStopButtonTransparent(false);
     }
   }
 

@@ -174,7 +174,7 @@ export class Screen {
   }
 
   private captureScreen(backend: ScreenBackend): Promise<Screenshot> {
-    return this.dependencies.overlays.runWithoutOverlays(() => backend.takeScreenshot());
+    return this.dependencies.overlays.runWithoutOverlays(() => this.session.takeScreenshot(backend));
   }
 
   async performGesture(strokes: Stroke[]): Promise<void> {

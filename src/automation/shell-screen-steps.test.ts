@@ -91,3 +91,16 @@ test('appending ignores a hint that a dump reports as the text', async () => {
   await app.runAction('setElementText', { element: 'Your name', text: 'Grüße 😀', mode: 'append' });
   expect(phone.state.getState().values.name).toBe('Grüße 😀');
 });
+
+test('a wait continues on ADB when the accessibility service is lost during it', async () => {
+  const app = await createTestRuntime();
+  const { simulatedPhone: phone, simulatedAccessibility } = app.platform;
+  await enableAdb(app);
+  jest.spyOn(app.platform.accessibility, 'readTree').mockImplementationOnce(async () => {
+    simulatedAccessibility.setState({ status: 'unbound' });
+    phone.launchApp('com.example.clock');
+    return null;
+  });
+  const { run } = await app.runSteps([buildStep('tapText', { text: 'Start' })]);
+  expect([run.backend, phone.state.getState().values.isTimerRunning]).toEqual(['adb', true]);
+});

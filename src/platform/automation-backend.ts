@@ -83,6 +83,8 @@ export interface ScreenControl {
    * when neither the accessibility service nor the overlay permission allows a window.
    */
   showStopButton(label: string, edge: 'left' | 'right'): Promise<UiNode['bounds'] | null>;
+  /** A transparent button stays out of screenshots and still takes a tap. */
+  setStopButtonTransparent(isTransparent: boolean): Promise<void>;
   hideStopButton(): Promise<void>;
   subscribeToStopButton(listener: () => void): Unsubscribe;
 }

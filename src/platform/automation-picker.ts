@@ -36,8 +36,7 @@ export interface PickerOverlayContent {
 
 /** A tap has equal start and end. A rotation under a layer gives the command `resume`. */
 export type PickerInput =
-  | { type: 'command'; command: PickerCommand }
-  | { type: 'touch'; start: Point; end: Point };
+  { type: 'command'; command: PickerCommand } | { type: 'touch'; start: Point; end: Point };
 
 /** The picker's draggable bar above other apps. It needs the bound accessibility service. */
 export interface PickerOverlay {

@@ -2,7 +2,7 @@ import { UserError } from '../i18n/user-error';
 import { createCommandError, type CommandOptions, type CommandRunner } from './command-runner';
 import { buildCommand, type ShellArgument } from './shell-quoting';
 
-const OWN_PACKAGE_NAME = 'com.tapwren';
+export const OWN_PACKAGE_NAME = 'com.tapwren';
 
 /** A label is not accepted: these commands destroy data, so they must not guess the app. */
 export function checkPackageName(packageName: string): void {

@@ -6,6 +6,7 @@ import { SCREEN_SIZE, type RecordedGesture } from '../../stand-ins/automation/ph
 import { renderPhoneSvg } from '../../stand-ins/automation/render-phone-svg';
 import type { PreviewProps } from '../preview-props';
 import { SimulatedOverlays } from './SimulatedOverlays';
+import { PickerOverlayView } from './PickerOverlayView';
 import './simulated-phone.css';
 
 const TOUCH_SLOP_PIXELS = 30;
@@ -34,7 +35,7 @@ function GestureMark({ points }: RecordedGesture): JSX.Element {
 
 /** The phone that macros operate. A person can tap and swipe it too. */
 export function SimulatedPhoneView({ platform }: PreviewProps): JSX.Element {
-  const { simulatedPhone: phone, simulatedStopButton } = platform;
+  const { simulatedPhone: phone, simulatedStopButton, simulatedPickerOverlay } = platform;
   const state = useStore(phone.state);
   const pressPoint = useRef<Point | null>(null);
   const { gestures, stopButton, isOn } = state;
@@ -44,8 +45,14 @@ export function SimulatedPhoneView({ platform }: PreviewProps): JSX.Element {
     const start = pressPoint.current;
     const end = getPhonePoint(event);
     pressPoint.current = null;
-    if (start && isOn) {
-      const isTap = Math.hypot(end.x - start.x, end.y - start.y) < TOUCH_SLOP_PIXELS;
+    if (!start || !isOn) {
+      return;
+    }
+    const isTap = Math.hypot(end.x - start.x, end.y - start.y) < TOUCH_SLOP_PIXELS;
+    const { content, sendInput } = simulatedPickerOverlay.getState();
+    if (content?.layer) {
+      sendInput({ type: 'touch', start, end: isTap ? start : end });
+    } else {
       phone.performGesture([isTap ? createPress(start) : createSwipe([start, end], 300)]);
     }
   }
@@ -54,6 +61,7 @@ export function SimulatedPhoneView({ platform }: PreviewProps): JSX.Element {
     <section className="phone" aria-label="Simulated phone">
       <div
         className="phone-screen"
+        data-testid="phone-screen"
         onPointerDown={(event) => (pressPoint.current = getPhonePoint(event))}
         onPointerUp={handlePointerUp}
       >
@@ -66,6 +74,7 @@ export function SimulatedPhoneView({ platform }: PreviewProps): JSX.Element {
           {stopButton && (
             <g
               className="phone-stop"
+              opacity={state.isStopButtonTransparent ? 0 : 1}
               transform={`translate(${stopButton.left} ${stopButton.top})`}
               onPointerDown={(event) => event.stopPropagation()}
               onClick={simulatedStopButton.press}
@@ -76,6 +85,7 @@ export function SimulatedPhoneView({ platform }: PreviewProps): JSX.Element {
           )}
         </svg>
         <SimulatedOverlays platform={platform} />
+        <PickerOverlayView overlay={simulatedPickerOverlay} />
       </div>
       <div className="phone-buttons">
         {NAVIGATION_BUTTONS.map(([action, label]) => (

@@ -7,8 +7,10 @@ import type {
   ScreenControl,
 } from '../../../src/platform/automation';
 import { PlatformError } from '../../../src/platform/platform-error';
+import { OWN_PACKAGE_NAME } from '../../../src/shell/package-manager';
 import type { StandInEnvironment } from '../environment';
 import { SIMULATED_APPS } from './phone-apps';
+import { createPickerOverlayStandIn, type SimulatedPickerOverlay } from './picker-overlay-stand-in';
 import { renderAppIconSvg } from './render-phone-svg';
 import { SimulatedPhone } from './simulated-phone';
 import { createBounds } from './widgets';
@@ -24,6 +26,7 @@ export interface AutomationStandIns extends AutomationPlatform {
   /** Granting or denying all permissions also sets this status. */
   simulatedAccessibility: StoreApi<{ status: AccessibilityStatus }>;
   simulatedStopButton: { press(): void };
+  simulatedPickerOverlay: SimulatedPickerOverlay;
 }
 
 function createAccessibilityStore({
@@ -99,6 +102,8 @@ function createScreenControl(
       state.setState({ stopButton });
       return stopButton;
     },
+    setStopButtonTransparent: async (isStopButtonTransparent) =>
+      state.setState({ isStopButtonTransparent }),
     hideStopButton: async () => state.setState({ stopButton: null }),
     subscribeToStopButton(listener) {
       stopListeners.add(listener);
@@ -107,7 +112,7 @@ function createScreenControl(
   };
 }
 
-function createApps(phone: SimulatedPhone): Apps {
+function createApps(phone: SimulatedPhone, { conditions }: StandInEnvironment): Apps {
   const findApp = (packageName: string | undefined): (typeof SIMULATED_APPS)[number] | undefined =>
     SIMULATED_APPS.find((app) => app.packageName === packageName);
   function requireApp(packageName: string): void {
@@ -142,6 +147,10 @@ function createApps(phone: SimulatedPhone): Apps {
       return app ? `data:image/svg+xml;base64,${btoa(renderAppIconSvg(app))}` : null;
     },
     async launchApp(packageName, isRestarted) {
+      if (packageName === OWN_PACKAGE_NAME) {
+        conditions.setState({ isAppInForeground: true });
+        return;
+      }
       requireApp(packageName);
       phone.launchApp(packageName, isRestarted);
     },
@@ -166,7 +175,8 @@ export function createAutomationStandIns(
   return {
     accessibility: createAccessibility(phone, simulatedAccessibility, environment),
     screenControl: createScreenControl(phone, stopListeners),
-    apps: createApps(phone),
+    ...createPickerOverlayStandIn(),
+    apps: createApps(phone, environment),
     simulatedPhone: phone,
     simulatedAccessibility,
     simulatedStopButton: { press: () => stopListeners.forEach((listener) => listener()) },

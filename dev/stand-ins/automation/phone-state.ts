@@ -40,6 +40,7 @@ export interface PhoneState extends AppData {
   /** Tests set it. The apps are always laid out for SCREEN_SIZE. */
   screenSize: Size;
   stopButton: Bounds | null;
+  isStopButtonTransparent: boolean;
   gestures: RecordedGesture[];
   pressedKeyCodes: number[];
   intents: IntentRequest[];
@@ -70,6 +71,7 @@ export function createPhoneState(): PhoneState {
     pin: '',
     screenSize: SCREEN_SIZE,
     stopButton: null,
+    isStopButtonTransparent: false,
     gestures: [],
     pressedKeyCodes: [],
     intents: [],

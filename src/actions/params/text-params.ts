@@ -10,6 +10,8 @@ export interface TextSettings {
   isMultiline?: boolean;
   /** An address, name or id: monospaced, without autocorrection, and not quoted in the sentence. */
   isIdentifier?: boolean;
+  /** A text that another app shows, so the control offers to pick it there. */
+  isScreenText?: boolean;
   placeholder?: string;
   /** Common values that the control offers. */
   suggestions?: string[];

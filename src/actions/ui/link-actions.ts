@@ -1,10 +1,11 @@
 import mime from 'mime/lite';
 import type { AppControl } from '../../automation/app-control';
 import type { Screen } from '../../automation/screen';
-import { compileSegments } from '../../engine/expressions/template';
+import { compileSegments, type ResolvedSegment } from '../../engine/expressions/template';
 import type { ParamDefinition } from '../../engine/param-definition';
 import type { FileReader } from '../../files/file-reader';
 import { convertToText, createValueError } from '../../macro/values/conversion';
+import { encodeUrlComponent, joinUrlSegments } from '../../network/url';
 import type { IntentRequest } from '../../platform/automation';
 import { defineAction, defineGroup } from '../define-action';
 import {
@@ -45,6 +46,21 @@ const SETTINGS_ACTIONS = {
   about: 'DEVICE_INFO_SETTINGS',
 };
 
+/** Schemes such as `tel:` and `spotify://`. Their variables are data, never part of a host name. */
+const APP_SCHEME_PATTERN = /^(?!https?:)[a-z][a-z\d+.-]*:(?!\d+(\/|$))/i;
+
+function joinLinkSegments(segments: ResolvedSegment[]): string {
+  const [first] = segments;
+  if (first?.type !== 'literal' || !APP_SCHEME_PATTERN.test(first.text)) {
+    return joinUrlSegments(segments);
+  }
+  return segments
+    .map((segment) =>
+      segment.type === 'literal' ? segment.text : encodeUrlComponent(convertToText(segment.value)),
+    )
+    .join('');
+}
+
 /** A URI of any scheme. A leading variable may supply it; later ones are percent-encoded. */
 export function defineLinkParam(options: KindOptions = {}): ParamDefinition<string, TextSettings> {
   return defineParam(
@@ -54,13 +70,7 @@ export function defineLinkParam(options: KindOptions = {}): ParamDefinition<stri
       compileValue(stored) {
         const resolveSegments = compileSegments(convertToText(stored).trim());
         return (scope) => {
-          const link = resolveSegments(scope)
-            .map((segment, index) => {
-              const text = segment.type === 'literal' ? segment.text : convertToText(segment.value);
-              return segment.type === 'literal' || index === 0 ? text : encodeURIComponent(text);
-            })
-            .join('')
-            .trim();
+          const link = joinLinkSegments(resolveSegments(scope));
           if (/^[\w-]+(\.[\w-]+)+(:\d+)?([/?#]|$)/.test(link)) {
             return `https://${link}`;
           }
@@ -209,7 +219,7 @@ const openMapLocation = defineAction({
     locationType === 'coordinates' ? 'coordinates' : undefined,
   executeStep({ mode, locationType, address, latitude, longitude, appIdentifier }, context) {
     const query =
-      locationType === 'address' ? encodeURIComponent(address) : `${latitude},${longitude}`;
+      locationType === 'address' ? encodeUrlComponent(address) : `${latitude},${longitude}`;
     const data = mode === 'show' ? `geo:0,0?q=${query}` : `google.navigation:q=${query}`;
     return startActivity(context, { action: VIEW_ACTION, data }, appIdentifier);
   },

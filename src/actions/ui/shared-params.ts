@@ -29,7 +29,7 @@ type SearchText = (matchMode: TextMatchMode, index?: number) => Selector;
 
 function defineSearchTextParam(): ParamDefinition<SearchText> {
   return {
-    ...defineTextParam({ labelKey: 'screen.param.text' }),
+    ...defineTextParam({ labelKey: 'screen.param.text', isScreenText: true }),
     compileValue: (stored) => (scope) => (matchMode, index) =>
       createTextSelector(
         compileSearchText(convertToText(stored), matchMode === 'regex')(scope),

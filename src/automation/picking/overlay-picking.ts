@@ -15,9 +15,9 @@ import {
   type ScreenCapture,
 } from './screen-capture';
 import {
-  dragArea,
   getOrigin,
   PICK_SHAPES,
+  selectArea,
   selectAtPoint,
   selectParent,
   type PickKind,
@@ -27,7 +27,6 @@ import { describeSelection } from './selection-texts';
 
 /** A removed window stays in screenshots until the next frames are composed. */
 const WINDOW_REMOVAL_MS = 150;
-const GRIP_RADIUS_PIXELS = 60;
 
 export interface OverlayRequest {
   kind: PickKind;

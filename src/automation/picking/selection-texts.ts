@@ -9,14 +9,7 @@ import { PICK_SHAPES, type PickKind, type Selection } from './selection';
 const MAX_LABEL_LENGTH = 60;
 
 export type ElementRole =
-  | 'passwordField'
-  | 'field'
-  | 'toggle'
-  | 'list'
-  | 'button'
-  | 'image'
-  | 'text'
-  | 'group';
+  'passwordField' | 'field' | 'toggle' | 'list' | 'button' | 'image' | 'text' | 'group';
 
 export function getElementRole(node: UiNode): ElementRole {
   const roles: [ElementRole, boolean][] = [
@@ -47,7 +40,8 @@ export function describeSelection(
   }
   const { node, bounds } = selection;
   if (tree && node) {
-    const label = kind === 'text' ? getNodeLabel(node) : getSelectorLabel(buildSelector(tree, node));
+    const label =
+      kind === 'text' ? getNodeLabel(node) : getSelectorLabel(buildSelector(tree, node));
     return formatElementName(getElementRole(node), previewValue(label, MAX_LABEL_LENGTH));
   }
   const { left: x, top: y, right, bottom } = bounds;

@@ -180,6 +180,7 @@ export function selectAdjacentNode(
   step: 1 | -1,
 ): Selection | undefined {
   const index = selection?.node ? nodes.indexOf(selection.node) : -1;
-  const node = index === -1 ? nodes.at(step === 1 ? 0 : -1) : nodes.at((index + step) % nodes.length);
+  const node =
+    index === -1 ? nodes.at(step === 1 ? 0 : -1) : nodes.at((index + step) % nodes.length);
   return node && selectNode(tree, node);
 }

@@ -5,11 +5,13 @@ import type {
   Apps,
   AutomationPlatform,
   GlobalAction,
+  PickerOverlay,
   ScreenControl,
 } from '../../platform/automation';
 import type { Unsubscribe } from '../../platform/core';
 import NativeAccessibility from '../specs/NativeAccessibility';
 import NativeApps from '../specs/NativeApps';
+import NativePickerOverlay from '../specs/NativePickerOverlay';
 import NativeScreenControl from '../specs/NativeScreenControl';
 
 /** An accessibility service cannot inject keys. These have a global action. */
@@ -68,9 +70,16 @@ const screenControl: ScreenControl = {
   setKeptOn: (isKeptOn) => NativeScreenControl.setKeptOn(isKeptOn),
   showStopButton: (label, edge) =>
     parseResult(NativeScreenControl.showStopButton(label, edge === 'left')),
+  setStopButtonTransparent: (isTransparent) =>
+    NativeScreenControl.setStopButtonTransparent(isTransparent),
   hideStopButton: () => NativeScreenControl.hideStopButton(),
   subscribeToStopButton: (listener) =>
     createUnsubscribe(NativeScreenControl.onStopPressed(listener)),
+};
+
+const pickerOverlay: PickerOverlay = {
+  requestInput: (content) => parseResult(NativePickerOverlay.requestInput(JSON.stringify(content))),
+  hide: () => NativePickerOverlay.hideOverlay(),
 };
 
 const apps: Apps = {
@@ -83,5 +92,5 @@ const apps: Apps = {
 };
 
 export function createAndroidAutomationPlatform(): AutomationPlatform {
-  return { accessibility: createAccessibility(), screenControl, apps };
+  return { accessibility: createAccessibility(), screenControl, pickerOverlay, apps };
 }

@@ -7,6 +7,7 @@ export interface Spec extends TurboModule {
   setKeptOn(isKeptOn: boolean): Promise<void>;
   /** Resolves with Bounds as JSON. */
   showStopButton(label: string, isAtLeftEdge: boolean): Promise<string | null>;
+  setStopButtonTransparent(isTransparent: boolean): Promise<void>;
   hideStopButton(): Promise<void>;
   readonly onStopPressed: CodegenTypes.EventEmitter<void>;
 }

@@ -19,7 +19,7 @@ interface PathInputProps {
   extraButton?: ReactNode;
 }
 
-function PathInput({
+export function PathInput({
   label,
   path,
   settings,

@@ -25,7 +25,11 @@ export interface PickerProps {
 
 function PickingProgress({ picking: { phase, restart } }: { picking: Picking }): JSX.Element {
   const translate = useTranslate();
-  const action = { label: translate('common.cancel'), variant: 'neutral', onPress: restart } as const;
+  const action = {
+    label: translate('common.cancel'),
+    variant: 'neutral',
+    onPress: restart,
+  } as const;
   if (phase.type !== 'capturing') {
     return (
       <EmptyState

@@ -146,7 +146,9 @@ export function ScreenshotView({
                 fillOpacity={0.3}
               />
             )}
-            {selectedBounds && <SelectionMark bounds={selectedBounds} isPoint={shape === 'point'} />}
+            {selectedBounds && (
+              <SelectionMark bounds={selectedBounds} isPoint={shape === 'point'} />
+            )}
             {selectedBounds &&
               shape === 'area' &&
               listCorners(selectedBounds).map(({ x, y }, index) => (

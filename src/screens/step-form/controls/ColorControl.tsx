@@ -3,6 +3,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { TextField } from '../../../components/TextField';
 import { convertToText } from '../../../macro/values/conversion';
 import { PALETTES, TILE_COLORS } from '../../../theme/tokens';
+import { PickButton } from '../../pickers/PickButton';
 import { FixedOrVariableField } from './ControlField';
 import type { ParamControlProps } from './param-control';
 
@@ -27,12 +28,20 @@ export function ColorControl(control: ParamControlProps): JSX.Element {
         value={color}
         onChangeText={(text) => control.onChange(text.trim().replace(/^(?=[^#])/, '#'))}
         trailing={
-          /^#[0-9A-F]{6}$/.test(color) && (
-            <View
-              className="mr-2 h-8 w-12 rounded-lg border border-faint"
-              style={{ backgroundColor: color }}
+          <>
+            {/^#[0-9A-F]{6}$/.test(color) && (
+              <View
+                className="h-8 w-12 rounded-lg border border-faint"
+                style={{ backgroundColor: color }}
+              />
+            )}
+            <PickButton
+              kind="color"
+              variant="icon"
+              label={control.label}
+              onPick={control.onChange}
             />
-          )
+          </>
         }
       />
       <ScrollView

@@ -41,6 +41,20 @@ export function ControlField({ control, actions, children }: ControlFieldProps):
   );
 }
 
+/** An action of a ControlField that removes the stored value. */
+export function ClearButton({ control }: { control: ParamControlProps }): JSX.Element {
+  const translate = useTranslate();
+  return (
+    <IconButton
+      icon="x"
+      label={translate('form.clear', { label: control.label })}
+      color="muted"
+      iconSize={18}
+      onPress={() => control.onChange(undefined)}
+    />
+  );
+}
+
 /** Shows a parameter that takes its value from a variable, with a way back to a fixed value. */
 export function VariableField({ control }: { control: ParamControlProps }): JSX.Element {
   const translate = useTranslate();
@@ -80,7 +94,6 @@ export function FixedOrVariableField({
   control,
   children,
 }: FixedOrVariableFieldProps): JSX.Element {
-  const translate = useTranslate();
   const { label, value, param, onChange } = control;
   if (isTemplateText(value)) {
     return <VariableField control={control} />;
@@ -90,15 +103,7 @@ export function FixedOrVariableField({
       control={control}
       actions={
         <>
-          {param.isOptional && value !== undefined && (
-            <IconButton
-              icon="x"
-              label={translate('form.clear', { label })}
-              color="muted"
-              iconSize={18}
-              onPress={() => onChange(undefined)}
-            />
-          )}
+          {param.isOptional && value !== undefined && <ClearButton control={control} />}
           <VariableButton label={label} onInsert={onChange} />
         </>
       }

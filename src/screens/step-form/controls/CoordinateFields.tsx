@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import type { JSX } from 'react';
 import { View } from 'react-native';
 import { Field } from '../../../components/Field';
@@ -20,8 +21,9 @@ export interface CoordinateFieldsProps {
 export function CoordinateFields({ control, lines }: CoordinateFieldsProps): JSX.Element {
   const translate = useTranslate();
   const coordinates = isValueObject(control.value) ? control.value : {};
+  // The thumbnail goes, because it shows the picked coordinates.
   const changeField = (name: string, value: Value): void =>
-    control.onChange({ ...coordinates, [name]: value });
+    control.onChange({ ...omit(coordinates, ['thumbnailId']), [name]: value });
   return (
     <ItemInputContext value={TemplateInput}>
       <SegmentedControl

@@ -14,7 +14,7 @@ import { useAppLabel } from '../../pickers/useAppLabel';
 import { useThumbnail } from '../../pickers/useThumbnail';
 import { TemplateChips } from '../templates/TemplateChips';
 import { TemplateInput } from '../templates/TemplateInput';
-import { ControlField } from './ControlField';
+import { ClearButton, ControlField } from './ControlField';
 import { describeAlternatives, readAlternatives } from './element-criteria';
 import { ElementCriteriaSheet } from './ElementCriteriaSheet';
 import type { ParamControlProps } from './param-control';

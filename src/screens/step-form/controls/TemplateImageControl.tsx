@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
 import { IMAGE_EXTENSIONS } from '../../../actions/params/image-params';
+import { definePathParam } from '../../../actions/params';
 import { Text } from '../../../components/Text';
 import { useTranslate } from '../../../hooks/useTranslate';
 import { inlineImageSchema } from '../../../vision/template-image';
@@ -9,6 +10,8 @@ import { PickButton } from '../../pickers/PickButton';
 import { ThumbnailView } from '../../pickers/ThumbnailView';
 import { ClearButton, ControlField } from './ControlField';
 import type { ParamControlProps } from './param-control';
+
+const PATH_SETTINGS = definePathParam({ extensions: IMAGE_EXTENSIONS }).settings;
 
 /** An image cut out of the screen, or the path of an image file. */
 export function TemplateImageControl(control: ParamControlProps): JSX.Element {
@@ -34,7 +37,7 @@ export function TemplateImageControl(control: ParamControlProps): JSX.Element {
       <PathInput
         label={label}
         path={typeof value === 'string' ? value : ''}
-        settings={definePathParam({ extensions: IMAGE_EXTENSIONS }).settings}
+        settings={PATH_SETTINGS}
         isInvalid={Boolean(error)}
         onChange={onChange}
       />

@@ -10,6 +10,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useTranslate } from '../../../hooks/useTranslate';
 import { convertToText } from '../../../macro/values/conversion';
 import { RESERVED_NAMES } from '../../../macro/values/value';
+import { PickButton } from '../../pickers/PickButton';
 import { describeGlobals, useFormVariables } from '../form-variables';
 import { TemplateInput } from '../templates/TemplateInput';
 import { VariableButton } from '../templates/VariableButton';
@@ -18,7 +19,8 @@ import { ControlField } from './ControlField';
 import type { ParamControlProps } from './param-control';
 
 export function TextControl(control: ParamControlProps<TextSettings>): JSX.Element {
-  const { isMultiline, isIdentifier, placeholder, suggestions } = control.param.settings;
+  const { isMultiline, isIdentifier, placeholder, suggestions, isScreenText } =
+    control.param.settings;
   const text = convertToText(control.value ?? '');
   return (
     <ControlField control={control}>
@@ -31,6 +33,16 @@ export function TextControl(control: ParamControlProps<TextSettings>): JSX.Eleme
         isMono={isIdentifier}
         placeholder={placeholder}
         isInvalid={Boolean(control.error)}
+        trailing={
+          isScreenText && (
+            <PickButton
+              kind="text"
+              variant="icon"
+              label={control.label}
+              onPick={control.onChange}
+            />
+          )
+        }
       />
       {suggestions && (
         <ChipRow

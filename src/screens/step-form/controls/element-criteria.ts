@@ -61,7 +61,7 @@ export function readAlternatives(stored: Value | undefined): ValueObject[] {
   return Array.isArray(stored.alternatives) ? stored.alternatives.filter(isValueObject) : [stored];
 }
 
-/** Keeps the selector's other fields. Its label goes, because it described the old criteria. */
+/** Keeps the selector's other fields. Its label and thumbnail go, because they described the old criteria. */
 export function replaceAlternatives(
   stored: Value | undefined,
   alternatives: ValueObject[],
@@ -69,7 +69,7 @@ export function replaceAlternatives(
   const selector = isValueObject(stored) && 'alternatives' in stored ? stored : {};
   return alternatives.length === 0
     ? undefined
-    : removeUnsetFields({ ...selector, label: undefined, alternatives });
+    : removeUnsetFields({ ...selector, label: undefined, thumbnailId: undefined, alternatives });
 }
 
 export function flattenCriteria({ anchor, ...criteria }: ValueObject): StepParams {
