@@ -25,7 +25,9 @@ async function createMacro(name, options = {}) {
 async function addStep(page, title, fillForm, addButton: string | RegExp = 'Add Step') {
   await findButton(page, addButton).last().click();
   await page.getByRole('searchbox').fill(title);
-  await findButton(page, new RegExp(`^${title}`)).first().click();
+  await findButton(page, new RegExp(`^${title}`))
+    .first()
+    .click();
   await fillForm();
   await findButton(page, 'Done').click();
 }
@@ -72,8 +74,14 @@ test('acceptance check 4: a wait without an else block fails after its timeout',
   });
   await findButton(page, 'Run').click();
   await openOnlyRun(page, 'Wait for it', /failed/i);
-  await page.getByText(/“Done” did not appear within 2 s/).last().waitFor();
-  await page.getByText(/^2(\.\d)?\ss$/).last().waitFor();
+  await page
+    .getByText(/“Done” did not appear within 2 s/)
+    .last()
+    .waitFor();
+  await page
+    .getByText(/^2(\.\d)?\ss$/)
+    .last()
+    .waitFor();
 });
 
 test('acceptance check 5: a dry run logs a simulated tap and touches nothing', async () => {
@@ -81,7 +89,10 @@ test('acceptance check 5: a dry run logs a simulated tap and touches nothing', a
   await addTapPointStep(page);
   await findButton(page, 'Dry Run').click();
   await openOnlyRun(page, 'Tap once', /finished/i);
-  await page.getByText(/simulated tap at 540, 1200/i).last().waitFor();
+  await page
+    .getByText(/simulated tap at 540, 1200/i)
+    .last()
+    .waitFor();
   expect((await readPhone(page)).gestures).toEqual([]);
 });
 
@@ -110,7 +121,10 @@ test('a macro built in the editor fills a form, branches on the answer and loops
   });
   await addStep(page, 'If', async () => {
     await findButton(page, 'Insert a variable into Value to check 1').click();
-    await page.getByRole('dialog').getByRole('button', { name: /^greeting/ }).click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^greeting/ })
+      .click();
     await fillField(page, 'Compare with 1', 'Welcome, Ada');
   });
   await addStep(
@@ -127,7 +141,10 @@ test('a macro built in the editor fills a form, branches on the answer and loops
   await addTapTextStep('{{item.text1}}', /^Add a step to “Repeat”/);
   await addTapTextStep('OK', /^Add a step to “Repeat”/);
   await findButton(page, 'Run').click();
-  await page.getByText(/finished/i).first().waitFor();
+  await page
+    .getByText(/finished/i)
+    .first()
+    .waitFor();
 
   expect((await readPhone(page)).values).toEqual({
     name: 'Ada',

@@ -85,5 +85,8 @@ test('without a backend the picker leads to Setup', async () => {
   );
   await openPicker(page);
   await page.getByRole('dialog').getByRole('button', { name: 'Open Setup' }).click();
-  await page.getByRole('button', { name: /^Grant/ }).first().waitFor();
+  await page
+    .getByRole('button', { name: /^Grant/ })
+    .first()
+    .waitFor();
 });

@@ -51,7 +51,10 @@ describe('picked values', () => {
   });
 
   test('a point remembers its screen size', async () => {
-    expect(await pickAt('point', SUBMIT_POINT)).toMatchObject({ ...SUBMIT_POINT, screenSize: SIZE });
+    expect(await pickAt('point', SUBMIT_POINT)).toMatchObject({
+      ...SUBMIT_POINT,
+      screenSize: SIZE,
+    });
   });
 
   test('a tap for an area takes the bounds of the element', async () => {
@@ -81,13 +84,18 @@ describe('thumbnails', () => {
     const images = [];
     for (const password of ['a', 'a much longer password']) {
       phone.state.setState({ values: { password } });
-      images.push((await findThumbnail((await pickAt('element', PASSWORD_POINT)).thumbnailId)).image);
+      images.push(
+        (await findThumbnail((await pickAt('element', PASSWORD_POINT)).thumbnailId)).image,
+      );
     }
     expect(images[0].pngBase64).toBe(images[1].pngBase64);
   });
 
   test('only those that a macro uses outlive a day', async () => {
-    const [used, unused] = [await pickAt('point', SUBMIT_POINT), await pickAt('point', SUBMIT_POINT)];
+    const [used, unused] = [
+      await pickAt('point', SUBMIT_POINT),
+      await pickAt('point', SUBMIT_POINT),
+    ];
     await app.saveMacro([{ actionType: 'tapPoint', params: { point: used } }]);
     await app.clock.sleep(25 * 60 * 60 * 1000);
     await new ThumbnailStore(app.runtime).deleteUnusedThumbnails();

@@ -29,7 +29,10 @@ export function switchToAdb(page: Page): Promise<void> {
 }
 
 export function openPicker(page: Page): Promise<void> {
-  return page.getByRole('button', { name: /^Pick on the screen/ }).first().click();
+  return page
+    .getByRole('button', { name: /^Pick on the screen/ })
+    .first()
+    .click();
 }
 
 /** Opens the form's first picker on a screenshot of the app. */
@@ -44,7 +47,10 @@ export async function captureApp(page: Page, appLabel: string): Promise<void> {
 export async function freezeApp(page: Page, packageName: string): Promise<void> {
   await openPicker(page);
   await page.getByRole('button', { name: 'Pick in the app' }).click();
-  await page.evaluate((name) => window.tapwren.platform.simulatedPhone.launchApp(name), packageName);
+  await page.evaluate(
+    (name) => window.tapwren.platform.simulatedPhone.launchApp(name),
+    packageName,
+  );
   const bar = page.getByRole('group', { name: 'Picker bar' });
   await bar.getByRole('button', { name: 'Pick' }).click();
   await bar.getByRole('button', { name: 'Back' }).waitFor();
