@@ -32,23 +32,28 @@ async function addStep(page, title, fillForm, addButton: string | RegExp = 'Add 
   await findButton(page, 'Done').click();
 }
 
-function addOpenAppStep(page, appLabel) {
+async function insertVariable(page, buttonName, variableName) {
+  await findButton(page, buttonName).click();
+  await page.getByRole('dialog').getByRole('button', { name: variableName }).first().click();
+}
+
+function addOpenAppStep(page, appLabel, addButton?) {
   return addStep(page, 'Open app', async () => {
     await findButton(page, /Choose an app$/).click();
     await page.getByRole('radio', { name: appLabel }).click();
-  });
+  }, addButton);
 }
 
 function addTapPointStep(page) {
   return addStep(page, 'Tap a point', async () => {
-    await fillField(page, /^Point, x/i, '540');
-    await fillField(page, /^Point, y/i, '1200');
+    await fillField(page, 'From the left', '540');
+    await fillField(page, 'From the top', '1200');
   });
 }
 
 /** Leaves the editor, and opens the only run of the macro in Logs once it has that status. */
 async function openOnlyRun(page, macroName, status) {
-  await page.getByText(status).first().waitFor();
+  await page.getByText(`${macroName} ${status}`).waitFor();
   await findButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Logs' }).click();
   const runRows = findButton(page, new RegExp(`^${macroName}`));
@@ -62,7 +67,7 @@ test('acceptance check 2: a new macro opens Clock and logs one successful run', 
   await addOpenAppStep(page, 'Clock');
   await findButton(page, 'Save').click();
   await findButton(page, 'Run').click();
-  await openOnlyRun(page, 'Open clock', /finished/i);
+  await openOnlyRun(page, 'Open clock', 'finished');
   expect((await readPhone(page)).packageName).toBe('com.example.clock');
 });
 
@@ -73,7 +78,7 @@ test('acceptance check 4: a wait without an else block fails after its timeout',
     await fillField(page, /up to/, '2');
   });
   await findButton(page, 'Run').click();
-  await openOnlyRun(page, 'Wait for it', /failed/i);
+  await openOnlyRun(page, 'Wait for it', 'failed');
   await page
     .getByText(/“Done” did not appear within 2 s/)
     .last()
@@ -88,7 +93,7 @@ test('acceptance check 5: a dry run logs a simulated tap and touches nothing', a
   const page = await createMacro('Tap once');
   await addTapPointStep(page);
   await findButton(page, 'Dry Run').click();
-  await openOnlyRun(page, 'Tap once', /finished/i);
+  await openOnlyRun(page, 'Tap once', 'finished');
   await page
     .getByText(/simulated tap at 540, 1200/i)
     .last()
@@ -100,7 +105,7 @@ test('acceptance check 12: after skipping Setup a screen step has no backend', a
   const page = await createMacro('Tap once', { skipSetup: false });
   await addTapPointStep(page);
   await findButton(page, 'Run').click();
-  await openOnlyRun(page, 'Tap once', /failed/i);
+  await openOnlyRun(page, 'Tap once', 'failed');
   await page.getByText('No execution backend available').last().waitFor();
 });
 
@@ -127,17 +132,9 @@ test('a macro built in the editor fills a form, branches on the answer and loops
       .click();
     await fillField(page, 'Compare with 1', 'Welcome, Ada');
   });
-  await addStep(
-    page,
-    'Open app',
-    async () => {
-      await findButton(page, /Choose an app$/).click();
-      await page.getByRole('radio', { name: 'Orders' }).click();
-    },
-    /^Add a step to “Then”/,
-  );
+await addOpenAppStep(page, 'Orders', /^Add a step to “Then”/);
   await addStep(page, 'Collect a list', () => fillField(page, 'Row limit', '3'));
-  await addStep(page, 'For each', () => fillField(page, 'List or table', '{{rows}}'));
+  await addStep(page, 'For each', () => insertVariable(page, 'Use a variable', /^rows/));
   await addTapTextStep('{{item.text1}}', /^Add a step to “Repeat”/);
   await addTapTextStep('OK', /^Add a step to “Repeat”/);
   await findButton(page, 'Run').click();

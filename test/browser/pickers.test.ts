@@ -44,7 +44,7 @@ describe('with accessibility', () => {
     await findButton(page, 'Move right').click();
     await findButton(page, 'Use this').click();
     await page.getByRole('img', { name: 'Picture of what was picked' }).waitFor();
-    expect(await readNumber(page, /^Point, x/i)).toBe(Number(x) + 1);
+    expect(await readNumber(page, 'From the left')).toBe(Number(x) + 1);
   });
 });
 
