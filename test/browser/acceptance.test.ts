@@ -38,10 +38,15 @@ async function insertVariable(page, buttonName, variableName) {
 }
 
 function addOpenAppStep(page, appLabel, addButton?) {
-  return addStep(page, 'Open app', async () => {
-    await findButton(page, /Choose an app$/).click();
-    await page.getByRole('radio', { name: appLabel }).click();
-  }, addButton);
+  return addStep(
+    page,
+    'Open app',
+    async () => {
+      await findButton(page, /Choose an app$/).click();
+      await page.getByRole('radio', { name: appLabel }).click();
+    },
+    addButton,
+  );
 }
 
 function addTapPointStep(page) {
@@ -132,7 +137,7 @@ test('a macro built in the editor fills a form, branches on the answer and loops
       .click();
     await fillField(page, 'Compare with 1', 'Welcome, Ada');
   });
-await addOpenAppStep(page, 'Orders', /^Add a step to “Then”/);
+  await addOpenAppStep(page, 'Orders', /^Add a step to “Then”/);
   await addStep(page, 'Collect a list', () => fillField(page, 'Row limit', '3'));
   await addStep(page, 'For each', () => insertVariable(page, 'Use a variable', /^rows/));
   await addTapTextStep('{{item.text1}}', /^Add a step to “Repeat”/);
