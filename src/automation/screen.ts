@@ -174,7 +174,9 @@ export class Screen {
   }
 
   private captureScreen(backend: ScreenBackend): Promise<Screenshot> {
-    return this.dependencies.overlays.runWithoutOverlays(() => this.session.takeScreenshot(backend));
+    return this.dependencies.overlays.runWithoutOverlays(() =>
+      this.session.takeScreenshot(backend),
+    );
   }
 
   async performGesture(strokes: Stroke[]): Promise<void> {

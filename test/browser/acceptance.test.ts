@@ -85,7 +85,7 @@ test('acceptance check 4: a wait without an else block fails after its timeout',
   await findButton(page, 'Run').click();
   await openOnlyRun(page, 'Wait for it', 'failed');
   await page
-    .getByText(/“Done” did not appear within 2 s/)
+    .getByText(/^Waiting for “Done” timed out after 2/)
     .last()
     .waitFor();
   await page
@@ -130,11 +130,7 @@ test('a macro built in the editor fills a form, branches on the answer and loops
     await fillField(page, /^Save/, 'greeting');
   });
   await addStep(page, 'If', async () => {
-    await findButton(page, 'Insert a variable into Value to check 1').click();
-    await page
-      .getByRole('dialog')
-      .getByRole('button', { name: /^greeting/ })
-      .click();
+    await insertVariable(page, 'Insert a variable into Value to check 1', /^greeting/);
     await fillField(page, 'Compare with 1', 'Welcome, Ada');
   });
   await addOpenAppStep(page, 'Orders', /^Add a step to “Then”/);
@@ -143,10 +139,7 @@ test('a macro built in the editor fills a form, branches on the answer and loops
   await addTapTextStep('{{item.text1}}', /^Add a step to “Repeat”/);
   await addTapTextStep('OK', /^Add a step to “Repeat”/);
   await findButton(page, 'Run').click();
-  await page
-    .getByText(/finished/i)
-    .first()
-    .waitFor();
+  await page.getByText('Sign up and archive finished').waitFor();
 
   expect((await readPhone(page)).values).toEqual({
     name: 'Ada',
