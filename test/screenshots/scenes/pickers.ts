@@ -55,14 +55,8 @@ export const scenes: Scene[] = [
     await captureApp(page, 'Sign up');
     await tapPixel(page, 'picker-screenshot', { x: 400, y: 1550 });
   }),
-  createScene('image', 'tapImage', async (page) => {
-    await selectStartButton(page);
-    await pressButton(page, 'Zoom in');
-  }),
-  createScene('color', 'findColor', selectStartButton),
   createScene('element-form', 'tapElement', pickStartButton),
   createScene('point-form', 'tapPoint', pickStartButton),
-  createScene('image-form', 'tapImage', pickStartButton),
   {
     ...createScene('overlay', 'tapElement', async (page) => {
       await freezeApp(page, 'com.example.clock');
