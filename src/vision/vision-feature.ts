@@ -1,10 +1,16 @@
 import type { Bounds, Point, Screenshot } from '../platform/automation';
 import type { CoreServices } from '../runtime/core-services';
 import type { Feature } from '../runtime/feature';
+import type { Features } from '../runtime/features';
+import { getPixelBounds, ImageReader } from './image-reader';
+import { ImageWriter } from './image-writer';
 import { cropToInlineImage } from './inline-images';
 import type { InlineImage } from './template-image';
 
-export type VisionEffects = object;
+export interface VisionEffects {
+  imageReader: ImageReader;
+  imageWriter: ImageWriter;
+}
 
 /** The methods serve the pickers, outside a run. */
 export interface VisionFeature extends Feature<VisionEffects> {
@@ -16,15 +22,25 @@ export interface VisionFeature extends Feature<VisionEffects> {
   getScreenshotUri(screenshot: Screenshot): Promise<string>;
 }
 
-export function createVisionFeature({ platform }: CoreServices, _features: object): VisionFeature {
+export function createVisionFeature(
+  { platform, createId }: CoreServices,
+  { files }: Pick<Features, 'files' | 'network' | 'shell' | 'device' | 'overlay' | 'automation'>,
+): VisionFeature {
+  const { fileReader, fileWriter } = files.effects;
   return {
     cropToInlineImage: (...request) => cropToInlineImage(platform, ...request),
     getPixelColor: ({ path }, { x, y }) =>
-      platform.images.getAverageColor({
-        path,
-        bounds: { left: x, top: y, right: x + 1, bottom: y + 1 },
-      }),
+      platform.images.getAverageColor({ path, bounds: getPixelBounds(x, y) }),
     getScreenshotUri: ({ path }) => platform.images.getUri(path),
-    effects: {},
+    effects: {
+      imageReader: {
+        isReadOnly: true,
+        createService: (context) => new ImageReader(platform, fileReader.createService(context)),
+      },
+      imageWriter: {
+        createService: (context) =>
+          new ImageWriter(platform.images, fileWriter.createService(context), createId),
+      },
+    },
   };
 }
