@@ -19,7 +19,11 @@ export const TEXT_POSITIONS = [
 ] as const;
 
 /** Flips, then rotates clockwise, on a canvas that holds the whole result. */
-export function drawRotation(image: SizedImage, degrees: number, flip: (typeof FLIPS)[number]): Drawing {
+export function drawRotation(
+  image: SizedImage,
+  degrees: number,
+  flip: (typeof FLIPS)[number],
+): Drawing {
   // Rounded, so that quarter turns move whole pixels.
   const [cosine, sine] = [Math.cos, Math.sin].map((evaluate) =>
     Number(evaluate((degrees * Math.PI) / 180).toFixed(9)),
@@ -44,7 +48,9 @@ export function drawStitch(
   gap: number,
   matchesSize: boolean,
 ): Drawing {
-  const [along, across] = isVertical ? (['height', 'width'] as const) : (['width', 'height'] as const);
+  const [along, across] = isVertical
+    ? (['height', 'width'] as const)
+    : (['width', 'height'] as const);
   const sides = images.map((image) => image[across]);
   const side = matchesSize ? Math.min(...sides) : Math.max(...sides);
   let length = -gap;
@@ -76,11 +82,18 @@ export function layOutText(
 ): TextLayer[] {
   const { fontSize } = style;
   const margin = fontSize / 2;
-  const lines = wrapText(text, Math.max(1, Math.floor((width - 2 * margin) / (fontSize * GLYPH_WIDTH))));
+  const lines = wrapText(
+    text,
+    Math.max(1, Math.floor((width - 2 * margin) / (fontSize * GLYPH_WIDTH))),
+  );
   const freeHeight = height - lines.length * fontSize * LINE_HEIGHT;
   const edgeTop = position.startsWith('top') ? margin : freeHeight - margin;
   const top = position === 'center' ? freeHeight / 2 : edgeTop;
-  const alignment = position.endsWith('Left') ? 'left' : position.endsWith('Right') ? 'right' : 'center';
+  const alignment = position.endsWith('Left')
+    ? 'left'
+    : position.endsWith('Right')
+      ? 'right'
+      : 'center';
   const x = Math.round({ left: margin, center: width / 2, right: width - margin }[alignment]);
   return lines.map((line, index) => ({
     ...style,

@@ -1,10 +1,5 @@
 import { base64 } from '@scure/base';
-import {
-  getArea,
-  getScreenBounds,
-  resolveRegion,
-  type ScreenRegion,
-} from '../automation/geometry';
+import { getArea, getScreenBounds, resolveRegion, type ScreenRegion } from '../automation/geometry';
 import type { FileReader } from '../files/file-reader';
 import type { Bounds, Size } from '../platform/automation';
 import type { Platform } from '../platform/platform';
@@ -84,7 +79,10 @@ export class ImageReader {
   /** `auto` reads text without Cyrillic again with the Latin engine, which knows diacritics. */
   async recognizeRows(area: ImageArea, language: OcrLanguage | 'auto'): Promise<OcrLine[][]> {
     const { textRecognizer } = this.platform;
-    const words = await textRecognizer.recognizeWords(area, language === 'auto' ? 'mixed' : language);
+    const words = await textRecognizer.recognizeWords(
+      area,
+      language === 'auto' ? 'mixed' : language,
+    );
     return language === 'auto' && !isCyrillicText(words)
       ? this.recognizeRows(area, 'latin')
       : arrangeRows(words);

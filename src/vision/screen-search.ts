@@ -74,9 +74,16 @@ export function createTextQuery(
     },
     createError() {
       if (matches.length > 0) {
-        return new UserError('vision.error.tooFewMatches', { text, matchNumber, total: matches.length });
+        return new UserError('vision.error.tooFewMatches', {
+          text,
+          matchNumber,
+          total: matches.length,
+        });
       }
-      const closest = findClosestText(text, lines.map((line) => line.text));
+      const closest = findClosestText(
+        text,
+        lines.map((line) => line.text),
+      );
       return closest
         ? new UserError('vision.error.textNearMiss', { text, closest })
         : new UserError('vision.error.textNotFound', { text });
@@ -167,7 +174,10 @@ export async function waitForTapTarget<Match extends { bounds: Bounds }>(
     if (next.width !== width) {
       return false;
     }
-    const areas = [{ path, bounds }, { path: next.path, bounds }] as const;
+    const areas = [
+      { path, bounds },
+      { path: next.path, bounds },
+    ] as const;
     const { similarity } = await imageReader.images.compareAreas(...areas, STILL_TOLERANCE);
     return similarity >= STILL_SIMILARITY;
   }

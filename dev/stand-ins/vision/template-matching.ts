@@ -134,9 +134,17 @@ export function findTemplate(
     threshold: threshold - 0.12,
     maxCount: Math.max(maxCount, CANDIDATE_COUNT),
   });
-  const matches = candidates.flatMap(({ bounds }) =>
-    scorePositions(image, template, ignoresColor, { x: bounds.left * 2, y: bounds.top * 2 }, 2),
-  );
+  // The shape alone decides the position, and the colours only cap its similarity.
+  const matches = candidates
+    .flatMap(({ bounds }) =>
+      removeOverlaps(
+        scorePositions(image, template, true, { x: bounds.left * 2, y: bounds.top * 2 }, 2),
+        1,
+      ),
+    )
+    .flatMap(({ bounds }) =>
+      scorePositions(image, template, ignoresColor, { x: bounds.left, y: bounds.top }, 0),
+    );
   return removeOverlaps(
     matches.filter(({ similarity }) => similarity >= threshold),
     maxCount,

@@ -7,7 +7,7 @@ import { offsetBounds, openArea, readPixels, type PixelImage } from './pixel-ima
 
 const PACKAGES_DIRECTORY = path.join(__dirname, '../../../node_modules/@tesseract.js-data');
 /** The same files as in the APK. Russian has no npm package, so it needs tesseract-ocr-rus. */
-export const LANGUAGE_FILES: Record<string, string> = {
+const LANGUAGE_FILES: Record<string, string> = {
   eng: path.join(PACKAGES_DIRECTORY, 'eng/4.0.0_best_int/eng.traineddata.gz'),
   ukr: path.join(PACKAGES_DIRECTORY, 'ukr/4.0.0_best_int/ukr.traineddata.gz'),
   rus: '/usr/share/tesseract-ocr/5/tessdata/rus.traineddata',
@@ -34,13 +34,15 @@ function removeBackground({ data, width, height }: PixelImage): Buffer {
   return Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), page]);
 }
 
-/** Tesseract's English model also stands in for ML Kit. */
-export async function recognizeWords(area: ImageArea, language: OcrLanguage): Promise<OcrWord[]> {
+/** Loads the languages once for all pages. Tesseract's English model also stands in for ML Kit. */
+export async function withTesseract<Result>(
+  language: OcrLanguage,
+  readPages: (recognizePage: (page: Buffer) => Promise<OcrWord[]>) => Promise<Result>,
+): Promise<Result> {
   const { createWorker, OEM, PSM } = await import('tesseract.js');
   const codes = (language === 'latin' ? ['eng'] : TESSERACT_LANGUAGES[language]).filter(
     (code) => language !== 'mixed' || existsSync(LANGUAGE_FILES[code]!),
   );
-  const page = removeBackground(await readPixels(await openArea(area)));
   const langPath = mkdtempSync(path.join(tmpdir(), 'tessdata-'));
   for (const code of codes) {
     // tesseract.js recognizes compressed data by its content.
@@ -56,17 +58,25 @@ export async function recognizeWords(area: ImageArea, language: OcrLanguage): Pr
       tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
       debug_file: '/dev/null',
     });
-    const { data } = await worker.recognize(page, {}, { blocks: true });
-    return (data.blocks ?? [])
-      .flatMap(({ paragraphs }) => paragraphs)
-      .flatMap(({ lines }) => lines)
-      .flatMap(({ words }) => words)
-      .map(({ text, bbox: { x0, y0, x1, y1 } }) => ({
-        text,
-        bounds: offsetBounds({ left: x0, top: y0, right: x1, bottom: y1 }, area.bounds),
-      }));
+    return await readPages(async (page) => {
+      const { data } = await worker.recognize(page, {}, { blocks: true });
+      return (data.blocks ?? [])
+        .flatMap(({ paragraphs }) => paragraphs)
+        .flatMap(({ lines }) => lines)
+        .flatMap(({ words }) => words)
+        .map(({ text, bbox: { x0, y0, x1, y1 } }) => ({
+          text,
+          bounds: { left: x0, top: y0, right: x1, bottom: y1 },
+        }));
+    });
   } finally {
     await worker.terminate();
     rmSync(langPath, { recursive: true });
   }
+}
+
+export async function recognizeWords(area: ImageArea, language: OcrLanguage): Promise<OcrWord[]> {
+  const page = removeBackground(await readPixels(await openArea(area)));
+  const words = await withTesseract(language, (recognizePage) => recognizePage(page));
+  return words.map(({ text, bounds }) => ({ text, bounds: offsetBounds(bounds, area.bounds) }));
 }

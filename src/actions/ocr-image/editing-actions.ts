@@ -1,9 +1,21 @@
 import { UserError } from '../../i18n/user-error';
 import { IMAGE_FORMATS, type Drawing } from '../../platform/vision';
 import { drawCrop, drawImage, scaleSize } from '../../vision/drawings';
-import { drawModules, drawRotation, drawStitch, FLIPS, layOutText, TEXT_POSITIONS } from '../../vision/image-layout';
+import {
+  drawModules,
+  drawRotation,
+  drawStitch,
+  FLIPS,
+  layOutText,
+  TEXT_POSITIONS,
+} from '../../vision/image-layout';
 import { selectArea, type LocalImage } from '../../vision/image-reader';
-import { DEFAULT_QUALITY, getMimeTypeFormat, getPathFormat, type ImageDestination } from '../../vision/image-writer';
+import {
+  DEFAULT_QUALITY,
+  getMimeTypeFormat,
+  getPathFormat,
+  type ImageDestination,
+} from '../../vision/image-writer';
 import type { VisionEffects } from '../../vision/vision-feature';
 import { defineAction, defineGroup } from '../define-action';
 import {
@@ -17,7 +29,12 @@ import {
 } from '../params';
 import { IMAGE_EXTENSIONS } from '../params/image-params';
 import { defineRegionParam } from '../ui/screen-params';
-import { DESTINATION_PARAMS, EXAMPLE_REGION, IMAGE_OUTPUT, IMAGE_PATH_PARAM } from './vision-params';
+import {
+  DESTINATION_PARAMS,
+  EXAMPLE_REGION,
+  IMAGE_OUTPUT,
+  IMAGE_PATH_PARAM,
+} from './vision-params';
 
 const QR_QUIET_ZONE = 4;
 const path = IMAGE_PATH_PARAM;
@@ -45,19 +62,36 @@ const createQrCode = defineAction({
   params: {
     text: defineTextParam({ isMultiline: true }),
     ...DESTINATION_PARAMS,
-    size: defineNumberParam({ ...PIXEL_OPTIONS, min: 64, max: 4000, defaultValue: 600, isAdvanced: true }),
+    size: defineNumberParam({
+      ...PIXEL_OPTIONS,
+      min: 64,
+      max: 4000,
+      defaultValue: 600,
+      isAdvanced: true,
+    }),
     errorCorrection: defineChoiceParam({
       options: ['low', 'medium', 'quartile', 'high'],
       defaultValue: 'medium',
       isAdvanced: true,
     }),
-    color: defineColorParam({ defaultValue: '#000000', isAdvanced: true, labelKey: 'vision.param.color' }),
-    backgroundColor: defineColorParam({ defaultValue: '#FFFFFF', isAdvanced: true, labelKey: 'vision.param.backgroundColor' }),
+    color: defineColorParam({
+      defaultValue: '#000000',
+      isAdvanced: true,
+      labelKey: 'vision.param.color',
+    }),
+    backgroundColor: defineColorParam({
+      defaultValue: '#FFFFFF',
+      isAdvanced: true,
+      labelKey: 'vision.param.backgroundColor',
+    }),
   },
   effects: ['imageWriter'],
   output: IMAGE_OUTPUT,
   example: { text: 'https://example.com' },
-  async executeStep({ text, size, errorCorrection, color, backgroundColor, ...destination }, { imageWriter }) {
+  async executeStep(
+    { text, size, errorCorrection, color, backgroundColor, ...destination },
+    { imageWriter },
+  ) {
     const { default: encodeQr } = await import('qr');
     let modules: boolean[][];
     try {
@@ -65,7 +99,10 @@ const createQrCode = defineAction({
     } catch {
       throw new UserError('vision.error.qrTooLong');
     }
-    return imageWriter.saveDrawing({ ...drawModules(modules, size, color), backgroundColor }, destination);
+    return imageWriter.saveDrawing(
+      { ...drawModules(modules, size, color), backgroundColor },
+      destination,
+    );
   },
 });
 
@@ -77,7 +114,13 @@ const getImageInfo = defineAction({
   output: {
     type: 'json',
     defaultName: 'imageInfo',
-    mock: { width: 1080, height: 2400, isLandscape: false, mimeType: 'image/png', sizeBytes: 481_213 },
+    mock: {
+      width: 1080,
+      height: 2400,
+      isLandscape: false,
+      mimeType: 'image/png',
+      sizeBytes: 481_213,
+    },
   },
   example: { path: EXAMPLE_PATH },
   executeStep: (params, { imageReader, fileReader }) =>
@@ -105,8 +148,16 @@ const resizeImage = defineAction({
   params: {
     path,
     mode: defineChoiceParam({ options: ['fit', 'percent', 'exact'] }),
-    width: defineNumberParam({ ...PIXEL_OPTIONS, defaultValue: 1280, isVisible: ({ mode }) => mode !== 'percent' }),
-    height: defineNumberParam({ ...PIXEL_OPTIONS, defaultValue: 1280, isVisible: ({ mode }) => mode !== 'percent' }),
+    width: defineNumberParam({
+      ...PIXEL_OPTIONS,
+      defaultValue: 1280,
+      isVisible: ({ mode }) => mode !== 'percent',
+    }),
+    height: defineNumberParam({
+      ...PIXEL_OPTIONS,
+      defaultValue: 1280,
+      isVisible: ({ mode }) => mode !== 'percent',
+    }),
     percent: defineNumberParam({
       min: 1,
       max: 1000,
@@ -120,8 +171,14 @@ const resizeImage = defineAction({
   getSentenceVariant: ({ mode }) => (mode === 'percent' || mode === 'exact' ? mode : undefined),
   executeStep: ({ mode, width, height, percent, ...params }, context) =>
     editImage(context, params, (image) => {
-      const scale = mode === 'percent' ? percent / 100 : Math.min(1, width / image.width, height / image.height);
-      return drawImage({ ...image, ...(mode === 'exact' ? { width, height } : scaleSize(image, scale)) });
+      const scale =
+        mode === 'percent'
+          ? percent / 100
+          : Math.min(1, width / image.width, height / image.height);
+      return drawImage({
+        ...image,
+        ...(mode === 'exact' ? { width, height } : scaleSize(image, scale)),
+      });
     }),
 });
 
@@ -164,7 +221,9 @@ const convertImage = defineAction({
     if ((getPathFormat(outputPath) ?? format) !== format) {
       throw new UserError('vision.error.wrongExtension', { path: outputPath, format });
     }
-    return imageReader.withImage(params.path, (image) => imageWriter.saveDrawing(drawImage(image), params, format));
+    return imageReader.withImage(params.path, (image) =>
+      imageWriter.saveDrawing(drawImage(image), params, format),
+    );
   },
 });
 
@@ -188,7 +247,11 @@ const thresholdImage = defineAction({
   example: { path: EXAMPLE_PATH },
   executeStep: (params, { imageReader, imageWriter }) =>
     imageReader.withImage(params.path, (image) =>
-      imageWriter.saveGrayCopy(image.path, params.mode === 'grayscale' ? null : params.threshold, params),
+      imageWriter.saveGrayCopy(
+        image.path,
+        params.mode === 'grayscale' ? null : params.threshold,
+        params,
+      ),
     ),
 });
 
@@ -200,7 +263,11 @@ const redactImageRegion = defineAction({
   params: {
     path,
     region: defineRegionParam(),
-    color: defineColorParam({ defaultValue: '#000000', isAdvanced: true, labelKey: 'vision.param.color' }),
+    color: defineColorParam({
+      defaultValue: '#000000',
+      isAdvanced: true,
+      labelKey: 'vision.param.color',
+    }),
     ...DESTINATION_PARAMS,
   },
   example: { path: EXAMPLE_PATH, region: EXAMPLE_REGION },
@@ -219,8 +286,14 @@ const drawImageText = defineAction({
     text: defineTextParam({ isMultiline: true }),
     position: defineChoiceParam({ options: TEXT_POSITIONS }),
     ...DESTINATION_PARAMS,
-    fontSize: makeOptional(defineNumberParam({ ...PIXEL_OPTIONS, min: 6, max: 1000, isAdvanced: true })),
-    color: defineColorParam({ defaultValue: '#FFFFFF', isAdvanced: true, labelKey: 'vision.param.color' }),
+    fontSize: makeOptional(
+      defineNumberParam({ ...PIXEL_OPTIONS, min: 6, max: 1000, isAdvanced: true }),
+    ),
+    color: defineColorParam({
+      defaultValue: '#FFFFFF',
+      isAdvanced: true,
+      labelKey: 'vision.param.color',
+    }),
     hasOutline: defineBooleanParam({ defaultValue: true, isAdvanced: true }),
     outlineColor: defineColorParam({
       defaultValue: '#000000',
@@ -229,7 +302,10 @@ const drawImageText = defineAction({
     }),
   },
   example: { path: EXAMPLE_PATH, text: 'Delivered' },
-  executeStep: ({ text, position, fontSize, color, hasOutline, outlineColor, ...params }, context) =>
+  executeStep: (
+    { text, position, fontSize, color, hasOutline, outlineColor, ...params },
+    context,
+  ) =>
     editImage(context, params, (image) => {
       const style = {
         fontSize: fontSize ?? Math.max(12, Math.round(Math.min(image.width, image.height) / 20)),
@@ -249,12 +325,19 @@ const stitchImages = defineAction({
     ...DESTINATION_PARAMS,
     matchesSize: defineBooleanParam({ defaultValue: true, isAdvanced: true }),
     gap: defineNumberParam({ ...PIXEL_OPTIONS, min: 0, defaultValue: 0, isAdvanced: true }),
-    backgroundColor: defineColorParam({ defaultValue: '#FFFFFF', isAdvanced: true, labelKey: 'vision.param.backgroundColor' }),
+    backgroundColor: defineColorParam({
+      defaultValue: '#FFFFFF',
+      isAdvanced: true,
+      labelKey: 'vision.param.backgroundColor',
+    }),
   },
   effects: ['imageReader', 'imageWriter', 'fileReader'],
   output: IMAGE_OUTPUT,
   example: { paths: ['page-1.png', 'page-2.png'] },
-  async executeStep({ paths, direction, matchesSize, gap, backgroundColor, ...destination }, context) {
+  async executeStep(
+    { paths, direction, matchesSize, gap, backgroundColor, ...destination },
+    context,
+  ) {
     const images: LocalImage[] = [];
     for (const userPath of paths) {
       const localPath = await context.fileReader.resolveLocalPath(userPath);

@@ -40,7 +40,11 @@ const READING_PARAMS = {
   }),
 };
 
-const TEXT_OUTPUT: OutputDefinition = { type: 'any', defaultName: 'recognizedText', mock: 'Total 42.50' };
+const TEXT_OUTPUT: OutputDefinition = {
+  type: 'any',
+  defaultName: 'recognizedText',
+  mock: 'Total 42.50',
+};
 
 function formatResult(rows: OcrLine[][], resultType: 'text' | 'lines' | 'words'): Value {
   if (resultType === 'text') {
@@ -85,7 +89,10 @@ const recognizeImageText = defineAction({
   example: { path: 'Receipts/june.jpg' },
   executeStep: ({ path, region, language, resultType }, { imageReader }) =>
     imageReader.withImage(path, async (image) =>
-      formatResult(await imageReader.recognizeRows(selectArea(image, region), language), resultType),
+      formatResult(
+        await imageReader.recognizeRows(selectArea(image, region), language),
+        resultType,
+      ),
     ),
 });
 

@@ -56,7 +56,10 @@ const compareImages = defineAction({
           });
         }
         const areas = [selectArea(first, region), selectArea(second, region)] as const;
-        const { similarity, changedBounds: bounds } = await imageReader.images.compareAreas(...areas, tolerance);
+        const { similarity, changedBounds: bounds } = await imageReader.images.compareAreas(
+          ...areas,
+          tolerance,
+        );
         return {
           isSame: bounds === null,
           similarity: Math.floor(similarity * 10_000 + 1e-6) / 10_000,
@@ -76,7 +79,9 @@ const getPixelColor = defineAction({
   example: { point: { x: 540, y: 1200 } },
   getSentenceVariant: getSourceVariant,
   executeStep: ({ point, path }, context) =>
-    withSourceImage(context, path, (image) => context.imageReader.images.getAverageColor(selectPixel(image, point))),
+    withSourceImage(context, path, (image) =>
+      context.imageReader.images.getAverageColor(selectPixel(image, point)),
+    ),
 });
 
 const findColor = defineAction({
@@ -98,7 +103,9 @@ const findColor = defineAction({
       context.imageReader.images.findColor(selectArea(image, region), color, tolerance),
     );
     return describeSearch(
-      match ? { ...describeBounds(match.bounds), ...match.point, pixelCount: match.pixelCount } : undefined,
+      match
+        ? { ...describeBounds(match.bounds), ...match.point, pixelCount: match.pixelCount }
+        : undefined,
       MOCK_COLOR_MATCH,
     );
   },
@@ -113,7 +120,9 @@ const getAverageColor = defineAction({
   example: { region: EXAMPLE_REGION },
   getSentenceVariant: getSourceVariant,
   executeStep: ({ region, path }, context) =>
-    withSourceImage(context, path, (image) => context.imageReader.images.getAverageColor(selectArea(image, region))),
+    withSourceImage(context, path, (image) =>
+      context.imageReader.images.getAverageColor(selectArea(image, region)),
+    ),
 });
 
 const scanBarcode = defineAction({
@@ -133,7 +142,10 @@ const scanBarcode = defineAction({
       imageReader.images.scanBarcodes(selectArea(image, region)),
     );
     if (resultType === 'all') {
-      return createTable(['text', 'format'], barcodes.map((barcode) => ({ ...barcode })));
+      return createTable(
+        ['text', 'format'],
+        barcodes.map((barcode) => ({ ...barcode })),
+      );
     }
     if (!barcodes[0]) {
       throw new UserError('vision.error.noBarcode');

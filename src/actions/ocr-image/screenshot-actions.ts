@@ -21,7 +21,10 @@ const takeScreenshot = defineAction({
     if (await imageReader.isBlackedOut(screenshot)) {
       log.addMessage(translate('vision.error.blackScreen'));
     }
-    return imageWriter.saveDrawing(drawCrop(screenshot, selectArea(screenshot, region).bounds), destination);
+    return imageWriter.saveDrawing(
+      drawCrop(screenshot, selectArea(screenshot, region).bounds),
+      destination,
+    );
   },
 });
 
@@ -34,12 +37,26 @@ const captureElementImage = defineAction({
   suggestedNextTypes: ['recognizeImageText', 'scanBarcode'],
   example: { element: 'Profile photo' },
   async executeStep({ element, timeoutSeconds, ...destination }, { screen, imageWriter }) {
-    const { tree, node } = await waitForTarget(screen, element, { timeoutSeconds, isReadOnly: true });
+    const { tree, node } = await waitForTarget(screen, element, {
+      timeoutSeconds,
+      isReadOnly: true,
+    });
     const bounds = getVisibleBounds(tree, node);
-    const region = { x: bounds.left, y: bounds.top, ...getBoundsSize(bounds), screenSize: tree.screenSize };
+    const region = {
+      x: bounds.left,
+      y: bounds.top,
+      ...getBoundsSize(bounds),
+      screenSize: tree.screenSize,
+    };
     const screenshot = await screen.takeScreenshot();
-    return imageWriter.saveDrawing(drawCrop(screenshot, selectArea(screenshot, region).bounds), destination);
+    return imageWriter.saveDrawing(
+      drawCrop(screenshot, selectArea(screenshot, region).bounds),
+      destination,
+    );
   },
 });
 
-export const screenshotActions = defineGroup('ui', 'screenReading', [takeScreenshot, captureElementImage]);
+export const screenshotActions = defineGroup('ui', 'screenReading', [
+  takeScreenshot,
+  captureElementImage,
+]);

@@ -1,4 +1,9 @@
-import { createSwipe, getSwipePoints, NO_FLING_REST_MS, OPPOSITE_DIRECTIONS } from '../../automation/strokes';
+import {
+  createSwipe,
+  getSwipePoints,
+  NO_FLING_REST_MS,
+  OPPOSITE_DIRECTIONS,
+} from '../../automation/strokes';
 import { UserError } from '../../i18n/user-error';
 import { createTable } from '../../macro/values/table';
 import type { TemplateMatch } from '../../platform/vision';
@@ -16,6 +21,7 @@ import {
   defineMaxIterationsParam,
   defineNumberParam,
   defineTimeoutParam,
+  defineVariableNameParam,
   makeOptional,
 } from '../params';
 import { defineDirectionParam } from '../ui/shared-params';
@@ -41,7 +47,12 @@ const SCROLL_SETTLE_MS = 600;
 const END_SIMILARITY = 0.998;
 const END_TOLERANCE = 16;
 
-const OFFSET_OPTIONS = { isInteger: true, defaultValue: 0, isAdvanced: true, unitKey: 'unit.pixels' } as const;
+const OFFSET_OPTIONS = {
+  isInteger: true,
+  defaultValue: 0,
+  isAdvanced: true,
+  unitKey: 'unit.pixels',
+} as const;
 
 const findImage = defineAction({
   type: 'findImage',
@@ -60,7 +71,10 @@ const findImage = defineAction({
 });
 
 /** Matches of one visual row differ by a few pixels in height. */
-function compareReadingOrder({ bounds: first }: TemplateMatch, { bounds: second }: TemplateMatch): number {
+function compareReadingOrder(
+  { bounds: first }: TemplateMatch,
+  { bounds: second }: TemplateMatch,
+): number {
   const isSameRow = Math.abs(first.top - second.top) * 2 < first.bottom - first.top;
   return isSameRow ? first.left - second.left : first.top - second.top;
 }
@@ -70,7 +84,13 @@ const findAllImages = defineAction({
   icon: 'layout-grid',
   params: {
     ...TEMPLATE_PARAMS,
-    maxCount: defineNumberParam({ min: 1, max: 500, isInteger: true, defaultValue: 100, isAdvanced: true }),
+    maxCount: defineNumberParam({
+      min: 1,
+      max: 500,
+      isInteger: true,
+      defaultValue: 100,
+      isAdvanced: true,
+    }),
     path: SOURCE_PATH_PARAM,
   },
   effects: ['screen', 'imageReader'],
@@ -81,7 +101,10 @@ const findAllImages = defineAction({
     const matches = await withSourceImage(context, params.path, (image) =>
       context.imageReader.findTemplate(image, params, params.maxCount),
     );
-    return createTable(Object.keys(MOCK_MATCH), matches.sort(compareReadingOrder).map(describeMatch));
+    return createTable(
+      Object.keys(MOCK_MATCH),
+      matches.sort(compareReadingOrder).map(describeMatch),
+    );
   },
 });
 
@@ -101,7 +124,11 @@ const tapImage = defineAction({
   getSentenceVariant: getTapVariant,
   async executeStep({ offsetX, offsetY, tapType, timeoutSeconds, ...search }, context) {
     const { screen, imageReader } = context;
-    const { point } = await waitForTapTarget(context, createImageQuery(imageReader, search), timeoutSeconds);
+    const { point } = await waitForTapTarget(
+      context,
+      createImageQuery(imageReader, search),
+      timeoutSeconds,
+    );
     const offsetPoint = { x: point.x + offsetX, y: point.y + offsetY };
     const isOffset = offsetX !== 0 || offsetY !== 0;
     await performTap(screen, isOffset ? await screen.resolvePoint(offsetPoint) : point, tapType);
@@ -114,6 +141,7 @@ const watchImage = defineAction({
   params: {
     ...TEMPLATE_PARAMS,
     durationSeconds: makeOptional(defineDurationParam({ minSeconds: 1 })),
+    itemName: defineVariableNameParam({ access: 'assign', defaultValue: 'imageMatch' }),
     maxIterations: defineMaxIterationsParam(),
   },
   effects: ['screen', 'imageReader'],
@@ -121,8 +149,8 @@ const watchImage = defineAction({
   output: { type: 'number', defaultName: 'appearanceCount', mock: 1 },
   example: { template: EXAMPLE_TEMPLATE, durationSeconds: 600 },
   getSentenceVariant: ({ durationSeconds }) => (durationSeconds ? 'timed' : undefined),
-  executeStep({ durationSeconds = Infinity, maxIterations, ...search }, context) {
-    const { clock, flow, imageReader } = context;
+  executeStep({ durationSeconds = Infinity, itemName, maxIterations, ...search }, context) {
+    const { clock, flow, variables, imageReader } = context;
     const query = createImageQuery(imageReader, search);
     const deadlineMs = clock.getElapsedMs() + durationSeconds * 1000;
     const getRemainingSeconds = (): number => (deadlineMs - clock.getElapsedMs()) / 1000;
@@ -130,13 +158,22 @@ const watchImage = defineAction({
       maxIterations,
       async getIteration(index) {
         if (index > 1) {
-          await watchForMatch(context, createAbsenceQuery(imageReader, query), getRemainingSeconds());
+          await watchForMatch(
+            context,
+            createAbsenceQuery(imageReader, query),
+            getRemainingSeconds(),
+          );
         }
         if (getRemainingSeconds() <= 0) {
           return undefined;
         }
         const outcome = await watchForMatch(context, query, getRemainingSeconds());
-        return 'match' in outcome ? { item: describeMatch(outcome.match) } : undefined;
+        if (!('match' in outcome)) {
+          return undefined;
+        }
+        const item = describeMatch(outcome.match);
+        variables.setValue(itemName, item, 'local');
+        return { item };
       },
     });
   },
@@ -179,13 +216,16 @@ const scrollToImage = defineAction({
       const { width } = screenshot;
       const area = selectArea(screenshot, search.region);
       const points = getSwipePoints(area.bounds, OPPOSITE_DIRECTIONS[direction], SCROLL_SHARE);
-      await screen.performGesture([{ ...createSwipe(points, SCROLL_DURATION_MS), restMs: NO_FLING_REST_MS }]);
+      await screen.performGesture([
+        { ...createSwipe(points, SCROLL_DURATION_MS), restMs: NO_FLING_REST_MS },
+      ]);
       await clock.sleep(SCROLL_SETTLE_MS);
       screenshot = await screen.takeScreenshot();
       const nextArea = { ...area, path: screenshot.path };
       isAtEnd =
         screenshot.width === width &&
-        (await imageReader.images.compareAreas(area, nextArea, END_TOLERANCE)).similarity >= END_SIMILARITY;
+        (await imageReader.images.compareAreas(area, nextArea, END_TOLERANCE)).similarity >=
+          END_SIMILARITY;
     }
   },
 });

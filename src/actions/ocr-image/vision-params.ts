@@ -35,11 +35,17 @@ export const REGION_PARAM = makeOptional(defineRegionParam({ labelKey: 'vision.p
 
 /** For an action that reads the screen unless the user names a file. */
 export const SOURCE_PATH_PARAM = makeOptional(
-  definePathParam({ extensions: IMAGE_EXTENSIONS, isAdvanced: true, labelKey: 'vision.param.sourcePath' }),
+  definePathParam({
+    extensions: IMAGE_EXTENSIONS,
+    isAdvanced: true,
+    labelKey: 'vision.param.sourcePath',
+  }),
 );
 
 export const DESTINATION_PARAMS = {
-  outputPath: makeOptional(definePathParam({ access: 'write', labelKey: 'vision.param.outputPath' })),
+  outputPath: makeOptional(
+    definePathParam({ access: 'write', labelKey: 'vision.param.outputPath' }),
+  ),
   ifExists: defineConflictParam({ isVisible: ({ outputPath }) => Boolean(outputPath) }),
 };
 
@@ -51,7 +57,12 @@ export const LANGUAGE_PARAM = defineChoiceParam({
 
 export const TEMPLATE_PARAMS = {
   template: defineTemplateImageParam(),
-  threshold: defineNumberParam({ min: 0, max: 1, defaultValue: 0.85, labelKey: 'vision.param.threshold' }),
+  threshold: defineNumberParam({
+    min: 0,
+    max: 1,
+    defaultValue: 0.85,
+    labelKey: 'vision.param.threshold',
+  }),
   region: REGION_PARAM,
   ignoresColor: defineBooleanParam({ isAdvanced: true, labelKey: 'vision.param.ignoresColor' }),
 };

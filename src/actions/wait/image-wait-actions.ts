@@ -19,7 +19,12 @@ import {
   TEMPLATE_PARAMS,
   TOLERANCE_PARAM,
 } from '../ocr-image/vision-params';
-import { defineBooleanParam, defineChoiceParam, defineColorParam, defineTimeoutParam } from '../params';
+import {
+  defineBooleanParam,
+  defineChoiceParam,
+  defineColorParam,
+  defineTimeoutParam,
+} from '../params';
 import { definePointParam } from '../ui/screen-params';
 
 const TIMEOUT_PARAMS = {
