@@ -161,6 +161,21 @@ describe('screen templates', () => {
     });
   });
 
+  test('tapImage taps the centre of the image', async () => {
+    const { simulatedDisplay, simulatedPhone } = app.platform;
+    const showIcon = (x, y) => {
+      simulatedDisplay.svgSource = () =>
+        `<svg xmlns="http://www.w3.org/2000/svg" width="360" height="800"><rect width="360" height="800" fill="white"/><path transform="translate(${x} ${y})" d="M6 6L42 24L6 42Z"/></svg>`;
+    };
+    showIcon(0, 0);
+    const bounds = { left: 0, top: 0, right: 48, bottom: 48 };
+    const screenshot = await simulatedPhone.takeScreenshot();
+    const image = await app.runtime.vision.cropToInlineImage(screenshot, bounds);
+    showIcon(100, 300);
+    await runTemplate('tapImage', { app: 'Clock', image });
+    expect(getPhoneState().gestures).toMatchObject([{ type: 'tap', x: 124, y: 324 }]);
+  });
+
   test('autoScroll moves the list', async () => {
     await runTemplate('autoScroll', { app: 'Orders', swipeCount: 2 });
     expect(getPhoneState().scrollOffset).toBeGreaterThan(2000);

@@ -123,6 +123,24 @@ const dailyCheckIn = defineTemplate({
   ],
 });
 
+const tapImage = defineTemplate({
+  id: 'tapImage',
+  icon: 'scan-eye',
+  color: 'magenta',
+  inputs: {
+    app,
+    image: defineInput('tapImage', 'template'),
+    timeoutSeconds: defineInput('tapImage', 'timeoutSeconds', {
+      defaultValue: 60,
+      isAdvanced: false,
+    }),
+  },
+  buildSteps: ({ image, timeoutSeconds, ...inputs }) => [
+    buildStep('openApp', { appIdentifier: inputs.app }),
+    buildStep('tapImage', { template: image, timeoutSeconds }),
+  ],
+});
+
 const autoScroll = defineTemplate({
   id: 'autoScroll',
   icon: 'chevrons-down',
@@ -174,6 +192,7 @@ export const screenTemplates = [
   collectListToCsv,
   signIn,
   dailyCheckIn,
+  tapImage,
   autoScroll,
   logScreenValue,
 ];
