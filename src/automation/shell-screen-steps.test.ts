@@ -72,25 +72,29 @@ test('a start that Android blocks in the background goes through the shell', asy
   );
 });
 
-test('appending ignores a hint that a dump reports as the text', async () => {
-  const app = await createTestRuntime();
-  const { simulatedPhone: phone, simulatedShell, simulatedAccessibility } = app.platform;
-  simulatedShell.conditions.setState({ canStartUiServer: false });
-  simulatedAccessibility.setState({ status: 'off' });
-  await enableAdb(app);
-  const backend = app.runtime.shell.screenBackends.adb;
-  const readTree = backend.readTree.bind(backend);
-  jest.spyOn(backend, 'readTree').mockImplementation(async () => {
-    const tree = await readTree();
-    return {
-      ...tree,
-      nodes: tree.nodes.map((node) => ({ ...node, text: node.text || node.hint, hint: '' })),
-    };
-  });
-  phone.launchApp('com.example.signup');
-  await app.runAction('setElementText', { element: 'Your name', text: 'Grüße 😀', mode: 'append' });
-  expect(phone.state.getState().values.name).toBe('Grüße 😀');
-});
+// Up to Android 15 a dump has no hint attribute, and an empty field's hint is its text.
+test.each(['append', 'replace'])(
+  '%s ignores a hint that a dump reports as the text',
+  async (mode) => {
+    const app = await createTestRuntime();
+    const { simulatedPhone: phone, simulatedShell, simulatedAccessibility } = app.platform;
+    simulatedShell.conditions.setState({ canStartUiServer: false });
+    simulatedAccessibility.setState({ status: 'off' });
+    await enableAdb(app);
+    const backend = app.runtime.shell.screenBackends.adb;
+    const readTree = backend.readTree.bind(backend);
+    jest.spyOn(backend, 'readTree').mockImplementation(async () => {
+      const tree = await readTree();
+      return {
+        ...tree,
+        nodes: tree.nodes.map((node) => ({ ...node, text: node.text || node.hint, hint: '' })),
+      };
+    });
+    phone.launchApp('com.example.signup');
+    await app.runAction('setElementText', { element: 'Your name', text: 'Grüße 😀', mode });
+    expect(phone.state.getState().values.name).toBe('Grüße 😀');
+  },
+);
 
 test('a wait continues on ADB when the accessibility service is lost during it', async () => {
   const app = await createTestRuntime();

@@ -11,7 +11,7 @@ export function PickerOverlayView({
   overlay: SimulatedPickerOverlay;
 }): JSX.Element | null {
   const { content, sendInput } = useStore(overlay);
-  const [bottom, setBottom] = useState(12);
+  const [bottom, setBottom] = useState(175);
   const dragOrigin = useRef(0);
   if (!content) {
     return null;

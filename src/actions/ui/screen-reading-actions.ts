@@ -135,7 +135,7 @@ const readValueByLabel = defineAction({
   type: 'readValueByLabel',
   icon: 'tag',
   params: {
-    label: defineTextParam(),
+    label: defineTextParam({ isScreenText: true }),
     position: defineChoiceParam({ options: ['auto', 'rightOf', 'below', 'leftOf', 'above'] }),
     timeoutSeconds: ELEMENT_PARAMS.timeoutSeconds,
   },

@@ -39,7 +39,10 @@ export function PickMethods({ picking, packageName }: PickMethodsProps): JSX.Ele
             hasChevron
             onPress={picking.startOverlay}
           />
-          <SectionHeading title={translate('picker.method.screenshot')} className="mx-3" />
+          <SectionHeading
+            title={translate('picker.method.screenshot')}
+            className="mx-3 mb-1 mt-2"
+          />
         </>
       )}
       {app && (

@@ -100,7 +100,7 @@ export function Picker({ kind, packageName, onPick, onClose }: PickerProps): JSX
     }
     return (
       <View>
-        {errorMessage && <Notice tone="danger" message={errorMessage} className="mx-4 mb-2" />}
+        {errorMessage && <Notice tone="danger" message={errorMessage} className="mx-3.5 mb-2" />}
         <PickMethods picking={picking} packageName={packageName} />
       </View>
     );

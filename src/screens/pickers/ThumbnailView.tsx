@@ -10,7 +10,7 @@ import { SelectionMark } from './SelectionMarks';
 const MAX_HEIGHT = 132;
 const PADDING = 8;
 /** In dp for each pixel. A small icon is enlarged only a little. */
-const MAX_SCALE = 0.6;
+const MAX_SCALE = 0.42;
 
 export interface ThumbnailViewProps {
   image: InlineImage;

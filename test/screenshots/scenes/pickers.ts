@@ -11,7 +11,7 @@ const pressButton = (page: Page, name: string): Promise<void> =>
 
 function createScene(name: string, actionType: string, prepare: Scene['prepare']): Scene {
   return {
-    name: `picker-${name}`,
+    name: `screen-picker-${name}`,
     async prepare(page) {
       await openStepForm(page, [{ actionType, params: {} }]);
       await prepare(page);
@@ -54,6 +54,16 @@ export const scenes: Scene[] = [
   createScene('element', 'tapElement', async (page) => {
     await captureApp(page, 'Sign up');
     await tapPixel(page, 'picker-screenshot', { x: 400, y: 1550 });
+  }),
+  createScene('protected', 'tapElement', async (page) => {
+    await page.evaluate(() => {
+      window.tapwren.platform.simulatedPhone.screenshotSource = () =>
+        Promise.reject(Object.assign(new Error(), { code: 'SECURE_WINDOW' }));
+    });
+    await openPicker(page);
+    await pressButton(page, 'Choose an app');
+    await page.getByRole('radio', { name: 'Sign up' }).click();
+    await pressButton(page, 'Next element');
   }),
   createScene('element-form', 'tapElement', pickStartButton),
   createScene('point-form', 'tapPoint', pickStartButton),

@@ -7,6 +7,7 @@ import { ItemInputContext, ScalarInput } from '../../../components/values/Scalar
 import { useTranslate } from '../../../hooks/useTranslate';
 import { isValueObject, type Value } from '../../../macro/values/value';
 import { TemplateInput } from '../templates/TemplateInput';
+import { changeUnit } from './coordinate-units';
 import type { ParamControlProps } from './param-control';
 
 type CoordinateName = 'x' | 'y' | 'width' | 'height';
@@ -33,7 +34,7 @@ export function CoordinateFields({ control, lines }: CoordinateFieldsProps): JSX
           label: translate(`screenControl.unit.${unit}`),
         }))}
         value={coordinates.unit === 'percent' ? 'percent' : 'pixels'}
-        onChange={(unit) => changeField('unit', unit)}
+        onChange={(unit) => control.onChange(changeUnit(coordinates, unit))}
       />
       {lines.map((names) => (
         <View key={names[0]} className="flex-row gap-2">
