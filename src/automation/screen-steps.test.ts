@@ -1,6 +1,7 @@
 import { createFixedTree, createRectangle } from '../../dev/stand-ins/automation/fixed-trees';
 import { systemClock } from '../../dev/stand-ins/core/clocks';
 import { buildStep, createTestRuntime } from '../../test/support/test-runtime';
+import { PlatformError } from '../platform/platform-error';
 import { buildSelector } from './selector-builder';
 import { resolveSelector } from './selector-matching';
 
@@ -274,6 +275,17 @@ describe('the screen session', () => {
       app.runSteps([waitStep(1), tapStep(2)]),
     ]);
     expect(run.message).toContain('Waiting for the screen timed out');
+  });
+
+  test('the Stop button is transparent only while a screenshot is taken', async () => {
+    const transparencies = [];
+    jest.spyOn(phone, 'takeScreenshot').mockImplementationOnce(async () => {
+      transparencies.push(phone.state.getState().isStopButtonTransparent);
+      throw new PlatformError('SCREENSHOT_FAILED', '');
+    });
+    await app.runSteps([tapStep(1), buildStep('recognizeScreenText')]);
+    transparencies.push(phone.state.getState().isStopButtonTransparent);
+    expect(transparencies).toEqual([true, false]);
   });
 
   test('a long delay frees the screen, and the app is restored afterwards', async () => {

@@ -1,8 +1,16 @@
 import { findButton } from './editor-fixtures';
 import { WORKBENCH_VIEWPORT } from './harness/app-page';
 import { openApp } from './harness/open-app';
-import { captureApp, freezeApp, openPicker, switchToAdb, tapPixel } from './harness/pickers';
+import {
+  captureApp,
+  freezeApp,
+  locatePixel,
+  openPicker,
+  switchToAdb,
+  tapPixel,
+} from './harness/pickers';
 import { openStepForm } from './harness/step-form';
+import { dragByTouch } from './harness/touch';
 
 async function openForm(actionType, options = {}) {
   const page = await openApp(options);
@@ -49,6 +57,24 @@ describe('with ADB', () => {
     await tapPixel(page, 'picker-screenshot', { x: 540, y: 900 });
     await findButton(page, 'Use this').click();
     await page.getByText('Clock · Found by id, then by text').waitFor();
+  });
+
+  test('an image is cut out by a drag, and the step finds it', async () => {
+    const page = await openForm('tapImage');
+    await switchToAdb(page);
+    await captureApp(page, 'Clock');
+    await dragByTouch(
+      page,
+      await locatePixel(page, 'picker-screenshot', { x: 280, y: 820 }),
+      await locatePixel(page, 'picker-screenshot', { x: 800, y: 1010 }),
+    );
+    await findButton(page, 'Use this').click();
+    await page.getByText(/pixels, saved in this step/).waitFor();
+    await findButton(page, 'Done').click();
+    await findButton(page, 'Run').click();
+    await page.waitForFunction(
+      () => window.tapwren.platform.simulatedPhone.state.getState().values.isTimerRunning,
+    );
   });
 });
 

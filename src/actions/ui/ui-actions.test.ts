@@ -196,6 +196,7 @@ test.each([
   ['scrollToElement', { element: 'Imprint' }, 'end of the list'],
   ['collectListItems', {}, 'Nothing on the screen scrolls'],
   ['openUrl', { url: 'not a link' }, 'not a web address'],
+  ['openUrl', { url: "https://example.com{{'.evil.test'}}" }, '.evil.test'],
   ['sendBroadcast', {}, 'Enter an action'],
   ['waitForElementAbsent', { element: 'Name' }, 'timed out'],
   ['waitForElementState', { element: 'Create account' }, 'not in the expected state'],
@@ -207,6 +208,7 @@ test.each([
 
 test.each([
   ['openUrl', { url: 'example.com/?q={{text}}' }, { data: 'https://example.com/?q=a%26b%20%231' }],
+  ['openUrl', { url: 'notes:{{text}}' }, { data: 'notes:a%26b%20%231' }],
   ['openMapLocation', { address: '{{text}}' }, { data: 'geo:0,0?q=a%26b%20%231' }],
   ['openSystemSettings', { page: 'wifi' }, { action: 'android.settings.WIFI_SETTINGS' }],
   ['openAppSettings', { appIdentifier: 'Chat' }, { data: 'package:com.example.chat' }],

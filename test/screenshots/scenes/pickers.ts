@@ -65,6 +65,13 @@ export const scenes: Scene[] = [
     await page.getByRole('radio', { name: 'Sign up' }).click();
     await pressButton(page, 'Next element');
   }),
+  createScene('image', 'tapImage', async (page) => {
+    await selectStartButton(page);
+    await pressButton(page, 'Zoom in');
+  }),
+  createScene('color', 'findColor', selectStartButton),
+  createScene('image-form', 'tapImage', pickStartButton),
+  createScene('color-form', 'findColor', async () => {}),
   createScene('element-form', 'tapElement', pickStartButton),
   createScene('point-form', 'tapPoint', pickStartButton),
   {
