@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { TILE_COLORS, type IconName, type TileColor } from '../theme/tokens';
 import { Icon } from './Icon';
 
-const SIZES = {
+export const TILE_SIZES = {
   small: { side: 30, iconSize: 17, borderRadius: 8 },
   regular: { side: 34, iconSize: 19, borderRadius: 9 },
   large: { side: 44, iconSize: 24, borderRadius: 12 },
@@ -12,11 +12,11 @@ const SIZES = {
 export interface IconTileProps {
   icon: IconName;
   color: TileColor;
-  size?: keyof typeof SIZES;
+  size?: keyof typeof TILE_SIZES;
 }
 
 export function IconTile({ icon, color, size = 'regular' }: IconTileProps): JSX.Element {
-  const { side, iconSize, borderRadius } = SIZES[size];
+  const { side, iconSize, borderRadius } = TILE_SIZES[size];
   return (
     <View
       className="items-center justify-center"
