@@ -19,4 +19,24 @@ import { openExchangeRates } from './open-exchange-rates';
 import { twelveData } from './twelve-data';
 import { whitebit } from './whitebit';
 
-export const marketDataConnectors: Connector[] = [alphaVantage, binance, bybit, cbr, coinGecko, coinMarketCap, coinbase, ecb, finnhub, frankfurter, fred, kraken, moex, monobank, nbp, nbu, openExchangeRates, twelveData, whitebit];
+export const marketDataConnectors: Connector[] = [
+  alphaVantage,
+  binance,
+  bybit,
+  cbr,
+  coinGecko,
+  coinMarketCap,
+  coinbase,
+  ecb,
+  finnhub,
+  frankfurter,
+  fred,
+  kraken,
+  moex,
+  monobank,
+  nbp,
+  nbu,
+  openExchangeRates,
+  twelveData,
+  whitebit,
+];

@@ -22,4 +22,27 @@ import { webex } from './webex';
 import { whatsapp } from './whatsapp';
 import { zulip } from './zulip';
 
-export const messengerConnectors: Connector[] = [bluesky, discord, freeMobile, googleChat, line, mastodon, matrix, mattermost, maxMessenger, microsoftTeams, nextcloudTalk, rocketChat, signalCli, slack, telegram, threema, twilio, viber, vk, webex, whatsapp, zulip];
+export const messengerConnectors: Connector[] = [
+  bluesky,
+  discord,
+  freeMobile,
+  googleChat,
+  line,
+  mastodon,
+  matrix,
+  mattermost,
+  maxMessenger,
+  microsoftTeams,
+  nextcloudTalk,
+  rocketChat,
+  signalCli,
+  slack,
+  telegram,
+  threema,
+  twilio,
+  viber,
+  vk,
+  webex,
+  whatsapp,
+  zulip,
+];

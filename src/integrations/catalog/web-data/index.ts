@@ -5,4 +5,10 @@ import { nominatim } from './nominatim';
 import { openMeteo } from './open-meteo';
 import { openWeatherMap } from './open-weather-map';
 
-export const webDataConnectors: Connector[] = [deepl, googleTranslate, nominatim, openMeteo, openWeatherMap];
+export const webDataConnectors: Connector[] = [
+  deepl,
+  googleTranslate,
+  nominatim,
+  openMeteo,
+  openWeatherMap,
+];
