@@ -3,6 +3,7 @@ import { omit } from 'es-toolkit';
 import type { ValueObject } from '../macro/values/value';
 import type { Database, Keystore } from '../platform/core';
 import { DocumentCollection } from '../storage/document-collection';
+import type { ServiceAccount } from './auth/service-account';
 import type { Credentials } from './connector';
 
 export interface Token {
@@ -16,6 +17,8 @@ export interface Token {
 export interface Connection {
   credentials: Credentials;
   token?: Token;
+  /** Replaces the OAuth sign-in. */
+  serviceAccount?: ServiceAccount;
   /** The certificate that the user approved for a server of their own. */
   trustedFingerprint?: string;
 }

@@ -5,6 +5,9 @@ export type FailureKind = 'unauthorized' | 'rateLimited' | 'refused';
 
 /** The service answered with a failure. An else block reads `error.statusCode` and `error.reason`. */
 export class ServiceError extends UserError {
+  /** The service's explanation, or else the status code. */
+  readonly reason: string;
+
   constructor(
     readonly kind: FailureKind,
     service: string,
@@ -15,5 +18,6 @@ export class ServiceError extends UserError {
       details.reason.replace(/\.$/, '') || translate('integrations.error.status', { statusCode });
     const key = kind === 'rateLimited' && retryAfterSeconds > 0 ? 'retryAfter' : kind;
     super(`integrations.error.${key}`, { service, reason, seconds: retryAfterSeconds }, details);
+    this.reason = reason;
   }
 }

@@ -49,7 +49,7 @@ async function parseBody({ headers, body }) {
  * them; it receives the request and its index in `service.requests`, and undefined gives a sample.
  */
 export async function createConnectorRuntime(overrides = {}) {
-  const service = { requests: [], respond: () => undefined, connectorId: undefined };
+  const service = { requests: [], respond: () => undefined };
   const server = await startServiceServer(async (received) => {
     const [url, query] = received.url.split('?');
     const request = {
@@ -60,7 +60,7 @@ export async function createConnectorRuntime(overrides = {}) {
       body: await parseBody(received),
     };
     const reply = await service.respond(request, service.requests.push(request) - 1);
-    return reply === undefined ? replyWithSample(received, service.connectorId) : reply;
+    return reply === undefined ? replyWithSample(received) : reply;
   });
   servers.push(server);
   const http = {
@@ -77,7 +77,7 @@ export async function createConnectorRuntime(overrides = {}) {
   /** Saves a connection without testing it, and forgets earlier requests. */
   async function saveConnection(connectorId, credentials = {}, token = {}) {
     const connector = findConnector(connectorId);
-    Object.assign(service, { requests: [], respond: () => undefined, connectorId });
+    Object.assign(service, { requests: [], respond: () => undefined });
     await integrations.connections.saveConnection(connectorId, {
       credentials: { ...createSampleCredentials(connector), ...credentials },
       token:

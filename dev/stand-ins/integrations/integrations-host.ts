@@ -1,7 +1,22 @@
 import type { HostOptions } from '../create-host-stand-ins';
+import type { ServiceBehavior, ServiceServer } from './service-server';
 
-export type IntegrationsHost = object;
+export interface IntegrationsHost {
+  connectorServices: {
+    /** The address of a loopback server that answers in place of url, with behavior. */
+    getLoopbackUrl(url: string, behavior: ServiceBehavior): Promise<string>;
+  };
+}
 
 export function createIntegrationsHost(_options: HostOptions): IntegrationsHost {
-  return {};
+  const servers: Partial<Record<ServiceBehavior, Promise<ServiceServer>>> = {};
+  return {
+    connectorServices: {
+      async getLoopbackUrl(url, behavior) {
+        const { RESPONDERS, startServiceServer } = await import('./service-server');
+        servers[behavior] ??= startServiceServer(RESPONDERS[behavior]);
+        return (await servers[behavior]).getLoopbackUrl(url);
+      },
+    },
+  };
 }

@@ -79,13 +79,13 @@ function addMocks(response: SampleResponse, output: Endpoint['output'] = {}): Sa
 export function createSampleResponse(
   method: string,
   url: string,
-  connectorId?: string,
+  connectorId: string | undefined,
 ): SampleResponse {
   const response: SampleResponse = { headers: {}, body: {} };
   const matches = ENDPOINTS.filter(
     (candidate) =>
       candidate.method === method &&
-      candidate.connectorId === (connectorId ?? candidate.connectorId) &&
+      candidate.connectorId === connectorId &&
       candidate.pattern.test(url),
   );
   // Later mocks win, and the longest address is the most specific.

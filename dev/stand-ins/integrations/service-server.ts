@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { readConnectorId } from '../../../src/integrations/requests/user-agent';
 import { createSampleResponse } from './sample-responses';
 
 export interface ReceivedRequest {
@@ -22,12 +23,13 @@ export interface Reply {
 /** Returning null leaves the request unanswered. */
 export type Responder = (request: ReceivedRequest) => Reply | null | Promise<Reply | null>;
 
-export function replyWithSample({ method, url }: ReceivedRequest, connectorId?: string): Reply {
+export function replyWithSample({ method, url, headers }: ReceivedRequest): Reply {
+  const connectorId = readConnectorId([['user-agent', headers['user-agent'] ?? '']]);
   return createSampleResponse(method, url.split('?')[0]!, connectorId);
 }
 
 export const RESPONDERS = {
-  ok: (request) => replyWithSample(request),
+  ok: replyWithSample,
   unauthorized: () => ({ status: 401, body: { message: 'Unauthorized' } }),
   rateLimited: () => ({
     status: 429,

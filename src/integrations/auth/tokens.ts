@@ -5,6 +5,7 @@ import type { Token } from '../connection-store';
 import type { Auth, OAuthSettings, SavingRequest } from '../connector-schema';
 import type { ConnectorSession } from '../connector-session';
 import { readPath } from '../responses/response-path';
+import { createAssertion } from './service-account';
 
 const TUYA_EXCHANGE: SavingRequest = {
   request: 'GET /v1.0/token?grant_type=1',
@@ -68,6 +69,15 @@ export async function requestOAuthToken(
 /** Gets a new token without the user. Returns undefined when only signing in again can give one. */
 export async function renewToken(session: ConnectorSession): Promise<Token | undefined> {
   const { auth } = session.connector;
+  const { serviceAccount } = session.connection;
+  if (auth.type === 'oauth2' && serviceAccount) {
+    const assertion = await createAssertion(session.services.platform, serviceAccount, auth);
+    const grant = {
+      grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
+      assertion: '{assertion}',
+    };
+    return requestOAuthToken(session, auth, grant, { assertion });
+  }
   if (auth.type === 'oauth2') {
     const refreshToken = session.connection.token?.refreshToken;
     const grant = { grant_type: 'refresh_token', refresh_token: '{refreshToken}' };

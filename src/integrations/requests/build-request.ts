@@ -16,6 +16,7 @@ import {
   renderValue,
   type TemplateScope,
 } from './template';
+import { setUserAgent } from './user-agent';
 
 export type ServiceRequest = Pick<HttpRequest, 'method' | 'url' | 'headers' | 'body'>;
 
@@ -131,10 +132,13 @@ export function buildRequest(input: RequestInput): { request: ServiceRequest; is
   const hasBodyFields = (template.json ?? template.form ?? template.multipart) !== undefined;
   const stepUrl =
     pageUrl ?? appendQuery(url, Object.entries(renderObject(template.query ?? {}, scope)));
-  const headers = convertToHeaders({
-    ...renderForService(connector.headers),
-    ...renderObject(template.headers ?? {}, scope),
-  });
+  const headers = setUserAgent(
+    convertToHeaders({
+      ...renderForService(connector.headers),
+      ...renderObject(template.headers ?? {}, scope),
+    }),
+    connector.id,
+  );
   const contentType = template.contentType ?? payload?.contentType;
   return {
     isOwnHost,

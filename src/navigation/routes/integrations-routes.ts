@@ -1,5 +1,8 @@
+import { ConnectorScreen } from '../../screens/integrations/ConnectorScreen';
 import type { ScreenMap } from '../route-types';
 
-export type IntegrationsParamList = Record<never, never>;
+export type IntegrationsParamList = { Connector: { connectorId: string } };
 
-export const integrationsScreens: ScreenMap<IntegrationsParamList> = {};
+export const integrationsScreens: ScreenMap<IntegrationsParamList> = {
+  Connector: { component: ConnectorScreen },
+};
