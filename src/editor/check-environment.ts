@@ -20,7 +20,7 @@ export function listRequiredPermissions(
 }
 
 export async function loadCheckEnvironment(
-  { platform, globals, secrets, shell, automation }: Runtime,
+  { platform, globals, secrets, shell, automation, integrations }: Runtime,
   permissions: PermissionName[],
 ): Promise<CheckEnvironment> {
   const [secretNames, statuses] = await Promise.all([
@@ -41,12 +41,13 @@ export async function loadCheckEnvironment(
     hasScreenBackend: !isLoaded || activeBackend !== null,
     hasShell,
     hasRoot,
+    connections: integrations.connections.records.getState(),
   };
 }
 
 /** Calls listener when loadCheckEnvironment may give another result. */
 export function subscribeToEnvironment(
-  { platform, secrets, shell, automation, runs }: Runtime,
+  { platform, secrets, shell, automation, integrations, runs }: Runtime,
   listener: () => void,
 ): Unsubscribe {
   const subscriptions = [
@@ -54,6 +55,7 @@ export function subscribeToEnvironment(
     secrets.subscribeToChanges(listener),
     shell.status.subscribe(listener),
     automation.backendStatuses.subscribe(listener),
+    integrations.connections.records.subscribe(listener),
     // A run may have created global variables.
     runs.subscribeToRunEnd(listener),
   ];

@@ -1,5 +1,7 @@
 import type { ActionDefinition, ActionRegistry } from '../engine/action-definition';
 import { translate } from '../i18n/i18n';
+import { findConnectionProblem } from '../integrations/connection-problem';
+import type { ConnectionRecords } from '../integrations/connection-store';
 import type { StepTree } from '../macro/step-tree';
 import type { PermissionName } from '../platform/permissions';
 import { getStepEntries, listEnclosingBlocks, type StepEntry } from './step-entries';
@@ -14,6 +16,7 @@ export interface CheckEnvironment {
   hasScreenBackend: boolean;
   hasShell: boolean;
   hasRoot: boolean;
+  connections: ConnectionRecords;
 }
 
 export interface StepProblem {
@@ -22,7 +25,10 @@ export interface StepProblem {
   message: string;
   unknownName?: string;
   /** What resolves the problem outside the step's form. */
-  fix?: { type: 'permission'; permission: PermissionName } | { type: 'backend' };
+  fix?:
+    | { type: 'permission'; permission: PermissionName }
+    | { type: 'backend' }
+    | { type: 'connection'; connectorId: string; label: string };
 }
 
 export type ProblemsByStepId = ReadonlyMap<string, StepProblem[]>;
@@ -111,6 +117,15 @@ const checkBackend: StepCheck = ({ action }, environment) => {
     : [];
 };
 
+const checkConnection: StepCheck = ({ action }, { connections }) => {
+  const problem = findConnectionProblem(action.type, connections);
+  if (!problem) {
+    return [];
+  }
+  const { connectorId, message, fixLabel: label } = problem;
+  return [{ severity: 'warning', message, fix: { type: 'connection', connectorId, label } }];
+};
+
 /** Each enabled step passes through these, and shows their problems in this order. */
 const STEP_CHECKS: StepCheck[] = [
   checkParams,
@@ -118,6 +133,7 @@ const STEP_CHECKS: StepCheck[] = [
   checkVariables,
   checkPermissions,
   checkBackend,
+  checkConnection,
 ];
 
 /** Returns the problems of the steps that have any, in list order. */

@@ -48,6 +48,12 @@ export function StepMenu({ entry, problems, onClose }: StepMenuProps): JSX.Eleme
       });
       return [{ label, icon: 'shield-check', onPress: () => requestPermission(fix.permission) }];
     }
+    if (fix?.type === 'connection') {
+      const { label, connectorId } = fix;
+      return [
+        { label, icon: 'plug', onPress: () => navigation.navigate('Connector', { connectorId }) },
+      ];
+    }
     return fix
       ? [
           {

@@ -8,6 +8,7 @@ import { useTranslate } from '../../hooks/useTranslate';
 import type { PermissionName } from '../../platform/permissions';
 import { selectAreRootActionsVisible, selectHasPrivilegedShell } from '../../shell/shell-status';
 import type { IconName } from '../../theme/tokens';
+import { ConnectionNotice } from '../integrations/ConnectionNotice';
 import { PermissionNotices } from '../permissions/PermissionNotices';
 
 const RISK_ICONS: Record<ActionRisk, IconName> = {
@@ -47,6 +48,7 @@ export function StepNotices({ action, permissionNames }: StepNoticesProps): JSX.
           }
         />
       )}
+      <ConnectionNotice actionType={action.type} />
       <PermissionNotices permissionNames={permissionNames} />
       {risks.map((risk) => (
         <Notice
