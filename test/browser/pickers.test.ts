@@ -10,7 +10,7 @@ import {
   tapPixel,
 } from './harness/pickers';
 import { openStepForm } from './harness/step-form';
-import { dragByTouch } from './harness/touch';
+import { dragByTouch, spreadFingers } from './harness/touch';
 
 async function openForm(actionType, options = {}) {
   const page = await openApp(options);
@@ -49,11 +49,12 @@ describe('with accessibility', () => {
 });
 
 describe('with ADB', () => {
-  test('an element is picked on the zoomed screenshot', async () => {
+  test('an element is picked on the screenshot after a pinch', async () => {
     const page = await openForm('tapElement');
     await switchToAdb(page);
     await captureApp(page, 'Clock');
-    await findButton(page, 'Zoom in').click();
+    await spreadFingers(page, await locatePixel(page, 'picker-screenshot', { x: 540, y: 900 }));
+    await page.getByRole('button', { name: 'Zoom out', disabled: false }).waitFor();
     await tapPixel(page, 'picker-screenshot', { x: 540, y: 900 });
     await findButton(page, 'Use this').click();
     await page.getByText('Clock · Found by id, then by text').waitFor();

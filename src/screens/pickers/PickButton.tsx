@@ -45,7 +45,7 @@ export function PickButton({ label, variant, ...pickerProps }: PickButtonProps):
           accessibilityLabel={accessibilityLabel}
           variant={BUTTON_VARIANTS[variant]}
           onPress={openPicker}
-          className={variant === 'inline' ? '-mr-3' : ''}
+          className={variant === 'inline' ? '-mr-3' : 'grow'}
         />
       )}
       {isOpen && <Picker {...pickerProps} onClose={() => setIsOpen(false)} />}

@@ -135,10 +135,11 @@ export function ScreenshotView({
                 .map((bounds) => buildRectanglePath(convertToViewBounds(viewport, bounds)))
                 .join('')}
               fill="none"
-              stroke={colors.primary}
-              strokeOpacity={0.6}
+              stroke={capture.screenshot ? colors.primary : colors.link}
+              strokeOpacity={0.7}
             />
-            {selectedBounds && shape !== 'point' && (
+            <Path d={buildRectanglePath(imageBounds)} fill="none" stroke={colors.faint} />
+            {selectedBounds && shape !== 'point' && capture.screenshot && (
               <Path
                 d={buildRectanglePath(imageBounds) + buildRectanglePath(selectedBounds)}
                 fillRule="evenodd"

@@ -121,14 +121,14 @@ export function SelectionPanel(props: SelectionPanelProps): JSX.Element {
           </Text>
         </View>
       </View>
-      <View className="flex-row items-center">
+      <View className="flex-row flex-wrap items-center gap-y-2">
         {PICK_SHAPES[kind] === 'node' ? <NodeButtons {...props} /> : <NudgeButtons {...props} />}
         <Button
           label={translate('picker.command.confirm')}
           isDisabled={!selection}
           isBusy={isBusy}
           onPress={() => selection && onConfirm(selection)}
-          className="flex-1"
+          className="grow"
         />
       </View>
     </View>

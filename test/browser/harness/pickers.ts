@@ -30,7 +30,7 @@ export function switchToAdb(page: Page): Promise<void> {
 
 export function openPicker(page: Page): Promise<void> {
   return page
-    .getByRole('button', { name: /^Pick on the screen/ })
+    .getByRole('button', { name: /^Pick on screen/ })
     .first()
     .click();
 }

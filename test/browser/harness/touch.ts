@@ -54,3 +54,19 @@ export async function dragByTouch(
 export function longPress(target: Locator): Promise<void> {
   return target.click({ delay: LONG_PRESS_MS });
 }
+
+/** Spreads two fingers around center until they are 200 px apart. */
+export async function spreadFingers(page: Page, { x, y }: Point): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  for (let radius = 20; radius <= 100; radius += 10) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: radius === 20 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { id: 0, x: x - radius, y },
+        { id: 1, x: x + radius, y },
+      ],
+    });
+    await page.waitForTimeout(FRAME_MS);
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
