@@ -2,10 +2,12 @@
 import { getErrorMessage } from '../../src/i18n/user-error';
 import { EXIT_CODES, printJson, type Command } from './command';
 import { describeCatalog } from './commands/describe-catalog';
+import { listNextRuns } from './commands/list-next-runs';
 import { runMacro } from './commands/run-macro';
 
 const COMMANDS = new Map<string, Command>([
   ['describe-catalog', describeCatalog],
+  ['list-next-runs', listNextRuns],
   ['run-macro', runMacro],
 ]);
 

@@ -44,6 +44,8 @@ export type ActiveNotification = {
   title: string;
   text: string;
   postedEpochMs: number;
+  /** The time that the app gives for the content. A repost of the same message keeps it. */
+  contentEpochMs: number;
   isGroupSummary: boolean;
   /** Posted by this app. */
   isOwn: boolean;

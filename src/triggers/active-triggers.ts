@@ -4,6 +4,7 @@ import type { CoreServices } from '../runtime/core-services';
 import { compileTrigger, type CompiledTrigger } from './compile-trigger';
 
 export interface ActiveTrigger extends CompiledTrigger {
+  trigger: Trigger;
   macroName: string;
 }
 
@@ -52,7 +53,11 @@ export async function loadTriggerSet({
     const macroName = macroNames.get(trigger.macroId);
     if (trigger.enabled && macroName !== undefined) {
       try {
-        triggerSet.activeTriggers.set(trigger.id, { ...compileTrigger(trigger, scope), macroName });
+        triggerSet.activeTriggers.set(trigger.id, {
+          ...compileTrigger(trigger, scope),
+          trigger,
+          macroName,
+        });
       } catch (error) {
         triggerSet.invalidTriggers.push({ trigger, macroName, message: getErrorMessage(error) });
       }

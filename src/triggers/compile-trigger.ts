@@ -11,7 +11,6 @@ import type { EventMatcher, TriggerDefinition } from './trigger-definition';
 import { TRIGGER_REGISTRY } from './trigger-registry';
 
 export interface CompiledTrigger {
-  trigger: Trigger;
   definition: TriggerDefinition;
   /** The type's own parameters, resolved. */
   params: Record<string, unknown>;
@@ -42,7 +41,10 @@ function resolveParams(
  * Throws a UserError for an unknown type, an invalid config or a missing global. Templates are
  * substituted now, except in the variable conditions, which read globals each time they are tested.
  */
-export function compileTrigger(trigger: Trigger, globals: Scope): CompiledTrigger {
+export function compileTrigger(
+  trigger: Pick<Trigger, 'type' | 'config'>,
+  globals: Scope,
+): CompiledTrigger {
   const definition = TRIGGER_REGISTRY.get(trigger.type);
   if (!definition) {
     throw new UserError('triggers.error.unknownType');
@@ -54,7 +56,6 @@ export function compileTrigger(trigger: Trigger, globals: Scope): CompiledTrigge
     typeof value === 'function' ? value('UTC') : value,
   );
   return {
-    trigger,
     definition,
     params,
     paramsKey,

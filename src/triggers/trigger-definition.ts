@@ -34,8 +34,9 @@ export interface MatchContext<Payload> {
   /**
    * Hysteresis. Pass true inside the target range, false well outside it, and null in between.
    * Returns true on a change from false to true. The last value outlives the process.
+   * initialValue is the baseline when the first value is null.
    */
-  detectRisingEdge(isInside: boolean | null): boolean;
+  detectRisingEdge(isInside: boolean | null, initialValue?: boolean): boolean;
 }
 
 export type EventMatcher<Payload = never> = (

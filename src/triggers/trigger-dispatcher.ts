@@ -173,7 +173,7 @@ export class TriggerDispatcher extends ChangeNotifier {
     }
     const firedEpochMs = this.core.platform.clock.getEpochMs();
     await this.states.updateState(active, {
-      deferredFirings: [...deferredFirings, { ...firing, firedEpochMs }],
+      deferredFirings: [...deferredFirings, { ...firing, secrets: undefined, firedEpochMs }],
     });
     this.notifyListeners();
     return {

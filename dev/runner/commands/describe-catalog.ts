@@ -12,6 +12,8 @@ import {
 } from '../../../src/integrations/connector';
 import { ALL_TEMPLATES, getTemplateTexts } from '../../../src/templates/template-catalog';
 import type { Template } from '../../../src/templates/template-definition';
+import type { TriggerDefinition } from '../../../src/triggers/trigger-definition';
+import { ALL_TRIGGERS, getSampleData } from '../../../src/triggers/trigger-registry';
 import { EXIT_CODES, printJson, type Command } from '../command';
 
 function describeParams(definitions: ParamDefinitions): object {
@@ -60,11 +62,18 @@ function describeTemplate(template: Template): object {
   return { id: template.id, title, description, inputs: describeParams(template.inputs) };
 }
 
+function describeTrigger(definition: TriggerDefinition): object {
+  const { type, configParams, example } = definition;
+  const { title, description } = definition.getTexts();
+  return { type, title, description, params: describeParams(configParams), example, sample: getSampleData(definition) };
+}
+
 export const describeCatalog: Command = async (args) => {
   parseArgs({ args });
   await printJson({
     actions: [...ALL_ACTIONS, ...createConnectorActions()].map(describeAction),
-    triggerTypes: [],
+    triggerTypes: ALL_TRIGGERS.map(({ type }) => type),
+    triggers: ALL_TRIGGERS.map(describeTrigger),
     connectors: CONNECTORS.map(describeConnector),
     templates: ALL_TEMPLATES.map(describeTemplate),
   });

@@ -20,6 +20,8 @@ import { createInitialDeviceState, type SimulatedDeviceState } from './simulated
 /** The phone's state, and what its user and other apps do to it. Changing `state` raises events. */
 export class DeviceSimulator {
   readonly state = createStore<SimulatedDeviceState>(createInitialDeviceState);
+  wakeSources: DeviceEventSource[] = [];
+  readonly storedEvents: DeviceEvent[] = [];
   readonly storedTaps: NotificationTap[] = [];
   readonly tapListeners = new Set<() => void>();
   private readonly eventListeners = new Set<(event: DeviceEvent) => void>();
@@ -59,6 +61,7 @@ export class DeviceSimulator {
       title: 'Anna',
       text: 'Are you on your way?',
       postedEpochMs: this.environment.clock.getEpochMs(),
+      contentEpochMs: this.environment.clock.getEpochMs(),
       isGroupSummary: false,
       isOwn: false,
       isOwnReply: false,
@@ -133,13 +136,11 @@ export class DeviceSimulator {
     source: Source,
     payload: DeviceEventPayloads[Source],
   ): void {
+    const event = { source, payload, epochMs: this.environment.clock.getEpochMs() } as DeviceEvent;
     if (this.state.getState().enabledSources.includes(source)) {
-      const event = {
-        source,
-        payload,
-        epochMs: this.environment.clock.getEpochMs(),
-      } as DeviceEvent;
       this.eventListeners.forEach((listener) => listener(event));
+    } else if (this.wakeSources.includes(source)) {
+      this.storedEvents.push(event);
     }
   }
 

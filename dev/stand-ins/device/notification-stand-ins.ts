@@ -21,6 +21,7 @@ export function createMacroNotifications(device: DeviceSimulator): MacroNotifica
       title: content.title,
       text: content.text,
       postedEpochMs: environment.clock.getEpochMs(),
+      contentEpochMs: environment.clock.getEpochMs(),
       isGroupSummary: false,
       isOwn: true,
       isOwnReply: false,

@@ -58,7 +58,7 @@ export const batteryLevelTrigger = defineTrigger({
       const distance = direction === 'atOrBelow' ? level - threshold : threshold - level;
       const isWellOutside = distance >= BATTERY_HYSTERESIS_PERCENT || level === 100;
       const isOutside = isWellOutside ? false : null;
-      return detectRisingEdge(distance <= 0 || isOutside)
+      return detectRisingEdge(distance <= 0 || isOutside, false)
         ? {
             triggerData: { level, isCharging, temperatureCelsius },
             causeDetail: translate('triggers.log.battery', { level }),
