@@ -19,12 +19,19 @@ export interface TriggerSet {
   activeTriggers: Map<string, ActiveTrigger>;
   /** Enabled triggers of enabled macros that cannot fire as they are. */
   invalidTriggers: InvalidTrigger[];
+  /** Every stored trigger, enabled or not. */
+  allTriggers: Trigger[];
   /** The set is out of date once one of these globals changes. */
   globalNames: Set<string>;
 }
 
 export function createEmptyTriggerSet(): TriggerSet {
-  return { activeTriggers: new Map(), invalidTriggers: [], globalNames: new Set() };
+  return {
+    activeTriggers: new Map(),
+    invalidTriggers: [],
+    allTriggers: [],
+    globalNames: new Set(),
+  };
 }
 
 export async function loadTriggerSet({
@@ -39,7 +46,7 @@ export async function loadTriggerSet({
   const macroNames = new Map(
     summaries.filter(({ enabled }) => enabled).map(({ id, name }) => [id, name]),
   );
-  const triggerSet = createEmptyTriggerSet();
+  const triggerSet = { ...createEmptyTriggerSet(), allTriggers: triggers };
   let isCompiling = true;
   const scope = {
     findValue(name: string) {

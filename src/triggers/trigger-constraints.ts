@@ -42,12 +42,13 @@ export const CONDITION_PARAMS = {
     labelKey: 'triggers.only.wifi',
     optionKeyPrefix: 'triggers.only.wifi',
   }),
-  onlySsid: makeOptional(
-    defineTextParam({
+  onlySsid: makeOptional({
+    ...defineTextParam({
       labelKey: 'triggers.only.ssid',
       isVisible: ({ onlyWifi }) => onlyWifi !== 'any',
     }),
-  ),
+    kind: 'wifiName',
+  }),
   onlyScreen: defineChoiceParam({
     options: ['any', 'on', 'off', 'unlocked'],
     labelKey: 'triggers.only.screen',
@@ -135,6 +136,19 @@ export async function findConditionFailure(
     return translate('triggers.skip.conditions');
   }
   return findTimeFailure(constraints, clock) ?? findStateFailure(constraints, device);
+}
+
+/** Counts the conditions, the cooldown and the deferral that are set. */
+export function countConstraints(constraints: Constraints): number {
+  const { hasTimeRange, onlyDays, onlyPower, onlyWifi, onlyScreen, conditions } = constraints;
+  return [
+    hasTimeRange,
+    onlyDays.length,
+    conditions,
+    constraints.cooldownSeconds,
+    constraints.deferUntil !== 'none',
+    ...[onlyPower, onlyWifi, onlyScreen].map((choice) => choice !== 'any'),
+  ].filter(Boolean).length;
 }
 
 /** The state sources that deferUntil waits on. */

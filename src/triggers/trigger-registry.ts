@@ -76,6 +76,11 @@ export function listTriggerPermissions(
   ];
 }
 
+export function getTriggerTile(type: string): Pick<TriggerDefinition, 'icon' | 'color'> {
+  const { icon = 'zap-off', color = 'slate' } = TRIGGER_REGISTRY.get(type) ?? {};
+  return { icon, color };
+}
+
 /** Every field of `{{trigger.*}}` that the type provides. */
 export function getSampleData({ type, sample }: TriggerDefinition): ValueObject {
   return { type, time: '2027-01-11T08:00:00+01:00', ...sample };

@@ -20,11 +20,12 @@ export class TriggerSamples {
   }
 
   /** Prefers the user's edits, then the last event in the log, then the type's example. */
-  async loadSample({ id, macroId, type }: Trigger): Promise<TriggerSample> {
-    const editedData = await this.editedSamples.findDocument(id);
-    if (editedData) {
-      return { origin: 'edited', triggerData: editedData };
-    }
+  async loadSample(trigger: Trigger): Promise<TriggerSample> {
+    const triggerData = await this.editedSamples.findDocument(trigger.id);
+    return triggerData ? { origin: 'edited', triggerData } : this.loadUneditedSample(trigger);
+  }
+
+  async loadUneditedSample({ id, macroId, type }: Trigger): Promise<TriggerSample> {
     const { runRepository } = this.core;
     const runs = await runRepository.listRuns({ macroId, limit: SEARCHED_RUN_COUNT });
     const lastRunId = runs.find(({ triggerId }) => triggerId === id)?.id;

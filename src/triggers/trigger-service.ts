@@ -1,5 +1,6 @@
 import type { DeviceEventHub } from '../device/device-event-hub';
 import { translate } from '../i18n/i18n';
+import type { ValueObject } from '../macro/values/value';
 import type { OverlayFeature } from '../overlay/overlay-feature';
 import type { DeviceEvent, DeviceEventSource } from '../platform/device-events';
 import type { CoreServices } from '../runtime/core-services';
@@ -18,6 +19,7 @@ import { Scheduler } from './scheduler';
 import { SourceSubscriptions } from './source-subscriptions';
 import { listDeferralSources } from './trigger-constraints';
 import { TriggerDispatcher } from './trigger-dispatcher';
+import { mergeDeclaredFields } from './trigger-inspection';
 import { TriggerStates } from './trigger-states';
 
 /** The sources that Android delivers to a process that is not running. */
@@ -94,6 +96,13 @@ export class TriggerService extends ChangeNotifier {
   async getTriggerSet(): Promise<TriggerSet> {
     await this.lastUpdate;
     return this.triggerSet;
+  }
+
+  /** The declared `{{trigger.*}}` fields of the macro's triggers, with example values. */
+  getDeclaredFields(macroId: string): ValueObject {
+    return mergeDeclaredFields(
+      this.triggerSet.allTriggers.filter((trigger) => trigger.macroId === macroId),
+    );
   }
 
   /** Retries what a missing permission or Android has prevented. */

@@ -34,6 +34,10 @@ export class TriggerStates {
     return this.states.get(trigger.id) ?? { paramsKey };
   }
 
+  countDeferredFirings(triggerId: string): number {
+    return this.states.get(triggerId)?.deferredFirings?.length ?? 0;
+  }
+
   /** Applies changes at once. Never rejects: without storage, the state lasts for this process. */
   updateState(active: ActiveTrigger, changes: Partial<TriggerState>): Promise<void> {
     const { id, macroId } = active.trigger;

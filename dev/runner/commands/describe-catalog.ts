@@ -65,7 +65,14 @@ function describeTemplate(template: Template): object {
 function describeTrigger(definition: TriggerDefinition): object {
   const { type, configParams, example } = definition;
   const { title, description } = definition.getTexts();
-  return { type, title, description, params: describeParams(configParams), example, sample: getSampleData(definition) };
+  return {
+    type,
+    title,
+    description,
+    params: describeParams(configParams),
+    example,
+    sample: getSampleData(definition),
+  };
 }
 
 export const describeCatalog: Command = async (args) => {

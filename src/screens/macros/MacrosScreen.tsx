@@ -13,11 +13,13 @@ import { useTranslate } from '../../hooks/useTranslate';
 import { filterMacros, type MacroListItem } from '../../library/macro-list';
 import { useOpenedDocuments } from '../import/useFileTransfer';
 import { TrialNotice } from '../unlock/TrialNotice';
+import { useTriggerOverview } from '../triggers/trigger-hooks';
 import { HeaderActions } from './HeaderActions';
 import { MacroMenu } from './MacroMenu';
 import { MacroRow } from './MacroRow';
 import { MacrosEmptyState } from './MacrosEmptyState';
 import { RunningBanner } from './RunningBanner';
+import { TriggerStatusCard } from './TriggerStatusCard';
 import { useMacroList } from './useMacroList';
 
 function MacroList({ macros }: { macros: MacroListItem[] }): JSX.Element {
@@ -25,6 +27,9 @@ function MacroList({ macros }: { macros: MacroListItem[] }): JSX.Element {
   const { nowMs, timeZone } = useCurrentTime();
   const [query, setQuery] = useState('');
   const [menuMacro, setMenuMacro] = useState<MacroListItem | null>(null);
+  const { data: overview } = useTriggerOverview();
+  const hasTriggerStatus =
+    overview && query === '' && overview.activeCount + overview.problems.length > 0;
   const matches = useMemo(() => filterMacros(macros, query), [macros, query]);
   return (
     <>
@@ -41,6 +46,7 @@ function MacroList({ macros }: { macros: MacroListItem[] }): JSX.Element {
         renderItem={({ item }) => (
           <MacroRow macro={item} nowMs={nowMs} timeZone={timeZone} onOpenMenu={setMenuMacro} />
         )}
+        ListHeaderComponent={hasTriggerStatus ? <TriggerStatusCard {...overview} /> : null}
         ListEmptyComponent={
           <EmptyState
             icon="search-x"
