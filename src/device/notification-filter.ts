@@ -15,6 +15,26 @@ export function foldText(text: string): string {
   return text.trim().toLowerCase();
 }
 
+type NotificationTexts = Pick<ActiveNotification, 'packageName' | 'appName' | 'title' | 'text'>;
+
+const foldedNotifications = new WeakMap<ActiveNotification, NotificationTexts>();
+
+/** Folds each notification once, however many triggers test it. */
+function foldNotification(notification: ActiveNotification): NotificationTexts {
+  let texts = foldedNotifications.get(notification);
+  if (!texts) {
+    const { packageName, appName, title, text } = notification;
+    texts = {
+      packageName: foldText(packageName),
+      appName: foldText(appName),
+      title: foldText(title),
+      text: foldText(text),
+    };
+    foldedNotifications.set(notification, texts);
+  }
+  return texts;
+}
+
 /** Throws a UserError for an invalid pattern. A group summary, which repeats its children, never matches. */
 export function compileNotificationFilter({
   app,
@@ -23,10 +43,22 @@ export function compileNotificationFilter({
   pattern,
 }: NotificationFilter): (notification: ActiveNotification) => boolean {
   const compiledPattern = pattern ? compilePattern(pattern, { ignoreCase: true }) : undefined;
-  return ({ packageName, appName, title, text, isGroupSummary }) =>
-    !isGroupSummary &&
-    (!app || [packageName, appName].map(foldText).includes(foldText(app))) &&
-    foldText(title).includes(foldText(titleText)) &&
-    foldText(text).includes(foldText(bodyText)) &&
-    (!compiledPattern || [title, text].some((part) => compiledPattern.matcher(part).find()));
+  const [foldedApp, foldedTitle, foldedBody] = [
+    foldText(app ?? ''),
+    foldText(titleText),
+    foldText(bodyText),
+  ];
+  return (notification) => {
+    const { packageName, appName, title, text } = foldNotification(notification);
+    return (
+      !notification.isGroupSummary &&
+      (!app || packageName === foldedApp || appName === foldedApp) &&
+      title.includes(foldedTitle) &&
+      text.includes(foldedBody) &&
+      (!compiledPattern ||
+        [notification.title, notification.text].some((part) =>
+          compiledPattern.matcher(part).find(),
+        ))
+    );
+  };
 }

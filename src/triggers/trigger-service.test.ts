@@ -166,7 +166,9 @@ describe('in the background', () => {
 
 describe('under load', () => {
   test('five runs are queued behind a running one, and the next is dropped', async () => {
-    await app.addTrigger('notification', {}, [buildStep('waitForDuration', { durationSeconds: 60 })]);
+    await app.addTrigger('notification', {}, [
+      buildStep('waitForDuration', { durationSeconds: 60 }),
+    ]);
     for (let index = 0; index < 7; index++) {
       await app.postNotification({ text: String(index) });
     }

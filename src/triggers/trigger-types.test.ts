@@ -74,7 +74,11 @@ const EVENT_CASES = {
     ({ id }) => app.device.emitEvent('shortcut', { triggerId: id, tileNumber: null }),
     'Shortcut tapped',
   ],
-  overlayButton: [{ label: 'Go' }, () => app.platform.simulatedOverlays.tapControl('Go'), 'Floating button “Go” tapped'],
+  overlayButton: [
+    { label: 'Go' },
+    () => app.platform.simulatedOverlays.tapControl('Go'),
+    'Floating button “Go” tapped',
+  ],
   localServer: [{}, sendRequest, 'Request'],
   webhook: [{ name: 'doorbell' }, sendRequest, 'Request'],
 };

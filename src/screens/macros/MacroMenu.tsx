@@ -25,7 +25,8 @@ export function MacroMenu({ macro, onClose }: MacroMenuProps): JSX.Element {
   const { shareMacro } = useFileTransfer();
 
   async function runMacro(): Promise<void> {
-    const { isDropped } = await runtime.library.startMacro(macroId);
+    const triggerData = await runtime.triggers.samples.loadMacroSample(macroId);
+    const { isDropped } = await runtime.library.startMacro(macroId, { triggerData });
     if (isDropped) {
       showSnackbar({ message: translate('error.macroQueueFull', { name }) });
     }
