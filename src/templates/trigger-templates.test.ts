@@ -30,7 +30,7 @@ test('quietAtNight turns Do Not Disturb on in the evening and off in the morning
 });
 
 test('dailyReminder shows its text at its time', async () => {
-  await createMacro('dailyReminder', { title: 'Vitamins' });
+  await createMacro('dailyReminder', { message: 'Vitamins' });
   await app.moveClockTo('2027-01-12T07:00Z');
   expect(listNotificationTitles()).toEqual(['Vitamins']);
 });
@@ -73,7 +73,7 @@ test('bankNotificationsToCsv adds a row for a payment', async () => {
 
 test('placeReminder shows its text on arrival', async () => {
   const coordinates = { latitude: 48, longitude: 11 };
-  await createMacro('placeReminder', { title: 'Buy milk', coordinates });
+  await createMacro('placeReminder', { message: 'Buy milk', coordinates });
   await app.setDeviceState({ location: { ...coordinates, accuracyMeters: 10 } });
   expect(listNotificationTitles()).toEqual(['Buy milk']);
 });

@@ -20,6 +20,8 @@ const MAX_CLOCK_CORRECTION_MS = 120 * MINUTE_MS;
  */
 export class Scheduler {
   private hasClockChanged = true;
+  /** True at first, because an earlier process may have left one. */
+  private hasAlarm = true;
 
   constructor(
     private readonly platform: Platform,
@@ -51,7 +53,10 @@ export class Scheduler {
       nextEntry?.epochMs ?? Infinity,
     );
     const alarmEpochMs = nextEpochMs === Infinity ? null : nextEpochMs;
-    await backgroundEvents.setAlarm(alarmEpochMs);
+    if (alarmEpochMs !== null || this.hasAlarm) {
+      await backgroundEvents.setAlarm(alarmEpochMs);
+      this.hasAlarm = alarmEpochMs !== null;
+    }
 
     for (const [index, dueEpochMs] of dueTimes.entries()) {
       if (dueEpochMs !== null) {

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { DeviceEventHub } from '../device/device-event-hub';
 import { translate } from '../i18n/i18n';
 import type { ValueObject } from '../macro/values/value';
@@ -46,6 +47,7 @@ export class TriggerService extends ChangeNotifier {
   /** Empty while triggers are paused. */
   private armedTriggers: ActiveTrigger[] = [];
   private deferringTriggers: ActiveTrigger[] = [];
+  private wakeSources: DeviceEventSource[] | undefined;
   private isReloadNeeded = true;
   private isUpdateQueued = false;
   private lastUpdate: Promise<void> = Promise.resolve();
@@ -166,9 +168,7 @@ export class TriggerService extends ChangeNotifier {
     ]);
     this.subscriptions.setSources(sources);
     this.releaseDeferredFirings();
-    await this.core.platform.backgroundEvents.setWakeSources(
-      WAKE_SOURCES.filter((source) => sources.has(source)),
-    );
+    await this.updateWakeSources(WAKE_SOURCES.filter((source) => sources.has(source)));
     await this.entryPoints.setTriggers(triggers);
     await this.updateServiceHold(alarmEpochMs !== null);
     this.notifyListeners();
@@ -185,6 +185,13 @@ export class TriggerService extends ChangeNotifier {
     const deletion = this.states.deleteObsoleteStates(armedTriggers);
     this.router.setTriggers(this.armedTriggers);
     await deletion;
+  }
+
+  private async updateWakeSources(sources: DeviceEventSource[]): Promise<void> {
+    if (!isEqual(sources, this.wakeSources)) {
+      await this.core.platform.backgroundEvents.setWakeSources(sources);
+      this.wakeSources = sources;
+    }
   }
 
   private async updateServiceHold(hasAlarm: boolean): Promise<void> {

@@ -60,11 +60,11 @@ const dailyReminder = defineTemplate({
   icon: 'alarm-clock',
   color: 'amber',
   inputs: {
-    title: defineTextParam(),
+    message: defineTextParam(),
     time: defineTriggerInput('schedule', 'time'),
     days: defineTriggerInput('schedule', 'days'),
   },
-  buildSteps: ({ title }) => [buildStep('showNotification', { title })],
+  buildSteps: ({ message }) => [buildStep('showNotification', { title: message })],
   buildTriggers: ({ time, days }) => [buildTrigger('schedule', { time, days, ifMissed: 'run' })],
 });
 
@@ -162,11 +162,11 @@ const placeReminder = defineTemplate({
   icon: 'map-pin',
   color: 'green',
   inputs: {
-    title: defineTextParam(),
+    message: defineTextParam(),
     coordinates: defineTriggerInput('location', 'coordinates'),
     placeName: defineTriggerInput('location', 'placeName'),
   },
-  buildSteps: ({ title }) => [buildStep('showNotification', { title })],
+  buildSteps: ({ message }) => [buildStep('showNotification', { title: message })],
   buildTriggers: ({ coordinates, placeName }) => [
     buildTrigger('location', { coordinates, placeName }),
   ],
