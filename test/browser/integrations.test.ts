@@ -62,15 +62,15 @@ test('Telegram is connected from a step, sends its message, and takes the else b
 test('an OAuth service is signed in to, and disconnecting it names its macros', async () => {
   const page = await openApp();
   await page.evaluate(() =>
-    window.tapwren.saveMacro('Inbox check', [{ actionType: 'outlookMail.listEmails', params: {} }]),
+    window.tapwren.saveMacro('Chat check', [{ actionType: 'microsoftTeams.listChats', params: {} }]),
   );
-  await openConnector(page, 'Outlook Mail');
+  await openConnector(page, 'Microsoft Teams');
   await page.getByRole('textbox', { name: 'Client ID' }).fill('test-client');
   await findButton(page, 'Sign in').click();
   await findButton(page, 'Allow').click();
   await findButton(page, 'Disconnect').click();
-  await page.getByText('• Inbox check').waitFor();
+  await page.getByText('• Chat check').waitFor();
   await findButton(page, 'Disconnect').last().click();
-  await page.getByText('Outlook Mail is disconnected').waitFor();
+  await page.getByText('Microsoft Teams is disconnected').waitFor();
   expect(await page.evaluate(() => window.tapwren.platform.keystore.listAliases())).toEqual([]);
 });

@@ -52,7 +52,7 @@ export const scenes: Scene[] = [
       await page.getByText(/did not accept/).waitFor();
     },
   },
-  { name: 'integrations-oauth', prepare: (page) => openConnector(page, 'outlookMail') },
+  { name: 'integrations-oauth', prepare: (page) => openConnector(page, 'microsoftTeams') },
   {
     name: 'integrations-service-account',
     async prepare(page) {
