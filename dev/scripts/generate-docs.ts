@@ -2,8 +2,9 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildActionPages } from './docs/action-pages';
+import { buildIntegrationPages } from './docs/integration-pages';
 
-const pages = new Map([...buildActionPages()]);
+const pages = new Map([...buildActionPages(), ...buildIntegrationPages()]);
 
 if (process.argv.includes('--check')) {
   const stalePaths = [...pages]

@@ -5,6 +5,7 @@ import type { ParamDefinitions } from '../engine/param-definition';
 import { fileTemplates } from './categories/file-templates';
 import { phoneTemplates } from './categories/phone-templates';
 import { screenTemplates } from './categories/screen-templates';
+import { serviceTemplates } from './categories/service-templates';
 import { webTemplates } from './categories/web-templates';
 import type { Template } from './template-definition';
 
@@ -14,6 +15,7 @@ export const TEMPLATES_BY_CATEGORY = {
   phone: phoneTemplates,
   files: fileTemplates,
   web: webTemplates,
+  services: serviceTemplates,
 };
 
 export type TemplateCategory = keyof typeof TEMPLATES_BY_CATEGORY;
