@@ -1,7 +1,11 @@
+import type { HttpServer } from '../../../src/platform/server';
 import type { HostOptions } from '../create-host-stand-ins';
+import { createNodeHttpServer } from './node-http-server';
 
-export type ServerHost = object;
+export interface ServerHost {
+  httpServer: HttpServer;
+}
 
 export function createServerHost(_options: HostOptions): ServerHost {
-  return {};
+  return { httpServer: createNodeHttpServer() };
 }

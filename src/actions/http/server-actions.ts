@@ -1,3 +1,79 @@
-import type { ActionDefinition } from '../../engine/action-definition';
+import { translate } from '../../i18n/i18n';
+import { UserError } from '../../i18n/user-error';
+import { convertToText } from '../../macro/values/conversion';
+import { validateHeaders } from '../../network/headers';
+import type { HttpHeader } from '../../platform/network';
+import { buildResponse } from '../../server/http-responses';
+import { defineAction, defineGroup } from '../define-action';
+import { defineChoiceParam, defineJsonParam, defineKeyValueParam, defineNumberParam, defineTextParam, makeOptional, type KeyValuePair } from '../params';
+import { lanActions } from './lan-actions';
 
-export const serverActions: ActionDefinition[] = [];
+/** The transport writes these itself, and another value would corrupt the connection. */
+const FRAMING_HEADER_NAMES = ['content-length', 'transfer-encoding', 'connection'];
+const BODILESS_STATUSES = [204, 205, 304];
+
+function buildHeaders(pairs: KeyValuePair[]): Record<string, string> {
+  const headers = pairs.map(({ key, value }): HttpHeader => [key.toLowerCase(), convertToText(value)]);
+  validateHeaders(headers);
+  for (const [name, value] of headers) {
+    if (FRAMING_HEADER_NAMES.includes(name)) {
+      throw new UserError('server.error.reservedHeader', { name });
+    }
+    if (/[^\t -~]/.test(value)) {
+      throw new UserError('server.error.headerValue', { name });
+    }
+  }
+  return Object.fromEntries(headers);
+}
+
+const respondToWebhook = defineAction({
+  type: 'respondToWebhook',
+  icon: 'reply',
+  params: {
+    statusCode: defineNumberParam({ min: 200, max: 599, isInteger: true, defaultValue: 200 }),
+    bodyType: defineChoiceParam({ options: ['text', 'json'] }),
+    text: makeOptional(defineTextParam({ isMultiline: true, isVisible: ({ bodyType }) => bodyType !== 'json' })),
+    json: makeOptional(defineJsonParam({ isVisible: ({ bodyType }) => bodyType === 'json' })),
+    headers: defineKeyValueParam({ isAdvanced: true }),
+  },
+  effects: ['webhookResponder'],
+  output: { type: 'bool', defaultName: 'wasAnswered', mock: true },
+  risks: ['sendsData'],
+  example: { statusCode: 200, text: 'Done' },
+  executeStep({ statusCode, bodyType, text = '', json = null, headers }, { webhookResponder, log }) {
+    const [mediaType, body] = bodyType === 'json' ? ['application/json', JSON.stringify(json)] : ['text/plain', text];
+    const wasAnswered = webhookResponder.sendResponse(
+      buildResponse(statusCode, mediaType, BODILESS_STATUSES.includes(statusCode) ? '' : body, buildHeaders(headers)),
+    );
+    if (!wasAnswered) {
+      log.addMessage(translate('server.log.noRequest'));
+    }
+    return wasAnswered;
+  },
+});
+
+const setServerEnabled = defineAction({
+  type: 'setServerEnabled',
+  icon: 'server',
+  params: { state: defineChoiceParam({ options: ['on', 'off', 'toggle'] }) },
+  effects: ['serverControl'],
+  output: { type: 'text', defaultName: 'serverAddress', mock: 'http://192.168.1.24:8765' },
+  example: { state: 'on' },
+  async executeStep({ state }, { serverControl, log }) {
+    const wasEnabled = serverControl.state.getState().config.isEnabled;
+    await serverControl.updateConfig({ isEnabled: state === 'toggle' ? !wasEnabled : state === 'on' });
+    const { status } = serverControl.state.getState();
+    if ('message' in status) {
+      throw new UserError('server.error.notStarted', { reason: status.message });
+    }
+    if (status.type === 'noNetwork') {
+      log.addMessage(translate('server.status.noNetwork'));
+    }
+    return status.type === 'listening' ? status.url : '';
+  },
+});
+
+export const serverActions = [
+  ...defineGroup('http', 'requests', [respondToWebhook]),
+  ...defineGroup('http', 'lan', [...lanActions, setServerEnabled]),
+];
