@@ -50,7 +50,12 @@ export interface LanTransport {
   stopNode(): Promise<void>;
   setAccess(access: LanAccess): Promise<void>;
   startPairing(sessionId: string, device: NearbyDevice): Promise<void>;
-  startSending(sessionId: string, device: NearbyDevice, item: LanItem, localPath: string): Promise<void>;
+  startSending(
+    sessionId: string,
+    device: NearbyDevice,
+    item: LanItem,
+    localPath: string,
+  ): Promise<void>;
   answerSession(sessionId: string, isAccepted: boolean): Promise<void>;
   cancelSession(sessionId: string): Promise<void>;
   subscribeToEvents(listener: (event: LanEvent) => void): Unsubscribe;

@@ -39,7 +39,12 @@ export class ApiError extends Error {
 }
 
 /** headers have lowercase names, and replace the defaults. */
-export function buildResponse(status: number, mediaType: string, body: string, headers: Record<string, string> = {}): ServerResponse {
+export function buildResponse(
+  status: number,
+  mediaType: string,
+  body: string,
+  headers: Record<string, string> = {},
+): ServerResponse {
   return {
     status,
     headers: { ...COMMON_HEADERS, 'content-type': `${mediaType}; charset=utf-8`, ...headers },
@@ -47,7 +52,11 @@ export function buildResponse(status: number, mediaType: string, body: string, h
   };
 }
 
-export function buildJsonResponse(status: number, body: unknown, headers?: Record<string, string>): ServerResponse {
+export function buildJsonResponse(
+  status: number,
+  body: unknown,
+  headers?: Record<string, string>,
+): ServerResponse {
   return buildResponse(status, 'application/json', `${JSON.stringify(body)}\n`, headers);
 }
 

@@ -117,11 +117,13 @@ export class LocalServer {
     try {
       const { config } = this.state.getState();
       this.watchNetwork(config.isEnabled);
-      const status = await this.bindServer(config).catch(
-        (error: unknown): ServerStatus =>
-          getErrorCode(error) === 'PORT_IN_USE'
-            ? { type: 'portInUse', message: translate('server.error.portInUse', { port: String(config.port) }) }
-            : { type: 'failed', message: getErrorMessage(error) },
+      const status = await this.bindServer(config).catch((error: unknown): ServerStatus =>
+        getErrorCode(error) === 'PORT_IN_USE'
+          ? {
+              type: 'portInUse',
+              message: translate('server.error.portInUse', { port: String(config.port) }),
+            }
+          : { type: 'failed', message: getErrorMessage(error) },
       );
       this.state.setState({ status });
       const holdText = config.isEnabled ? translate('server.notification') : null;
@@ -133,7 +135,9 @@ export class LocalServer {
 
   private watchNetwork(isEnabled: boolean): void {
     if (isEnabled) {
-      this.unsubscribeFromNetwork ??= this.core.platform.localNetwork.subscribeToChanges(() => void this.applyConfig());
+      this.unsubscribeFromNetwork ??= this.core.platform.localNetwork.subscribeToChanges(
+        () => void this.applyConfig(),
+      );
     } else {
       this.unsubscribeFromNetwork?.();
       this.unsubscribeFromNetwork = undefined;
@@ -185,7 +189,10 @@ export class LocalServer {
     const entries =
       last?.text === text && last.clientAddress === clientAddress
         ? [{ ...last, epochMs, repeatCount: last.repeatCount + 1 }, ...requests.slice(1)]
-        : [{ id: (last?.id ?? 0) + 1, text, isRefused, clientAddress, epochMs, repeatCount: 1 }, ...requests];
+        : [
+            { id: (last?.id ?? 0) + 1, text, isRefused, clientAddress, epochMs, repeatCount: 1 },
+            ...requests,
+          ];
     this.state.setState({ requests: entries.slice(0, MAX_REQUEST_ENTRY_COUNT) });
   }
 }

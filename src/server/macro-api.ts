@@ -51,7 +51,9 @@ export class MacroApi {
         icon,
         color,
         canRun: runTriggers.some(({ trigger }) => trigger.macroId === id),
-        webhooks: webhookTriggers.filter(({ trigger }) => trigger.macroId === id).map(({ params }) => params.name),
+        webhooks: webhookTriggers
+          .filter(({ trigger }) => trigger.macroId === id)
+          .map(({ params }) => params.name),
       }))
       .filter(({ canRun, webhooks }) => canRun || webhooks.length > 0);
     return buildJsonResponse(200, { macros });
@@ -102,10 +104,17 @@ export class MacroApi {
     const waitMs = parseWaitMs(call.query, respondingIndex < 0 ? 0 : WEBHOOK_WAIT_SECONDS);
     const requestId = this.core.createId();
     const firing = buildWebhookFiring(call, requestId);
-    const macroResponse = new Promise<ServerResponse>((resolve) => this.webhookResponders.set(requestId, resolve));
+    const macroResponse = new Promise<ServerResponse>((resolve) =>
+      this.webhookResponders.set(requestId, resolve),
+    );
     try {
-      const outcomes = await Promise.all(activeTriggers.map((active) => this.fireTrigger(call, active, firing)));
-      const outcome = outcomes[respondingIndex] ?? outcomes.find((candidate) => !(candidate instanceof ApiError)) ?? outcomes[0]!;
+      const outcomes = await Promise.all(
+        activeTriggers.map((active) => this.fireTrigger(call, active, firing)),
+      );
+      const outcome =
+        outcomes[respondingIndex] ??
+        outcomes.find((candidate) => !(candidate instanceof ApiError)) ??
+        outcomes[0]!;
       return await this.waitForRun(outcome, waitMs, macroResponse);
     } finally {
       this.webhookResponders.delete(requestId);
@@ -119,13 +128,19 @@ export class MacroApi {
   }
 
   private async findRespondingIndex(activeTriggers: ActiveTrigger[]): Promise<number> {
-    const macros = await Promise.all(activeTriggers.map(({ trigger }) => this.core.macroRepository.findMacro(trigger.macroId)));
+    const macros = await Promise.all(
+      activeTriggers.map(({ trigger }) => this.core.macroRepository.findMacro(trigger.macroId)),
+    );
     return macros.findIndex((macro) =>
       macro?.graph.steps.some((step) => step.actionType === 'respondToWebhook' && !step.disabled),
     );
   }
 
-  private async fireTrigger({ logRequest }: ApiCall, { trigger, macroName }: ActiveTrigger, firing: Firing): Promise<FiringResult> {
+  private async fireTrigger(
+    { logRequest }: ApiCall,
+    { trigger, macroName }: ActiveTrigger,
+    firing: Firing,
+  ): Promise<FiringResult> {
     const outcome = await this.triggers.fireTrigger(trigger.id, firing);
     if (outcome.status === 'started') {
       logRequest(translate('server.request.started', { name: macroName }));
@@ -142,7 +157,11 @@ export class MacroApi {
   }
 
   /** Answers 200 for a run that has ended within waitMs, and else 202. */
-  private async waitForRun(outcome: FiringResult, waitMs: number, macroResponse?: Promise<ServerResponse>): Promise<ServerResponse> {
+  private async waitForRun(
+    outcome: FiringResult,
+    waitMs: number,
+    macroResponse?: Promise<ServerResponse>,
+  ): Promise<ServerResponse> {
     if (outcome instanceof ApiError) {
       throw outcome;
     }
@@ -150,26 +169,44 @@ export class MacroApi {
       return buildJsonResponse(202, outcome);
     }
     if (waitMs > 0) {
-      const response = await runWithTimeout(this.core.platform.clock, new AbortController().signal, waitMs, () =>
-        Promise.race([macroResponse ?? outcome.ended, outcome.ended]),
+      const response = await runWithTimeout(
+        this.core.platform.clock,
+        new AbortController().signal,
+        waitMs,
+        () => Promise.race([macroResponse ?? outcome.ended, outcome.ended]),
       );
       if (response) {
         return response;
       }
     }
     const view = this.serverRuns.describeRun(outcome);
-    return buildJsonResponse(view.endedAt === null ? 202 : 200, view);
+    // A webhook's caller reads only the status, and would take 200 for the macro's own answer.
+    const endedStatus = macroResponse && view.status === 'failed' ? 500 : 200;
+    return buildJsonResponse(view.endedAt === null ? 202 : endedStatus, view);
   }
 }
 
 type FiringResult = TrackedRun | { status: 'deferred'; message: string } | ApiError;
 
-function buildWebhookFiring({ request, parameter: name, query }: ApiCall, requestId: string): Firing {
+function buildWebhookFiring(
+  { request, parameter: name, query }: ApiCall,
+  requestId: string,
+): Firing {
   const { method, clientAddress: remoteAddress } = request;
   const headers: Record<string, string> = omit(request.headers, [PIN_HEADER]);
   return {
-    triggerData: { name, method, query, headers, body: parseWebhookBody(request), remoteAddress, requestId },
+    triggerData: {
+      name,
+      method,
+      query,
+      headers,
+      body: parseWebhookBody(request),
+      remoteAddress,
+      requestId,
+    },
     causeDetail: translate('server.cause.webhook', { name, address: remoteAddress }),
-    secrets: Object.entries(headers).flatMap(([header, value]) => (isSecretName(header) ? [value] : [])),
+    secrets: Object.entries(headers).flatMap(([header, value]) =>
+      isSecretName(header) ? [value] : [],
+    ),
   };
 }

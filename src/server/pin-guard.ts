@@ -10,8 +10,7 @@ const MAX_LOCKOUT_MS = 3_600_000;
 const FAILURE_EXPIRY_MS = 7 * 24 * 3_600_000;
 
 export type PinCheck =
-  | { status: 'accepted' | 'wrong' }
-  | { status: 'lockedOut'; remainingMs: number };
+  { status: 'accepted' | 'wrong' } | { status: 'lockedOut'; remainingMs: number };
 
 export function createRandomPin(random: RandomSource): string {
   // 48 bits make the bias of the remainder negligible.
@@ -54,7 +53,8 @@ export class PinGuard {
   /** During a lockout candidate is not compared, so the answer reveals nothing about it. */
   checkPin(clientAddress: string, candidate: string): PinCheck {
     const nowMs = this.clock.getElapsedMs();
-    const clientLockout = this.clientLockouts.get(clientAddress) ?? new Lockout(CLIENT_FAILURE_LIMIT);
+    const clientLockout =
+      this.clientLockouts.get(clientAddress) ?? new Lockout(CLIENT_FAILURE_LIMIT);
     const lockedUntilMs = this.verifiedClients.has(clientAddress)
       ? 0
       : Math.max(clientLockout.lockedUntilMs, this.totalLockout.lockedUntilMs);

@@ -3,7 +3,14 @@ import { validateVariableName } from '../engine/variables/variable-store';
 import { parseJson } from '../formats/json';
 import { translate } from '../i18n/i18n';
 import { getErrorMessage } from '../i18n/user-error';
-import { getField, isValueObject, measureValue, setField, type Value, type ValueObject } from '../macro/values/value';
+import {
+  getField,
+  isValueObject,
+  setField,
+  type Value,
+  type ValueObject,
+} from '../macro/values/value';
+import { measureValue } from '../macro/values/value-copy';
 import type { ServerRequest } from '../platform/server';
 import { ApiError } from './http-responses';
 
@@ -63,7 +70,10 @@ export function parseInputs(body: string): ValueObject {
 export function parseWaitMs(query: ValueObject, defaultSeconds = 0): number {
   const seconds = Number(query.wait ?? defaultSeconds);
   if (!(seconds >= 0 && seconds <= MAX_WAIT_SECONDS)) {
-    throw new ApiError('invalidRequest', translate('server.api.invalidWait', { limit: MAX_WAIT_SECONDS }));
+    throw new ApiError(
+      'invalidRequest',
+      translate('server.api.invalidWait', { limit: MAX_WAIT_SECONDS }),
+    );
   }
   return seconds * 1000;
 }

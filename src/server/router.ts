@@ -64,7 +64,10 @@ function decodeParameter(parameter = ''): string {
   }
 }
 
-async function dispatchRequest(request: ServerRequest, context: RouterContext): Promise<ServerResponse> {
+async function dispatchRequest(
+  request: ServerRequest,
+  context: RouterContext,
+): Promise<ServerResponse> {
   checkSite(request, context.ownHosts);
   const path = request.target.split('?', 1)[0]!;
   if (!path.startsWith('/api/')) {
@@ -90,7 +93,10 @@ async function dispatchRequest(request: ServerRequest, context: RouterContext): 
 }
 
 /** Answers any request, and never rejects. */
-export async function routeRequest(request: ServerRequest, context: RouterContext): Promise<ServerResponse> {
+export async function routeRequest(
+  request: ServerRequest,
+  context: RouterContext,
+): Promise<ServerResponse> {
   try {
     return await dispatchRequest(request, context);
   } catch (error) {

@@ -31,7 +31,10 @@ export interface ServerFeature extends Feature<ServerEffects> {
   inbox: LanInbox;
 }
 
-export function createServerFeature(core: CoreServices, { files, triggers }: Dependencies): ServerFeature {
+export function createServerFeature(
+  core: CoreServices,
+  { files, triggers }: Dependencies,
+): ServerFeature {
   const { clock, lanTransport } = core.platform;
   const api = new MacroApi(core, triggers);
   const localServer = new LocalServer(core, api);
@@ -57,16 +60,24 @@ export function createServerFeature(core: CoreServices, { files, triggers }: Dep
     inbox,
     async start() {
       lanTransport.subscribeToEvents(handleLanEvent);
-      await Promise.all([localServer.restoreConfig(), devices.restoreConfig(), inbox.loadEntries()]);
+      await Promise.all([
+        localServer.restoreConfig(),
+        devices.restoreConfig(),
+        inbox.loadEntries(),
+      ]);
     },
     effects: {
       webhookResponder: {
         createService: ({ run }) => ({
-          sendResponse: (response) => api.respondToWebhook(String(run.record.triggerData.requestId), response),
+          sendResponse: (response) =>
+            api.respondToWebhook(String(run.record.triggerData.requestId), response),
         }),
       },
       serverControl: provideService(localServer),
-      lan: { createService: (context) => createLanService({ clock, devices, transfers, messages }, context) },
+      lan: {
+        createService: (context) =>
+          createLanService({ clock, devices, transfers, messages }, context),
+      },
     },
   };
 }

@@ -35,7 +35,17 @@ export class ServerRuns {
   constructor(private readonly runs: RunManager) {}
 
   trackRun({ runId, result }: RunHandle, macroId: string, macroName: string): void {
-    const view: RunView = { id: runId, macroId, macroName, status: 'queued', currentStep: null, message: '', result: null, startedAt: null, endedAt: null };
+    const view: RunView = {
+      id: runId,
+      macroId,
+      macroName,
+      status: 'queued',
+      currentStep: null,
+      message: '',
+      result: null,
+      startedAt: null,
+      endedAt: null,
+    };
     const ended = result.then((runResult) => this.recordResult(view, runResult));
     this.trackedRuns.set(runId, { view, ended });
   }

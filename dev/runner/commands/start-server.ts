@@ -25,10 +25,19 @@ export interface ServeOptions {
 }
 
 /** Imports a file into a fresh install, enables its macros and triggers, and starts the server. */
-export async function serveMacroFile(file: string, { port, pin, filesDirectory, httpServer }: ServeOptions): Promise<ServedFile> {
+export async function serveMacroFile(
+  file: string,
+  { port, pin, filesDirectory, httpServer }: ServeOptions,
+): Promise<ServedFile> {
   const platform = createStandInPlatform(await createRunnerEnvironment(filesDirectory));
-  const runtime = await createRuntime({ ...platform, httpServer: httpServer ?? platform.httpServer });
-  const { triggerRepository, server: { localServer } } = runtime;
+  const runtime = await createRuntime({
+    ...platform,
+    httpServer: httpServer ?? platform.httpServer,
+  });
+  const {
+    triggerRepository,
+    server: { localServer },
+  } = runtime;
   await importMacroFile(runtime, file);
   for (const trigger of await triggerRepository.listTriggers()) {
     await triggerRepository.saveTrigger({ ...trigger, enabled: true });
@@ -45,7 +54,11 @@ export async function serveMacroFile(file: string, { port, pin, filesDirectory, 
 }
 
 export const startServer: Command = async (args) => {
-  const { values: options, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
+  const { values: options, positionals } = parseArgs({
+    args,
+    options: OPTIONS,
+    allowPositionals: true,
+  });
   if (positionals.length !== 1) {
     throw new Error(`start-server takes one FILE, but received ${positionals.length}.`);
   }

@@ -6,7 +6,10 @@ import { createInterface } from 'node:readline';
 import type { HttpServer, ServerRequest } from '../../../src/platform/server';
 
 /** `npm run test:kotlin` writes this file. */
-export const KOTLIN_CLASSPATH_FILE = path.join(__dirname, '../../../android/core/build/test-classpath.txt');
+export const KOTLIN_CLASSPATH_FILE = path.join(
+  __dirname,
+  '../../../android/core/build/test-classpath.txt',
+);
 
 /** The phone's own transport in a JVM, with standard input and output in place of the TurboModule. */
 export function createKotlinHttpServer(): HttpServer {
@@ -26,7 +29,15 @@ export function createKotlinHttpServer(): HttpServer {
       const classpath = readFileSync(KOTLIN_CLASSPATH_FILE, 'utf8');
       const jvm = spawn(
         'java',
-        ['-Xmx128m', '-Dstdout.encoding=UTF-8', '-Dfile.encoding=UTF-8', '-cp', classpath, 'com.tapwren.core.server.StdioServerKt', JSON.stringify(options)],
+        [
+          '-Xmx128m',
+          '-Dstdout.encoding=UTF-8',
+          '-Dfile.encoding=UTF-8',
+          '-cp',
+          classpath,
+          'com.tapwren.core.server.StdioServerKt',
+          JSON.stringify(options),
+        ],
         { stdio: ['pipe', 'pipe', 'inherit'] },
       );
       child = jvm;
@@ -34,7 +45,8 @@ export function createKotlinHttpServer(): HttpServer {
         jvm.on('error', reject);
         jvm.on('exit', (exitCode) => reject(new Error(`The JVM exited with code ${exitCode}.`)));
         createInterface(jvm.stdout).on('line', async (line) => {
-          const message = JSON.parse(line) as number | { requestId: number; request: ServerRequest };
+          const message = JSON.parse(line) as
+            number | { requestId: number; request: ServerRequest };
           if (typeof message === 'number') {
             resolve(message);
           } else {

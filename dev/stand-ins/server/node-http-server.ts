@@ -2,7 +2,12 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { PlatformError } from '../../../src/platform/platform-error';
-import type { HttpServer, RequestHandler, ServerLimits, ServerResponse } from '../../../src/platform/server';
+import type {
+  HttpServer,
+  RequestHandler,
+  ServerLimits,
+  ServerResponse,
+} from '../../../src/platform/server';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
@@ -41,7 +46,12 @@ function createLimitedServer(limits: ServerLimits, handleRequest: RequestHandler
         : await handleRequest({
             method: incoming.method!,
             target: incoming.url!,
-            headers: Object.fromEntries(Object.entries(incoming.headersDistinct).map(([name, values]) => [name, values!.join(', ')])),
+            headers: Object.fromEntries(
+              Object.entries(incoming.headersDistinct).map(([name, values]) => [
+                name,
+                values!.join(', '),
+              ]),
+            ),
             body,
             clientAddress: LOOPBACK_ADDRESS,
           });
@@ -70,9 +80,14 @@ export function createNodeHttpServer(): HttpServer {
     async startServer({ port, limits }, handleRequest) {
       await stopServer();
       const startedServer = createLimitedServer(limits, handleRequest);
-      await once(startedServer.listen(port, LOOPBACK_ADDRESS), 'listening').catch((error: NodeJS.ErrnoException) => {
-        throw new PlatformError(error.code === 'EADDRINUSE' ? 'PORT_IN_USE' : 'BIND_FAILED', error.message);
-      });
+      await once(startedServer.listen(port, LOOPBACK_ADDRESS), 'listening').catch(
+        (error: NodeJS.ErrnoException) => {
+          throw new PlatformError(
+            error.code === 'EADDRINUSE' ? 'PORT_IN_USE' : 'BIND_FAILED',
+            error.message,
+          );
+        },
+      );
       server = startedServer;
       return (startedServer.address() as AddressInfo).port;
     },

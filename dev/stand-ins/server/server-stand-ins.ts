@@ -22,7 +22,8 @@ export function createServerStandIns(
       stopServer: () => host.httpServer.stopServer(),
     },
     localNetwork: {
-      findAddress: async () => (simulatedDevice.getStates().network.isWifiConnected ? '127.0.0.1' : null),
+      findAddress: async () =>
+        simulatedDevice.getStates().network.isWifiConnected ? '127.0.0.1' : null,
       subscribeToChanges: (listener) => simulatedDevice.state.subscribe(() => listener()),
     },
   };

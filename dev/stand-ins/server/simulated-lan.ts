@@ -1,10 +1,22 @@
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../../../src/platform/core';
 import type { FileSystem } from '../../../src/platform/files';
-import type { LanAccess, LanEvent, LanItem, LanItemKind, LanTransport, NearbyDevice } from '../../../src/platform/lan';
+import type {
+  LanAccess,
+  LanEvent,
+  LanItem,
+  LanItemKind,
+  LanTransport,
+  NearbyDevice,
+} from '../../../src/platform/lan';
 import { getErrorCode, PlatformError } from '../../../src/platform/platform-error';
 
-export const KITCHEN_TABLET: NearbyDevice = { id: 'kitchen-tablet', name: 'Kitchen tablet', address: '127.0.0.1', port: 0 };
+export const KITCHEN_TABLET: NearbyDevice = {
+  id: 'kitchen-tablet',
+  name: 'Kitchen tablet',
+  address: '127.0.0.1',
+  port: 0,
+};
 export const WORK_PHONE: NearbyDevice = { ...KITCHEN_TABLET, id: 'work-phone', name: 'Work phone' };
 const NO_ACCESS: LanAccess = { pairedIds: [], isPairingAllowed: false };
 const PROGRESS_STEP_COUNT = 5;
@@ -35,7 +47,10 @@ export class SimulatedLan {
     deliveries: [],
   }));
   private readonly listeners = new Set<(event: LanEvent) => void>();
-  private readonly sessions = new Map<string, { answer(isAccepted: boolean): void; cancel(): void }>();
+  private readonly sessions = new Map<
+    string,
+    { answer(isAccepted: boolean): void; cancel(): void }
+  >();
   private access = NO_ACCESS;
   private sessionCount = 0;
 
@@ -51,15 +66,21 @@ export class SimulatedLan {
       this.state.setState({ isNodeStarted: false });
     },
     setAccess: async (access) => void (this.access = access),
-    startPairing: async (sessionId, device) => void this.runSession(sessionId, (session) => this.compareCodes(session, device)),
+    startPairing: async (sessionId, device) =>
+      void this.runSession(sessionId, (session) => this.compareCodes(session, device)),
     startSending: async (sessionId, device, item, localPath) =>
       void this.runSession(sessionId, async (session) => {
         this.failIf(this.state.getState().peerBehavior === 'refuse', 'LAN_NOT_PAIRED');
         await this.reportProgress(session, item.sizeBytes);
-        const delivery = { deviceId: device.id, item, bytes: await this.fileSystem.readLocalFile(localPath) };
+        const delivery = {
+          deviceId: device.id,
+          item,
+          bytes: await this.fileSystem.readLocalFile(localPath),
+        };
         this.state.setState(({ deliveries }) => ({ deliveries: [...deliveries, delivery] }));
       }),
-    answerSession: async (sessionId, isAccepted) => this.sessions.get(sessionId)?.answer(isAccepted),
+    answerSession: async (sessionId, isAccepted) =>
+      this.sessions.get(sessionId)?.answer(isAccepted),
     cancelSession: async (sessionId) => this.sessions.get(sessionId)?.cancel(),
     subscribeToEvents: (listener) => {
       this.listeners.add(listener);
@@ -87,11 +108,21 @@ export class SimulatedLan {
   }
 
   /** device sends an item to the app. Resolves with the error code that it sees, or null. */
-  sendItem(kind: LanItemKind, name: string, text: string, device = KITCHEN_TABLET): Promise<string | null> {
+  sendItem(
+    kind: LanItemKind,
+    name: string,
+    text: string,
+    device = KITCHEN_TABLET,
+  ): Promise<string | null> {
     return this.runSession(`incoming-${++this.sessionCount}`, async (session) => {
       this.failIf(!this.access.pairedIds.includes(device.id), 'LAN_NOT_PAIRED');
       const bytes = new TextEncoder().encode(text);
-      this.emitEvent({ type: 'incoming', sessionId: session.id, deviceId: device.id, item: { kind, name, sizeBytes: bytes.length } });
+      this.emitEvent({
+        type: 'incoming',
+        sessionId: session.id,
+        deviceId: device.id,
+        item: { kind, name, sizeBytes: bytes.length },
+      });
       await this.reportProgress(session, bytes.length);
       const localPath = await this.fileSystem.createTemporaryPath('');
       await this.fileSystem.writeLocalFile(localPath, bytes);
@@ -102,7 +133,10 @@ export class SimulatedLan {
     });
   }
 
-  private async runSession(id: string, exchange: (session: Session) => Promise<void>): Promise<string | null> {
+  private async runSession(
+    id: string,
+    exchange: (session: Session) => Promise<void>,
+  ): Promise<string | null> {
     const controller = new AbortController();
     const answer = new Promise<boolean>((resolve) => {
       controller.signal.addEventListener('abort', () => resolve(false));
@@ -110,18 +144,31 @@ export class SimulatedLan {
     });
     const errorCode = await exchange({ id, signal: controller.signal, answer }).then(
       () => null,
-      (error: unknown) => (controller.signal.aborted ? 'CANCELLED' : (getErrorCode(error) ?? 'LAN_INTERRUPTED')),
+      (error: unknown) =>
+        controller.signal.aborted ? 'CANCELLED' : (getErrorCode(error) ?? 'LAN_INTERRUPTED'),
     );
     this.sessions.delete(id);
     this.emitEvent({ type: 'ended', sessionId: id, errorCode });
     return errorCode;
   }
 
-  private async compareCodes(session: Session, { id: deviceId, name: deviceName }: NearbyDevice): Promise<void> {
+  private async compareCodes(
+    session: Session,
+    { id: deviceId, name: deviceName }: NearbyDevice,
+  ): Promise<void> {
     await this.clock.sleep(STEP_MS, session.signal);
-    this.emitEvent({ type: 'pairingCode', sessionId: session.id, deviceId, deviceName, code: '482916' });
+    this.emitEvent({
+      type: 'pairingCode',
+      sessionId: session.id,
+      deviceId,
+      deviceName,
+      code: '482916',
+    });
     const isConfirmed = await session.answer;
-    this.failIf(!isConfirmed || this.state.getState().peerBehavior === 'refuse', 'LAN_PAIRING_DECLINED');
+    this.failIf(
+      !isConfirmed || this.state.getState().peerBehavior === 'refuse',
+      'LAN_PAIRING_DECLINED',
+    );
     await this.applyBehavior(session);
   }
 

@@ -4,7 +4,16 @@ import { convertToText } from '../../macro/values/conversion';
 import { createTable } from '../../macro/values/table';
 import { isValueObject } from '../../macro/values/value';
 import { defineAction } from '../define-action';
-import { defineBooleanParam, defineChoiceParam, defineDurationParam, defineParam, defineTextParam, defineValueParam, formatSeconds, makeOptional } from '../params';
+import {
+  defineBooleanParam,
+  defineChoiceParam,
+  defineDurationParam,
+  defineParam,
+  defineTextParam,
+  defineValueParam,
+  formatSeconds,
+  makeOptional,
+} from '../params';
 import { describeTemplate } from '../params/define-param';
 import { definePathListParam } from '../params/path-params';
 
@@ -17,7 +26,8 @@ function defineDeviceParam(): ParamDefinition<string> {
     { labelKey: 'lan.param.device' as const },
     {
       parseValue: (value) => convertToText(isValueObject(value) ? (value.id ?? '') : value),
-      describeValue: (stored) => describeTemplate(isValueObject(stored) ? (stored.name ?? '') : stored),
+      describeValue: (stored) =>
+        describeTemplate(isValueObject(stored) ? (stored.name ?? '') : stored),
     },
   );
 }
@@ -27,10 +37,21 @@ const listLanDevices = defineAction({
   icon: 'radar',
   params: {
     isPairedOnly: defineBooleanParam({ defaultValue: true }),
-    searchSeconds: defineDurationParam({ defaultValue: 3, minSeconds: 1, maxSeconds: 30, isAdvanced: true }),
+    searchSeconds: defineDurationParam({
+      defaultValue: 3,
+      minSeconds: 1,
+      maxSeconds: 30,
+      isAdvanced: true,
+    }),
   },
   effects: ['lan'],
-  output: { type: 'table', defaultName: 'devices', mock: [{ name: 'Kitchen tablet', address: '192.168.1.31', isPaired: true, id: '5d41402abc4b2a76' }] },
+  output: {
+    type: 'table',
+    defaultName: 'devices',
+    mock: [
+      { name: 'Kitchen tablet', address: '192.168.1.31', isPaired: true, id: '5d41402abc4b2a76' },
+    ],
+  },
   suggestedNextTypes: ['sendLanData', 'sendLanFile'],
   example: {},
   async executeStep({ isPairedOnly, searchSeconds }, { lan }) {
@@ -44,7 +65,11 @@ const listLanDevices = defineAction({
 const sendLanData = defineAction({
   type: 'sendLanData',
   icon: 'send',
-  params: { device: defineDeviceParam(), value: defineValueParam(), topic: makeOptional(defineTextParam()) },
+  params: {
+    device: defineDeviceParam(),
+    value: defineValueParam(),
+    topic: makeOptional(defineTextParam()),
+  },
   effects: ['lan'],
   risks: ['sendsData'],
   suggestedNextTypes: ['waitForLanData'],
@@ -83,16 +108,36 @@ const waitForLanData = defineAction({
     timeoutSeconds: makeOptional(defineDurationParam({ labelKey: 'param.timeout', minSeconds: 1 })),
   },
   effects: ['lan'],
-  output: { type: 'json', defaultName: 'received', mock: { data: 'Dinner is ready', topic: '', path: 'Received/report.pdf', device: 'Kitchen tablet' } },
+  output: {
+    type: 'json',
+    defaultName: 'received',
+    mock: {
+      data: 'Dinner is ready',
+      topic: '',
+      path: 'Received/report.pdf',
+      device: 'Kitchen tablet',
+    },
+  },
   example: { timeoutSeconds: 60 },
   getSentenceVariant: ({ kind }) => (kind === 'file' ? 'file' : undefined),
   async executeStep({ kind, device, topic, timeoutSeconds }, { lan }) {
-    const query = { kind, deviceReference: device || undefined, topic: (kind === 'data' && topic) || undefined };
+    const query = {
+      kind,
+      deviceReference: device || undefined,
+      topic: (kind === 'data' && topic) || undefined,
+    };
     const message = await lan.waitForMessage(query, timeoutSeconds && timeoutSeconds * 1000);
     if (!message) {
-      throw new UserError('lan.error.waitTimedOut', { duration: formatSeconds(timeoutSeconds ?? 0) });
+      throw new UserError('lan.error.waitTimedOut', {
+        duration: formatSeconds(timeoutSeconds ?? 0),
+      });
     }
-    return { data: message.data, topic: message.topic, path: message.path, device: message.device.name };
+    return {
+      data: message.data,
+      topic: message.topic,
+      path: message.path,
+      device: message.device.name,
+    };
   },
 });
 

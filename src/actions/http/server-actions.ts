@@ -5,7 +5,15 @@ import { validateHeaders } from '../../network/headers';
 import type { HttpHeader } from '../../platform/network';
 import { buildResponse } from '../../server/http-responses';
 import { defineAction, defineGroup } from '../define-action';
-import { defineChoiceParam, defineJsonParam, defineKeyValueParam, defineNumberParam, defineTextParam, makeOptional, type KeyValuePair } from '../params';
+import {
+  defineChoiceParam,
+  defineJsonParam,
+  defineKeyValueParam,
+  defineNumberParam,
+  defineTextParam,
+  makeOptional,
+  type KeyValuePair,
+} from '../params';
 import { lanActions } from './lan-actions';
 
 /** The transport writes these itself, and another value would corrupt the connection. */
@@ -13,7 +21,10 @@ const FRAMING_HEADER_NAMES = ['content-length', 'transfer-encoding', 'connection
 const BODILESS_STATUSES = [204, 205, 304];
 
 function buildHeaders(pairs: KeyValuePair[]): Record<string, string> {
-  const headers = pairs.map(({ key, value }): HttpHeader => [key.toLowerCase(), convertToText(value)]);
+  const headers = pairs.map(([key, value]): HttpHeader => [
+    key.toLowerCase(),
+    convertToText(value),
+  ]);
   validateHeaders(headers);
   for (const [name, value] of headers) {
     if (FRAMING_HEADER_NAMES.includes(name)) {
@@ -32,7 +43,9 @@ const respondToWebhook = defineAction({
   params: {
     statusCode: defineNumberParam({ min: 200, max: 599, isInteger: true, defaultValue: 200 }),
     bodyType: defineChoiceParam({ options: ['text', 'json'] }),
-    text: makeOptional(defineTextParam({ isMultiline: true, isVisible: ({ bodyType }) => bodyType !== 'json' })),
+    text: makeOptional(
+      defineTextParam({ isMultiline: true, isVisible: ({ bodyType }) => bodyType !== 'json' }),
+    ),
     json: makeOptional(defineJsonParam({ isVisible: ({ bodyType }) => bodyType === 'json' })),
     headers: defineKeyValueParam({ isAdvanced: true }),
   },
@@ -40,10 +53,19 @@ const respondToWebhook = defineAction({
   output: { type: 'bool', defaultName: 'wasAnswered', mock: true },
   risks: ['sendsData'],
   example: { statusCode: 200, text: 'Done' },
-  executeStep({ statusCode, bodyType, text = '', json = null, headers }, { webhookResponder, log }) {
-    const [mediaType, body] = bodyType === 'json' ? ['application/json', JSON.stringify(json)] : ['text/plain', text];
+  executeStep(
+    { statusCode, bodyType, text = '', json = null, headers },
+    { webhookResponder, log },
+  ) {
+    const [mediaType, body] =
+      bodyType === 'json' ? ['application/json', JSON.stringify(json)] : ['text/plain', text];
     const wasAnswered = webhookResponder.sendResponse(
-      buildResponse(statusCode, mediaType, BODILESS_STATUSES.includes(statusCode) ? '' : body, buildHeaders(headers)),
+      buildResponse(
+        statusCode,
+        mediaType,
+        BODILESS_STATUSES.includes(statusCode) ? '' : body,
+        buildHeaders(headers),
+      ),
     );
     if (!wasAnswered) {
       log.addMessage(translate('server.log.noRequest'));
@@ -61,7 +83,9 @@ const setServerEnabled = defineAction({
   example: { state: 'on' },
   async executeStep({ state }, { serverControl, log }) {
     const wasEnabled = serverControl.state.getState().config.isEnabled;
-    await serverControl.updateConfig({ isEnabled: state === 'toggle' ? !wasEnabled : state === 'on' });
+    await serverControl.updateConfig({
+      isEnabled: state === 'toggle' ? !wasEnabled : state === 'on',
+    });
     const { status } = serverControl.state.getState();
     if ('message' in status) {
       throw new UserError('server.error.notStarted', { reason: status.message });

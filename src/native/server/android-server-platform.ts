@@ -1,6 +1,11 @@
 import type { EventSubscription } from 'react-native';
 import type { LanEvent, LanTransport } from '../../platform/lan';
-import type { HttpServer, LocalNetwork, ServerPlatform, ServerRequest } from '../../platform/server';
+import type {
+  HttpServer,
+  LocalNetwork,
+  ServerPlatform,
+  ServerRequest,
+} from '../../platform/server';
 import NativeHttpServer from '../specs/NativeHttpServer';
 import NativeLan from '../specs/NativeLan';
 import NativeLocalNetwork from '../specs/NativeLocalNetwork';

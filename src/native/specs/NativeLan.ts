@@ -8,7 +8,12 @@ export interface Spec extends TurboModule {
   stopNode(): Promise<void>;
   setAccess(accessJson: string): Promise<void>;
   startPairing(sessionId: string, deviceJson: string): Promise<void>;
-  startSending(sessionId: string, deviceJson: string, itemJson: string, localPath: string): Promise<void>;
+  startSending(
+    sessionId: string,
+    deviceJson: string,
+    itemJson: string,
+    localPath: string,
+  ): Promise<void>;
   answerSession(sessionId: string, isAccepted: boolean): Promise<void>;
   cancelSession(sessionId: string): Promise<void>;
   readonly onEvent: CodegenTypes.EventEmitter<string>;

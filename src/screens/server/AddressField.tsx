@@ -16,7 +16,9 @@ const QR_CODE_SIZE = 240;
 /** Dark on light in both themes, because some scanners cannot read an inverted code. */
 function QrCode({ text, label }: { text: string; label: string }): JSX.Element {
   const rows = encodeQR(text, 'raw', { border: 4 });
-  const squares = rows.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')));
+  const squares = rows.flatMap((row, y) =>
+    row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')),
+  );
   return (
     <View accessible role="img" aria-label={label} className="self-center">
       <Svg width={QR_CODE_SIZE} height={QR_CODE_SIZE} viewBox={`0 0 ${rows.length} ${rows.length}`}>
@@ -44,10 +46,26 @@ export function AddressField({ url }: { url: string }): JSX.Element {
         <Text weight="mono" variant="caption" selectable className="flex-1 py-2 pl-3">
           {url}
         </Text>
-        <IconButton icon="qr-code" color="link" iconSize={20} label={translate('server.showQrCode')} onPress={() => setIsQrCodeOpen(true)} />
-        <IconButton icon="copy" color="link" iconSize={20} label={translate('server.copyAddress')} onPress={copyAddress} />
+        <IconButton
+          icon="qr-code"
+          color="link"
+          iconSize={20}
+          label={translate('server.showQrCode')}
+          onPress={() => setIsQrCodeOpen(true)}
+        />
+        <IconButton
+          icon="copy"
+          color="link"
+          iconSize={20}
+          label={translate('server.copyAddress')}
+          onPress={copyAddress}
+        />
       </FieldBox>
-      <Sheet isOpen={isQrCodeOpen} onClose={() => setIsQrCodeOpen(false)} title={translate('server.qrCode.title')}>
+      <Sheet
+        isOpen={isQrCodeOpen}
+        onClose={() => setIsQrCodeOpen(false)}
+        title={translate('server.qrCode.title')}
+      >
         <QrCode text={url} label={translate('server.qrCode.label', { address: url })} />
         <Text weight="mono" className="text-center">
           {url}

@@ -18,7 +18,13 @@ import { DeviceMenu } from './DeviceMenu';
 /** Anyone on the network can advertise devices, so their number is capped. */
 const MAX_ROW_COUNT = 30;
 
-function DeviceRow({ device, onOpenMenu }: { device: DeviceEntry; onOpenMenu(): void }): JSX.Element {
+function DeviceRow({
+  device,
+  onOpenMenu,
+}: {
+  device: DeviceEntry;
+  onOpenMenu(): void;
+}): JSX.Element {
   const translate = useTranslate();
   const runCommand = useCommandRunner();
   const { pairing } = useRuntime().server;
@@ -30,7 +36,15 @@ function DeviceRow({ device, onOpenMenu }: { device: DeviceEntry; onOpenMenu(): 
         tileColor="slate"
         title={name}
         subtitle={translate('lan.notPaired')}
-        action={<Button size="compact" variant="neutral" label={translate('lan.pair')} accessibilityLabel={translate('lan.pairWith', { name })} onPress={() => runCommand(() => pairing.startPairing(id))} />}
+        action={
+          <Button
+            size="compact"
+            variant="neutral"
+            label={translate('lan.pair')}
+            accessibilityLabel={translate('lan.pairWith', { name })}
+            onPress={() => runCommand(() => pairing.startPairing(id))}
+          />
+        }
       />
     );
   }
@@ -43,7 +57,17 @@ function DeviceRow({ device, onOpenMenu }: { device: DeviceEntry; onOpenMenu(): 
       subtitle={translate(isNearby ? 'lan.paired' : 'lan.pairedAway')}
       hasChevron={!isNearby}
       onPress={onOpenMenu}
-      action={isNearby && <Button size="compact" variant="soft" label={translate('lan.send')} accessibilityLabel={translate('lan.sendTo', { name })} onPress={onOpenMenu} />}
+      action={
+        isNearby && (
+          <Button
+            size="compact"
+            variant="soft"
+            label={translate('lan.send')}
+            accessibilityLabel={translate('lan.sendTo', { name })}
+            onPress={onOpenMenu}
+          />
+        )
+      }
     />
   );
 }
@@ -76,19 +100,35 @@ export function DeviceList(): JSX.Element | null {
         }
       />
       {status.type === 'failed' && (
-        <Notice tone="danger" message={status.message} action={{ label: translate('common.retry'), onPress: () => void devices.applyConfig() }} />
+        <Notice
+          tone="danger"
+          message={status.message}
+          action={{ label: translate('common.retry'), onPress: () => void devices.applyConfig() }}
+        />
       )}
       <RowGroup>
-        {entries.length === 0 && <ListRow icon="radar" title={translate('lan.empty.title')} subtitle={translate('lan.empty.message')} />}
+        {entries.length === 0 && (
+          <ListRow
+            icon="radar"
+            title={translate('lan.empty.title')}
+            subtitle={translate('lan.empty.message')}
+          />
+        )}
         {entries.map((device) => (
-          <DeviceRow key={device.id} device={device} onOpenMenu={() => setMenuDeviceId(device.id)} />
+          <DeviceRow
+            key={device.id}
+            device={device}
+            onOpenMenu={() => setMenuDeviceId(device.id)}
+          />
         ))}
         {config.pairedDevices.length > 0 && (
           <SwitchRow
             title={translate('lan.background')}
             subtitle={translate('lan.background.hint')}
             value={config.isReceivingInBackground}
-            onChange={(isReceivingInBackground) => runCommand(() => devices.updateConfig({ isReceivingInBackground }))}
+            onChange={(isReceivingInBackground) =>
+              runCommand(() => devices.updateConfig({ isReceivingInBackground }))
+            }
           />
         )}
       </RowGroup>
@@ -97,7 +137,9 @@ export function DeviceList(): JSX.Element | null {
           {translate('lan.visibleAs', { name: status.deviceName })}
         </Text>
       )}
-      {menuDevice?.isPaired && <DeviceMenu device={menuDevice} onClose={() => setMenuDeviceId(null)} />}
+      {menuDevice?.isPaired && (
+        <DeviceMenu device={menuDevice} onClose={() => setMenuDeviceId(null)} />
+      )}
     </>
   );
 }

@@ -26,7 +26,9 @@ export function DeviceMenu({ device, onClose }: DeviceMenuProps): JSX.Element {
   const showSnackbar = useSnackbar();
   const { server, library, files, globals, macroRepository } = useRuntime();
   const [kind, setKind] = useState<'macro' | 'file' | 'variable'>();
-  const { data: macros = [] } = useAsyncData(useCallback(() => macroRepository.listSummaries(), [macroRepository]));
+  const { data: macros = [] } = useAsyncData(
+    useCallback(() => macroRepository.listSummaries(), [macroRepository]),
+  );
   const variableNames = globals.store.listNames();
   const isAway = device.address === null;
 
@@ -45,7 +47,12 @@ export function DeviceMenu({ device, onClose }: DeviceMenuProps): JSX.Element {
     if (redactedNames.length > 0) {
       showSnackbar({ message: translate('lan.send.secretsRemoved') });
     }
-    await server.transfers.sendText(device, 'macro', macros.find(({ id }) => id === macroId)!.name, text);
+    await server.transfers.sendText(
+      device,
+      'macro',
+      macros.find(({ id }) => id === macroId)!.name,
+      text,
+    );
   }
 
   async function forgetDevice(): Promise<void> {
@@ -68,7 +75,12 @@ export function DeviceMenu({ device, onClose }: DeviceMenuProps): JSX.Element {
           isOpen
           onClose={onClose}
           title={translate('lan.send.macro')}
-          options={macros.map(({ id, name, icon, color }) => ({ value: id, label: name, icon, tileColor: color }))}
+          options={macros.map(({ id, name, icon, color }) => ({
+            value: id,
+            label: name,
+            icon,
+            tileColor: color,
+          }))}
           onChange={(macroId) => startTransfer(() => sendMacro(macroId))}
         />
       );
@@ -78,8 +90,21 @@ export function DeviceMenu({ device, onClose }: DeviceMenuProps): JSX.Element {
           isOpen
           onClose={onClose}
           title={translate('lan.send.variable')}
-          options={variableNames.map((name) => ({ value: name, label: name, description: previewValue(globals.store.findValue(name) ?? null, 60) }))}
-          onChange={(name) => startTransfer(() => server.transfers.sendText(device, 'variable', name, JSON.stringify(globals.store.findValue(name) ?? null)))}
+          options={variableNames.map((name) => ({
+            value: name,
+            label: name,
+            description: previewValue(globals.store.findValue(name) ?? null, 60),
+          }))}
+          onChange={(name) =>
+            startTransfer(() =>
+              server.transfers.sendText(
+                device,
+                'variable',
+                name,
+                JSON.stringify(globals.store.findValue(name) ?? null),
+              ),
+            )
+          }
         />
       );
     case 'file':
@@ -87,16 +112,48 @@ export function DeviceMenu({ device, onClose }: DeviceMenuProps): JSX.Element {
         <FileBrowserSheet
           settings={{}}
           onClose={onClose}
-          onSelect={(path) => startTransfer(() => files.withFiles((reader) => server.transfers.sendFile(device, reader, path)))}
+          onSelect={(path) =>
+            startTransfer(() =>
+              files.withFiles((reader) => server.transfers.sendFile(device, reader, path)),
+            )
+          }
         />
       );
     default:
       return (
-        <Sheet isOpen onClose={onClose} body="rows" title={device.name} subtitle={translate(isAway ? 'lan.pairedAway' : 'lan.paired')}>
-          <ListRow icon="workflow" title={translate('lan.send.macro')} subtitle={macros.length === 0 ? translate('lan.send.noMacros') : undefined} isDisabled={isAway || macros.length === 0} onPress={() => setKind('macro')} />
-          <ListRow icon="file" title={translate('lan.send.file')} isDisabled={isAway} onPress={() => setKind('file')} />
-          <ListRow icon="braces" title={translate('lan.send.variable')} subtitle={variableNames.length === 0 ? translate('lan.send.noVariables') : undefined} isDisabled={isAway || variableNames.length === 0} onPress={() => setKind('variable')} />
-          <ListRow icon="unlink" titleColor="danger" title={translate('lan.forget')} onPress={() => runCommand(forgetDevice)} />
+        <Sheet
+          isOpen
+          onClose={onClose}
+          body="rows"
+          title={device.name}
+          subtitle={translate(isAway ? 'lan.pairedAway' : 'lan.paired')}
+        >
+          <ListRow
+            icon="workflow"
+            title={translate('lan.send.macro')}
+            subtitle={macros.length === 0 ? translate('lan.send.noMacros') : undefined}
+            isDisabled={isAway || macros.length === 0}
+            onPress={() => setKind('macro')}
+          />
+          <ListRow
+            icon="file"
+            title={translate('lan.send.file')}
+            isDisabled={isAway}
+            onPress={() => setKind('file')}
+          />
+          <ListRow
+            icon="braces"
+            title={translate('lan.send.variable')}
+            subtitle={variableNames.length === 0 ? translate('lan.send.noVariables') : undefined}
+            isDisabled={isAway || variableNames.length === 0}
+            onPress={() => setKind('variable')}
+          />
+          <ListRow
+            icon="circle-minus"
+            titleColor="danger"
+            title={translate('lan.forget')}
+            onPress={() => runCommand(forgetDevice)}
+          />
         </Sheet>
       );
   }

@@ -19,7 +19,16 @@ export interface DigitsSheetProps {
 }
 
 /** Edits the port or the PIN. Mount it while it is open. */
-export function DigitsSheet({ title, label, hint, initialText, maxLength, generator, onSave, onClose }: DigitsSheetProps): JSX.Element {
+export function DigitsSheet({
+  title,
+  label,
+  hint,
+  initialText,
+  maxLength,
+  generator,
+  onSave,
+  onClose,
+}: DigitsSheetProps): JSX.Element {
   const translate = useTranslate();
   const [text, setText] = useState(initialText);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -34,9 +43,32 @@ export function DigitsSheet({ title, label, hint, initialText, maxLength, genera
   }
 
   return (
-    <Sheet isOpen onClose={onClose} title={title} footer={<Button label={translate('common.save')} onPress={saveText} className="flex-1" />}>
-      <TextField label={label} hint={hint} error={errorMessage} value={text} onChangeText={changeText} onSubmitEditing={saveText} keyboardType="number-pad" maxLength={maxLength} isMono autoFocus />
-      {generator && <Button variant="soft" icon="dices" label={generator.label} onPress={() => changeText(generator.createText())} />}
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={title}
+      footer={<Button label={translate('common.save')} onPress={saveText} className="flex-1" />}
+    >
+      <TextField
+        label={label}
+        hint={hint}
+        error={errorMessage}
+        value={text}
+        onChangeText={changeText}
+        onSubmitEditing={saveText}
+        keyboardType="number-pad"
+        maxLength={maxLength}
+        isMono
+        autoFocus
+      />
+      {generator && (
+        <Button
+          variant="soft"
+          icon="dices"
+          label={generator.label}
+          onPress={() => changeText(generator.createText())}
+        />
+      )}
     </Sheet>
   );
 }

@@ -24,7 +24,9 @@ function VariableSheet({ entry, onClose }: { entry: InboxEntry; onClose(): void 
   const showSnackbar = useSnackbar();
   const { server, globals } = useRuntime();
   const { id, name, deviceName } = entry;
-  const content = useAsyncData(useCallback(async () => ({ value: await server.inbox.readVariable(id) }), [server, id]));
+  const content = useAsyncData(
+    useCallback(async () => ({ value: await server.inbox.readVariable(id) }), [server, id]),
+  );
   const isReplacing = globals.store.findValue(name) !== undefined;
 
   async function acceptVariable(): Promise<void> {
@@ -39,27 +41,52 @@ function VariableSheet({ entry, onClose }: { entry: InboxEntry; onClose(): void 
       onClose={onClose}
       title={name}
       subtitle={translate('lan.inbox.variable', { name: deviceName })}
-      footer={<Button label={translate(isReplacing ? 'lan.inbox.replace' : 'common.save')} onPress={() => runCommand(acceptVariable)} className="flex-1" />}
+      footer={
+        <Button
+          label={translate(isReplacing ? 'lan.inbox.replace' : 'common.save')}
+          onPress={() => runCommand(acceptVariable)}
+          className="flex-1"
+        />
+      }
     >
-      {isReplacing && <Notice tone="warning" message={translate('lan.inbox.replaceWarning', { name })} />}
+      {isReplacing && (
+        <Notice tone="warning" message={translate('lan.inbox.replaceWarning', { name })} />
+      )}
       <AsyncContent state={content}>{({ value }) => <ValueViewer value={value} />}</AsyncContent>
     </Sheet>
   );
 }
 
-/** The received macros and variables. A macro stays listed until it is discarded. */
+/** The received macros and variables. */
 export function InboxList(): JSX.Element | null {
   const translate = useTranslate();
   const runCommand = useCommandRunner();
   const confirm = useConfirm();
   const navigation = useAppNavigation();
-  const { inbox } = useRuntime().server;
+  const { server, macroRepository } = useRuntime();
+  const { inbox } = server;
   const { entries } = useStore(inbox.state);
   const [variableEntry, setVariableEntry] = useState<InboxEntry | null>(null);
 
+  /** The entry stays when the user leaves the review without importing. */
+  async function reviewMacro({ id }: InboxEntry): Promise<void> {
+    const countMacros = async (): Promise<number> => (await macroRepository.listSummaries()).length;
+    const previousMacroCount = await countMacros();
+    navigation.navigate('Import', { text: await inbox.readContent(id) });
+    await new Promise<void>((resolve) => {
+      const unsubscribe = navigation.addListener('focus', () => {
+        unsubscribe();
+        resolve();
+      });
+    });
+    if ((await countMacros()) > previousMacroCount) {
+      await inbox.deleteEntry(id);
+    }
+  }
+
   async function reviewEntry(entry: InboxEntry): Promise<void> {
     if (entry.kind === 'macro') {
-      navigation.navigate('Import', { text: await inbox.readContent(entry.id) });
+      await reviewMacro(entry);
     } else {
       setVariableEntry(entry);
     }
@@ -93,14 +120,29 @@ export function InboxList(): JSX.Element | null {
             subtitle={translate(`lan.inbox.${entry.kind}`, { name: entry.deviceName })}
             action={
               <>
-                <Button size="compact" variant="soft" label={translate('lan.inbox.review')} accessibilityLabel={translate('lan.inbox.reviewItem', { name: entry.name })} onPress={() => runCommand(() => reviewEntry(entry))} />
-                <IconButton icon="x" color="muted" iconSize={18} label={translate('lan.inbox.discardItem', { name: entry.name })} onPress={() => runCommand(() => discardEntry(entry))} className="-mr-3" />
+                <Button
+                  size="compact"
+                  variant="soft"
+                  label={translate('lan.inbox.review')}
+                  accessibilityLabel={translate('lan.inbox.reviewItem', { name: entry.name })}
+                  onPress={() => runCommand(() => reviewEntry(entry))}
+                />
+                <IconButton
+                  icon="x"
+                  color="muted"
+                  iconSize={18}
+                  label={translate('lan.inbox.discardItem', { name: entry.name })}
+                  onPress={() => runCommand(() => discardEntry(entry))}
+                  className="-mr-3"
+                />
               </>
             }
           />
         ))}
       </RowGroup>
-      {variableEntry && <VariableSheet entry={variableEntry} onClose={() => setVariableEntry(null)} />}
+      {variableEntry && (
+        <VariableSheet entry={variableEntry} onClose={() => setVariableEntry(null)} />
+      )}
     </>
   );
 }

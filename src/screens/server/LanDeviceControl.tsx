@@ -16,11 +16,21 @@ export function LanDeviceControl(control: ParamControlProps): JSX.Element {
   const storedName = convertToText(isValueObject(value) ? (value.name ?? '') : value);
   return (
     <SelectField
-      control={{ ...control, hint: devices.length === 0 ? translate('lan.param.noDevices') : control.hint }}
-      options={devices.map(({ id, name }) => ({ value: id, label: name, icon: 'smartphone', tileColor: 'sky' }))}
+      control={{
+        ...control,
+        hint: devices.length === 0 ? translate('lan.param.noDevices') : control.hint,
+      }}
+      options={devices.map(({ id, name }) => ({
+        value: id,
+        label: name,
+        icon: 'smartphone',
+        tileColor: 'sky',
+      }))}
       selectedOption={devices.find(({ id, name }) => id === reference || name === reference)?.id}
       placeholder={storedName || undefined}
-      onSelect={(id) => control.onChange({ id, name: devices.find((device) => device.id === id)?.name ?? '' })}
+      onSelect={(id) =>
+        control.onChange({ id, name: devices.find((device) => device.id === id)?.name ?? '' })
+      }
     />
   );
 }

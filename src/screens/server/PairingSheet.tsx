@@ -30,18 +30,38 @@ export function PairingSheet(): JSX.Element | null {
       <Button label={translate('common.done')} onPress={closeSheet} className="flex-1" />
     ) : (
       <>
-        <Button variant="neutral" label={translate('common.cancel')} onPress={closeSheet} className="flex-1" />
+        <Button
+          variant="neutral"
+          label={translate('common.cancel')}
+          onPress={closeSheet}
+          className="flex-1"
+        />
         {stage === 'failed' ? (
-          <Button label={translate('common.retry')} onPress={() => runCommand(() => lanPairing.startPairing(deviceId))} className="flex-1" />
+          <Button
+            label={translate('common.retry')}
+            onPress={() => runCommand(() => lanPairing.startPairing(deviceId))}
+            className="flex-1"
+          />
         ) : (
-          <Button label={translate('lan.pairing.confirm')} isBusy={stage !== 'comparing'} onPress={() => runCommand(() => lanPairing.confirmCode())} className="flex-1" />
+          <Button
+            label={translate('lan.pairing.confirm')}
+            isBusy={stage !== 'comparing'}
+            onPress={() => runCommand(() => lanPairing.confirmCode())}
+            className="flex-1"
+          />
         )}
       </>
     );
 
   return (
     <Sheet isOpen onClose={closeSheet} title={translate('lan.pairWith', { name })} footer={footer}>
-      {stage === 'paired' && <Notice tone="success" title={translate('lan.paired')} message={translate('lan.pairing.done', { name })} />}
+      {stage === 'paired' && (
+        <Notice
+          tone="success"
+          title={translate('lan.paired')}
+          message={translate('lan.pairing.done', { name })}
+        />
+      )}
       {stage === 'failed' && <Notice tone="danger" message={errorMessage} />}
       {stage !== 'paired' && stage !== 'failed' && (
         <>

@@ -28,19 +28,31 @@ export function RequestList(): JSX.Element | null {
             <Text color="muted">{translate('server.requests.empty')}</Text>
           </RowContent>
         )}
-        {requests.map(({ id, text, isRefused, clientAddress: address, epochMs, repeatCount: count }) => (
-          <ListRow
-            key={id}
-            leading={<Icon name={isRefused ? 'shield-x' : 'circle-check'} color={isRefused ? 'danger' : 'success'} size={20} />}
-            title={text}
-            subtitle={count > 1 ? translate('server.request.repeated', { address, count }) : address}
-            trailing={
-              <Text variant="caption" color="muted">
-                {nowMs - epochMs < DAY_MS ? formatTime(epochMs, { timeZone }) : formatDay(epochMs, nowMs, { timeZone })}
-              </Text>
-            }
-          />
-        ))}
+        {requests.map(
+          ({ id, text, isRefused, clientAddress: address, epochMs, repeatCount: count }) => (
+            <ListRow
+              key={id}
+              leading={
+                <Icon
+                  name={isRefused ? 'shield-x' : 'circle-check'}
+                  color={isRefused ? 'danger' : 'success'}
+                  size={20}
+                />
+              }
+              title={text}
+              subtitle={
+                count > 1 ? translate('server.request.repeated', { address, count }) : address
+              }
+              trailing={
+                <Text variant="caption" color="muted">
+                  {nowMs - epochMs < DAY_MS
+                    ? formatTime(epochMs, { timeZone })
+                    : formatDay(epochMs, nowMs, { timeZone })}
+                </Text>
+              }
+            />
+          ),
+        )}
       </RowGroup>
     </>
   );

@@ -39,7 +39,13 @@ export function ServerCard(): JSX.Element {
     platform.localNetwork.subscribeToChanges,
   );
   const { data: exposingTriggers } = useAsyncData(
-    useCallback(async () => [...(await triggers.listActiveTriggers('localServer')), ...(await triggers.listActiveTriggers('webhook'))], [triggers]),
+    useCallback(
+      async () => [
+        ...(await triggers.listActiveTriggers('localServer')),
+        ...(await triggers.listActiveTriggers('webhook')),
+      ],
+      [triggers],
+    ),
     triggers.subscribeToChanges,
   );
   const pinLabel = translate('server.pin');
@@ -68,29 +74,47 @@ export function ServerCard(): JSX.Element {
               action={
                 status.type === 'portInUse'
                   ? { label: translate('server.port.change'), onPress: () => setOpenSheet('port') }
-                  : { label: translate('common.retry'), onPress: () => void localServer.applyConfig() }
+                  : {
+                      label: translate('common.retry'),
+                      onPress: () => void localServer.applyConfig(),
+                    }
               }
             />
           </RowContent>
         )}
-        <ListRow title={translate('server.port')} trailing={<Text weight="mono">{config.port}</Text>} hasChevron onPress={() => setOpenSheet('port')} />
+        <ListRow
+          title={translate('server.port')}
+          trailing={<Text weight="mono">{config.port}</Text>}
+          hasChevron
+          onPress={() => setOpenSheet('port')}
+        />
         <ListRow
           title={pinLabel}
           subtitle={pin.error && getErrorMessage(pin.error)}
-          trailing={<Text weight="mono">{isPinVisible && pin.data ? `${pin.data.slice(0, 3)} ${pin.data.slice(3)}` : '••• •••'}</Text>}
+          trailing={
+            <Text weight="mono">
+              {isPinVisible && pin.data
+                ? `${pin.data.slice(0, 3)} ${pin.data.slice(3)}`
+                : '••• •••'}
+            </Text>
+          }
           onPress={() => setOpenSheet('pin')}
           action={
             <IconButton
               icon={isPinVisible ? 'eye-off' : 'eye'}
               color="link"
-              label={translate(isPinVisible ? 'common.hideValue' : 'common.showValue', { label: pinLabel })}
+              label={translate(isPinVisible ? 'common.hideValue' : 'common.showValue', {
+                label: pinLabel,
+              })}
               onPress={() => setIsPinVisible(!isPinVisible)}
               className="-mx-3"
             />
           }
         />
       </RowGroup>
-      {status.type === 'listening' && exposingTriggers?.length === 0 && <Notice tone="info" message={translate('server.noMacros')} />}
+      {status.type === 'listening' && exposingTriggers?.length === 0 && (
+        <Notice tone="info" message={translate('server.noMacros')} />
+      )}
       {openSheet === 'port' && (
         <DigitsSheet
           title={translate('server.port.change')}
@@ -109,7 +133,10 @@ export function ServerCard(): JSX.Element {
           hint={translate('server.pin.hint')}
           initialText=""
           maxLength={6}
-          generator={{ label: translate('server.pin.generate'), createText: () => createRandomPin(platform.random) }}
+          generator={{
+            label: translate('server.pin.generate'),
+            createText: () => createRandomPin(platform.random),
+          }}
           onSave={(text) => localServer.setPin(text).then(pin.reload)}
           onClose={() => setOpenSheet(null)}
         />

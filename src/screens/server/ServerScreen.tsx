@@ -30,7 +30,12 @@ export function ServerScreen(): JSX.Element {
   return (
     <Screen header={<Header title={translate('server.title')} />}>
       {hasNoNetwork && (
-        <Notice tone="warning" icon="wifi-off" title={translate('server.noNetwork.title')} message={translate('server.noNetwork.message')} />
+        <Notice
+          tone="warning"
+          icon="wifi-off"
+          title={translate('server.noNetwork.title')}
+          message={translate('server.noNetwork.message')}
+        />
       )}
       <ServerCard />
       <InboxList />

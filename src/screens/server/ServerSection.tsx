@@ -10,7 +10,14 @@ export function ServerSection(): JSX.Element {
   const navigation = useAppNavigation();
   return (
     <RowGroup>
-      <ListRow icon="server" tileColor="emerald" title={translate('server.title')} subtitle={translate('server.summary')} hasChevron onPress={() => navigation.navigate('Server')} />
+      <ListRow
+        icon="server"
+        tileColor="emerald"
+        title={translate('server.title')}
+        subtitle={translate('server.summary')}
+        hasChevron
+        onPress={() => navigation.navigate('Server')}
+      />
     </RowGroup>
   );
 }

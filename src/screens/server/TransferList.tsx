@@ -23,13 +23,25 @@ const STATUS_ICONS: Record<Transfer['status'], IconProps> = {
   failed: { name: 'circle-x', color: 'danger' },
 };
 
-function describeTransfer({ status, direction, device: { name }, item, transferredBytes, errorMessage }: Transfer): string {
+function describeTransfer({
+  status,
+  direction,
+  device: { name },
+  item,
+  transferredBytes,
+  errorMessage,
+}: Transfer): string {
   const total = formatByteSize(item.sizeBytes);
   switch (status) {
     case 'active':
       return [
-        translateText(direction === 'sent' ? 'lan.transfer.sending' : 'lan.transfer.receiving', { name }),
-        translateText('lan.transfer.progress', { transferred: formatByteSize(transferredBytes), total }),
+        translateText(direction === 'sent' ? 'lan.transfer.sending' : 'lan.transfer.receiving', {
+          name,
+        }),
+        translateText('lan.transfer.progress', {
+          transferred: formatByteSize(transferredBytes),
+          total,
+        }),
       ].join(' · ');
     case 'done':
       return `${translateText(`lan.transfer.${direction}`, { name })} · ${total}`;
@@ -50,17 +62,42 @@ function TransferRow({ transfer }: { transfer: Transfer }): JSX.Element {
   function shareFile(userPath: string): Promise<void> {
     const fileName = getFileName(userPath);
     const mimeType = mime.getType(fileName) ?? 'application/octet-stream';
-    return files.withFiles((reader) => reader.withLocalPath(userPath, (localPath) => platform.sharing.shareFile({ path: localPath, fileName, mimeType })));
+    return files.withFiles((reader) =>
+      reader.withLocalPath(userPath, (localPath) =>
+        platform.sharing.shareFile({ path: localPath, fileName, mimeType }),
+      ),
+    );
   }
 
   const action =
     status === 'active' ? (
-      <IconButton icon="x" color="muted" iconSize={18} label={translate('lan.transfer.cancel', { name })} onPress={() => server.transfers.cancelTransfer(sessionId)} className="-mx-3" />
+      <IconButton
+        icon="x"
+        color="muted"
+        iconSize={18}
+        label={translate('lan.transfer.cancel', { name })}
+        onPress={() => server.transfers.cancelTransfer(sessionId)}
+        className="-mx-3"
+      />
     ) : (
-      path !== null && <IconButton icon="share-2" color="link" iconSize={20} label={translate('lan.transfer.share', { name })} onPress={() => runCommand(() => shareFile(path))} className="-mx-3" />
+      path !== null && (
+        <IconButton
+          icon="share-2"
+          color="link"
+          iconSize={20}
+          label={translate('lan.transfer.share', { name })}
+          onPress={() => runCommand(() => shareFile(path))}
+          className="-mx-3"
+        />
+      )
     );
   return (
-    <ListRow leading={<Icon {...STATUS_ICONS[status]} size={20} />} title={name} subtitle={describeTransfer(transfer)} action={action}>
+    <ListRow
+      leading={<Icon {...STATUS_ICONS[status]} size={20} />}
+      title={name}
+      subtitle={describeTransfer(transfer)}
+      action={action}
+    >
       {status === 'active' && (
         <View className="pb-1 pt-2">
           <ProgressBar label={name} progress={transferredBytes / Math.max(item.sizeBytes, 1)} />

@@ -51,7 +51,10 @@ export interface LanLease {
 /** Paired devices first. */
 export function listDeviceEntries({ config, nearbyDevices }: LanDevicesState): DeviceEntry[] {
   const pairedIds = config.pairedDevices.map(({ id }) => id);
-  return [...config.pairedDevices, ...nearbyDevices.filter(({ id }) => !pairedIds.includes(id))].map(({ id, name }) => ({
+  return [
+    ...config.pairedDevices,
+    ...nearbyDevices.filter(({ id }) => !pairedIds.includes(id)),
+  ].map(({ id, name }) => ({
     id,
     name,
     isPaired: pairedIds.includes(id),
@@ -90,7 +93,9 @@ export class LanDevices {
   }
 
   addPairedDevice(device: PairedDevice): Promise<void> {
-    return this.updateConfig({ pairedDevices: [...this.listOtherPairedDevices(device.id), device] });
+    return this.updateConfig({
+      pairedDevices: [...this.listOtherPairedDevices(device.id), device],
+    });
   }
 
   removePairedDevice(deviceId: string): Promise<void> {
@@ -113,9 +118,13 @@ export class LanDevices {
   getPairedDevice(reference: string): PairedDevice {
     const devices = this.state
       .getState()
-      .config.pairedDevices.filter(({ id, name }) => id === reference || name.toLowerCase() === reference.trim().toLowerCase());
+      .config.pairedDevices.filter(
+        ({ id, name }) => id === reference || name.toLowerCase() === reference.trim().toLowerCase(),
+      );
     if (devices.length !== 1) {
-      throw new UserError(devices.length === 0 ? 'lan.error.unknownDevice' : 'lan.error.ambiguousDevice');
+      throw new UserError(
+        devices.length === 0 ? 'lan.error.unknownDevice' : 'lan.error.ambiguousDevice',
+      );
     }
     return devices[0]!;
   }
@@ -133,7 +142,8 @@ export class LanDevices {
   /** Waits for discovery, which takes a few seconds after the first lease. */
   async waitForDevice({ id, name }: PairedDevice, signal: AbortSignal): Promise<NearbyDevice> {
     this.checkIsActive();
-    const findDevice = (): NearbyDevice | undefined => this.state.getState().nearbyDevices.find((device) => device.id === id);
+    const findDevice = (): NearbyDevice | undefined =>
+      this.state.getState().nearbyDevices.find((device) => device.id === id);
     const device =
       findDevice() ??
       (await runWithTimeout(this.core.platform.clock, signal, DISCOVERY_TIMEOUT_MS, (waitSignal) =>
@@ -162,7 +172,9 @@ export class LanDevices {
         (error: unknown): LanStatus => ({ type: 'failed', message: getErrorMessage(error) }),
       );
       this.state.setState({ status });
-      await this.core.backgroundService.setHold('lan', isAlwaysOn ? translate('lan.notification') : null).catch(logWarning);
+      await this.core.backgroundService
+        .setHold('lan', isAlwaysOn ? translate('lan.notification') : null)
+        .catch(logWarning);
     } finally {
       this.mutex.release();
     }
@@ -175,7 +187,9 @@ export class LanDevices {
   private async bindNode(isNeeded: boolean): Promise<LanStatus> {
     const { lanTransport, localNetwork } = this.core.platform;
     if (isNeeded) {
-      this.unsubscribeFromNetwork ??= localNetwork.subscribeToChanges(() => void this.applyConfig());
+      this.unsubscribeFromNetwork ??= localNetwork.subscribeToChanges(
+        () => void this.applyConfig(),
+      );
     } else {
       this.unsubscribeFromNetwork?.();
       this.unsubscribeFromNetwork = undefined;
@@ -187,7 +201,10 @@ export class LanDevices {
       return { type: isNeeded ? 'noNetwork' : 'off' };
     }
     const { status } = this.state.getState();
-    const activeStatus = status.type === 'active' && status.address === address ? status : await this.startNode(address);
+    const activeStatus =
+      status.type === 'active' && status.address === address
+        ? status
+        : await this.startNode(address);
     await lanTransport.setAccess({
       pairedIds: this.state.getState().config.pairedDevices.map(({ id }) => id),
       isPairingAllowed: [...this.leases].some(({ isPairingAllowed }) => isPairingAllowed),
@@ -197,7 +214,9 @@ export class LanDevices {
 
   private async startNode(address: string): Promise<LanStatus> {
     const { lanTransport, keystore } = this.core.platform;
-    const identity = await getOrCreateSecret(keystore, IDENTITY_ALIAS, () => lanTransport.createIdentity());
+    const identity = await getOrCreateSecret(keystore, IDENTITY_ALIAS, () =>
+      lanTransport.createIdentity(),
+    );
     this.state.setState({ nearbyDevices: [] });
     return { type: 'active', address, deviceName: await lanTransport.startNode(identity, address) };
   }

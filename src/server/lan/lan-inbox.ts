@@ -6,7 +6,8 @@ import { joinPath, sanitizeFileName } from '../../files/user-path';
 import { translate } from '../../i18n/i18n';
 import { UserError } from '../../i18n/user-error';
 import { LIMITS } from '../../macro/limits';
-import { measureValue, type Value } from '../../macro/values/value';
+import type { Value } from '../../macro/values/value';
+import { measureValue } from '../../macro/values/value-copy';
 import { truncateText } from '../../macro/values/value-preview';
 import { LAN_ITEM_KINDS, type LanItem } from '../../platform/lan';
 import type { CoreServices } from '../../runtime/core-services';
@@ -58,13 +59,21 @@ export class LanInbox {
   }
 
   /** Returns the user path of a file, and null for any other item. */
-  async storeItem(device: PairedDevice, { kind, name, sizeBytes }: LanItem, localPath: string): Promise<string | null> {
+  async storeItem(
+    device: PairedDevice,
+    { kind, name, sizeBytes }: LanItem,
+    localPath: string,
+  ): Promise<string | null> {
     if (!LAN_ITEM_KINDS.includes(kind) || (kind === 'data' && sizeBytes > MAX_DATA_BYTES)) {
       throw new UserError('lan.error.unreadable');
     }
     if (kind === 'file') {
       const path = await this.files.withFiles((writer) =>
-        writer.commitFile(localPath, joinPath(RECEIVED_DIRECTORY, sanitizeFileName(name)), 'keepBoth'),
+        writer.commitFile(
+          localPath,
+          joinPath(RECEIVED_DIRECTORY, sanitizeFileName(name)),
+          'keepBoth',
+        ),
       );
       if (!this.messages.postMessage({ kind, device, topic: '', data: null, path })) {
         this.showAlert(device, name);
@@ -107,7 +116,12 @@ export class LanInbox {
     await this.loadEntries();
   }
 
-  private async addEntry(device: PairedDevice, kind: InboxEntry['kind'], name: string, text: string): Promise<void> {
+  private async addEntry(
+    device: PairedDevice,
+    kind: InboxEntry['kind'],
+    name: string,
+    text: string,
+  ): Promise<void> {
     const { database, clock } = this.core.platform;
     if (this.state.getState().entries.length >= MAX_ENTRY_COUNT) {
       throw new UserError('lan.error.inboxFull', { limit: MAX_ENTRY_COUNT });
@@ -135,7 +149,9 @@ export class LanInbox {
     const { appAlerts, appLifecycle } = this.core.platform;
     if (!appLifecycle.isInForeground()) {
       const title = translate('lan.transfer.received', { name: device.name });
-      appAlerts.showAlert({ id: 'lanReceived', title, text: itemName, link: 'tapwren://server' }).catch(logWarning);
+      appAlerts
+        .showAlert({ id: 'lanReceived', title, text: itemName, link: 'tapwren://server' })
+        .catch(logWarning);
     }
   }
 }

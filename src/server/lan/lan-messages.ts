@@ -33,7 +33,10 @@ function isMatch(message: LanMessage, { kind, deviceId, topic }: MessageFilter):
 
 /** Delivers received data and files to the steps that wait for them. */
 export class LanMessages {
-  private readonly waiters = new Set<{ filter: MessageFilter; accept(message: LanMessage): void }>();
+  private readonly waiters = new Set<{
+    filter: MessageFilter;
+    accept(message: LanMessage): void;
+  }>();
   private unclaimed: { message: LanMessage; epochMs: number }[] = [];
 
   constructor(private readonly clock: Clock) {}
@@ -46,13 +49,17 @@ export class LanMessages {
       waiter.accept(message);
     });
     if (waiters.length === 0) {
-      this.unclaimed = [...this.unclaimed, { message, epochMs: this.clock.getEpochMs() }].slice(-MAX_UNCLAIMED_COUNT);
+      this.unclaimed = [...this.unclaimed, { message, epochMs: this.clock.getEpochMs() }].slice(
+        -MAX_UNCLAIMED_COUNT,
+      );
     }
     return waiters.length > 0;
   }
 
   async waitForMessage(filter: MessageFilter, signal: AbortSignal): Promise<LanMessage> {
-    const index = this.unclaimed.findIndex(({ message, epochMs }) => epochMs >= filter.sinceEpochMs && isMatch(message, filter));
+    const index = this.unclaimed.findIndex(
+      ({ message, epochMs }) => epochMs >= filter.sinceEpochMs && isMatch(message, filter),
+    );
     if (index >= 0) {
       return this.unclaimed.splice(index, 1)[0]!.message;
     }

@@ -31,7 +31,14 @@ export class LanPairing {
     }
     const sessionId = this.core.createId();
     this.state.setState({
-      pairing: { sessionId, deviceId, deviceName: device.name, stage: 'connecting', code: '', errorMessage: '' },
+      pairing: {
+        sessionId,
+        deviceId,
+        deviceName: device.name,
+        stage: 'connecting',
+        code: '',
+        errorMessage: '',
+      },
     });
     await this.core.platform.lanTransport
       .startPairing(sessionId, device)
@@ -66,14 +73,21 @@ export class LanPairing {
       if (pairing && pairing.sessionId !== sessionId && pairing.stage !== 'failed') {
         await this.core.platform.lanTransport.answerSession(sessionId, false);
       } else {
-        this.state.setState({ pairing: { sessionId, deviceId, deviceName, code, stage: 'comparing', errorMessage: '' } });
+        this.state.setState({
+          pairing: { sessionId, deviceId, deviceName, code, stage: 'comparing', errorMessage: '' },
+        });
       }
     } else if (event.type === 'ended' && event.sessionId === pairing?.sessionId) {
-      await this.finishPairing(pairing, event.errorCode).catch((error: unknown) => this.failPairing(error));
+      await this.finishPairing(pairing, event.errorCode).catch((error: unknown) =>
+        this.failPairing(error),
+      );
     }
   }
 
-  private async finishPairing({ deviceId, deviceName }: Pairing, errorCode: string | null): Promise<void> {
+  private async finishPairing(
+    { deviceId, deviceName }: Pairing,
+    errorCode: string | null,
+  ): Promise<void> {
     if (errorCode !== null) {
       throw new PlatformError(errorCode, `Pairing ended with ${errorCode}.`);
     }

@@ -41,7 +41,12 @@ export function createLanService(
   const { ready } = run.getResource('lanLease', () => devices.acquireLease());
 
   function showProgress(transferredBytes: number, sizeBytes: number): void {
-    log.setProgress(translate('lan.transfer.progress', { transferred: formatByteSize(transferredBytes), total: formatByteSize(sizeBytes) }));
+    log.setProgress(
+      translate('lan.transfer.progress', {
+        transferred: formatByteSize(transferredBytes),
+        total: formatByteSize(sizeBytes),
+      }),
+    );
   }
 
   return {
@@ -56,10 +61,15 @@ export function createLanService(
       if (strToU8(text).length > MAX_DATA_BYTES) {
         throw new UserError('lan.error.dataTooLarge', { limit: formatByteSize(MAX_DATA_BYTES) });
       }
-      await transfers.sendText(devices.getPairedDevice(deviceReference), 'data', topic, text, { signal });
+      await transfers.sendText(devices.getPairedDevice(deviceReference), 'data', topic, text, {
+        signal,
+      });
     },
     sendFile: async (deviceReference, reader, path) =>
-      transfers.sendFile(devices.getPairedDevice(deviceReference), reader, path, { signal, onProgress: showProgress }),
+      transfers.sendFile(devices.getPairedDevice(deviceReference), reader, path, {
+        signal,
+        onProgress: showProgress,
+      }),
     async waitForMessage({ kind, deviceReference, topic }, timeoutMs) {
       if (devices.state.getState().config.pairedDevices.length === 0) {
         throw new UserError('lan.error.noPairedDevices');
@@ -67,7 +77,9 @@ export function createLanService(
       const deviceId = deviceReference && devices.getPairedDevice(deviceReference).id;
       const filter = { kind, deviceId, topic, sinceEpochMs: Date.parse(run.record.startedAt) };
       return stepClock.waitIdle(() =>
-        runWithTimeout(clock, signal, timeoutMs, (waitSignal) => messages.waitForMessage(filter, waitSignal)),
+        runWithTimeout(clock, signal, timeoutMs, (waitSignal) =>
+          messages.waitForMessage(filter, waitSignal),
+        ),
       );
     },
   };

@@ -54,13 +54,26 @@ export class LanTransfers {
     private readonly inbox: LanInbox,
   ) {}
 
-  async sendFile(device: PairedDevice, reader: FileReader, path: string, options: SendOptions = {}): Promise<void> {
+  async sendFile(
+    device: PairedDevice,
+    reader: FileReader,
+    path: string,
+    options: SendOptions = {},
+  ): Promise<void> {
     const { sizeBytes } = await reader.getFileInfo(path);
     const item: LanItem = { kind: 'file', name: getFileName(path), sizeBytes };
-    await reader.withLocalPath(path, (localPath) => this.sendItem(device, item, localPath, options));
+    await reader.withLocalPath(path, (localPath) =>
+      this.sendItem(device, item, localPath, options),
+    );
   }
 
-  sendText(device: PairedDevice, kind: LanItemKind, name: string, text: string, options: SendOptions = {}): Promise<void> {
+  sendText(
+    device: PairedDevice,
+    kind: LanItemKind,
+    name: string,
+    text: string,
+    options: SendOptions = {},
+  ): Promise<void> {
     const bytes = strToU8(text);
     return this.files.withFiles(async (writer) => {
       const localPath = await writer.createTemporaryPath();
@@ -87,19 +100,33 @@ export class LanTransfers {
       this.updateTransfer(event.sessionId, { transferredBytes: event.transferredBytes });
       session.onProgress?.(event.transferredBytes);
     } else if (event.type === 'received') {
-      session.storing = this.storeItem(event.sessionId, event.localPath).then(() => null, (error: unknown) => error);
-      await this.core.platform.lanTransport.answerSession(event.sessionId, (await session.storing) === null);
+      session.storing = this.storeItem(event.sessionId, event.localPath).then(
+        () => null,
+        (error: unknown) => error,
+      );
+      await this.core.platform.lanTransport.answerSession(
+        event.sessionId,
+        (await session.storing) === null,
+      );
     } else if (event.type === 'ended') {
       if (session.onEnd) {
         session.onEnd(event.errorCode);
       } else {
-        this.closeSession(event.sessionId, await (session.storing ?? createSessionError(event.errorCode)));
+        this.closeSession(
+          event.sessionId,
+          await (session.storing ?? createSessionError(event.errorCode)),
+        );
       }
     }
   }
 
   /** Resolves once the other device has checked and stored the item. */
-  private async sendItem(device: PairedDevice, item: LanItem, localPath: string, { signal, onProgress }: SendOptions): Promise<void> {
+  private async sendItem(
+    device: PairedDevice,
+    item: LanItem,
+    localPath: string,
+    { signal, onProgress }: SendOptions,
+  ): Promise<void> {
     const sessionId = this.core.createId();
     const session = this.openSession(sessionId, 'sent', device, item);
     const cancelTransfer = (): void => session.controller.abort();
@@ -127,19 +154,37 @@ export class LanTransfers {
   }
 
   private async storeItem(sessionId: string, localPath: string): Promise<void> {
-    const { device, item } = this.state.getState().transfers.find((transfer) => transfer.sessionId === sessionId)!;
+    const { device, item } = this.state
+      .getState()
+      .transfers.find((transfer) => transfer.sessionId === sessionId)!;
     this.updateTransfer(sessionId, { path: await this.inbox.storeItem(device, item, localPath) });
   }
 
-  private openSession(sessionId: string, direction: Transfer['direction'], device: PairedDevice, item: LanItem): Session {
+  private openSession(
+    sessionId: string,
+    direction: Transfer['direction'],
+    device: PairedDevice,
+    item: LanItem,
+  ): Session {
     const session = { lease: this.devices.acquireLease(), controller: new AbortController() };
     session.controller.signal.addEventListener('abort', () => {
       this.core.platform.lanTransport.cancelSession(sessionId).catch(logWarning);
     });
     this.sessions.set(sessionId, session);
-    const transfer: Transfer = { sessionId, direction, device, item, transferredBytes: 0, status: 'active', errorMessage: '', path: null };
+    const transfer: Transfer = {
+      sessionId,
+      direction,
+      device,
+      item,
+      transferredBytes: 0,
+      status: 'active',
+      errorMessage: '',
+      path: null,
+    };
     this.state.setState(({ transfers }) => ({
-      transfers: [transfer, ...transfers].filter(({ status }, index) => status === 'active' || index < MAX_FINISHED_COUNT),
+      transfers: [transfer, ...transfers].filter(
+        ({ status }, index) => status === 'active' || index < MAX_FINISHED_COUNT,
+      ),
     }));
     this.updateServiceHold();
     return session;
@@ -161,7 +206,9 @@ export class LanTransfers {
 
   private updateTransfer(sessionId: string, changes: Partial<Transfer>): void {
     this.state.setState(({ transfers }) => ({
-      transfers: transfers.map((transfer) => (transfer.sessionId === sessionId ? { ...transfer, ...changes } : transfer)),
+      transfers: transfers.map((transfer) =>
+        transfer.sessionId === sessionId ? { ...transfer, ...changes } : transfer,
+      ),
     }));
   }
 

@@ -38,7 +38,9 @@ export function findPageAsset(path: string): ServerResponse | null {
   }
   switch (path) {
     case '/':
-      return buildResponse(200, 'text/html', buildPageHtml(), { 'content-security-policy': PAGE_POLICY });
+      return buildResponse(200, 'text/html', buildPageHtml(), {
+        'content-security-policy': PAGE_POLICY,
+      });
     case '/page.css':
       return buildResponse(200, 'text/css', buildPageStyles());
     case '/page.js':

@@ -8,7 +8,17 @@ function getHtmlText(key: TranslationKey): string {
 
 /** The texts that the script shows, which it reads from a data attribute. */
 function getScriptTexts(): string {
-  const names = ['queued', 'running', 'ok', 'failed', 'stopped', 'deferred', 'refused', 'unreachable', 'webhook'] as const;
+  const names = [
+    'queued',
+    'running',
+    'ok',
+    'failed',
+    'stopped',
+    'deferred',
+    'refused',
+    'unreachable',
+    'webhook',
+  ] as const;
   const texts = Object.fromEntries(names.map((name) => [name, translate(`server.page.${name}`)]));
   return escapeUTF8(JSON.stringify(texts));
 }

@@ -1,12 +1,16 @@
 import { PALETTES, TILE_COLORS, type ColorScheme } from '../../theme/tokens';
 
 function buildPaletteRule(colorScheme: ColorScheme): string {
-  const declarations = Object.entries(PALETTES[colorScheme]).map(([token, color]) => `--${token}: ${color};`);
+  const declarations = Object.entries(PALETTES[colorScheme]).map(
+    ([token, color]) => `--${token}: ${color};`,
+  );
   return `:root { color-scheme: ${colorScheme}; ${declarations.join(' ')} }`;
 }
 
 export function buildPageStyles(): string {
-  const tileRules = Object.entries(TILE_COLORS).map(([name, color]) => `.tile.${name} { background: ${color}; }`);
+  const tileRules = Object.entries(TILE_COLORS).map(
+    ([name, color]) => `.tile.${name} { background: ${color}; }`,
+  );
   return `${buildPaletteRule('dark')}
 @media (prefers-color-scheme: light) { ${buildPaletteRule('light')} }
 ${tileRules.join('\n')}
