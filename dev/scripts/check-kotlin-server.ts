@@ -9,10 +9,19 @@ const MACRO_FILE = path.join(__dirname, '../../test/fixtures/server.automator.js
 const PIN = '246810';
 
 async function checkKotlinServer(): Promise<void> {
-  const { runtime, url } = await serveMacroFile(MACRO_FILE, { port: await findFreePort(), pin: PIN, httpServer: createKotlinHttpServer() });
+  const { runtime, url } = await serveMacroFile(MACRO_FILE, {
+    port: await findFreePort(),
+    pin: PIN,
+    httpServer: createKotlinHttpServer(),
+  });
   const runMacro = (headers: Record<string, string>): Promise<Response> =>
-    fetch(`${url}/api/macros/Greet/run?wait=10`, { method: 'POST', headers, body: '{"name":"Оля"}' });
-  const listRunStatuses = async (): Promise<string[]> => (await runtime.runRepository.listRuns({ limit: 10 })).map(({ status }) => status);
+    fetch(`${url}/api/macros/Greet/run?wait=10`, {
+      method: 'POST',
+      headers,
+      body: '{"name":"Оля"}',
+    });
+  const listRunStatuses = async (): Promise<string[]> =>
+    (await runtime.runRepository.listRuns({ limit: 10 })).map(({ status }) => status);
 
   assert.equal((await runMacro({})).status, 401);
   assert.deepEqual(await listRunStatuses(), []);

@@ -8,7 +8,7 @@ import { createRuntime } from '../runtime/create-runtime';
 import { PinGuard } from './pin-guard';
 
 const returnValue = (value) => [buildStep('returnValue', { value })];
-const LONG_WAIT = [buildStep('waitDuration', { durationSeconds: 600 })];
+const LONG_WAIT = [buildStep('waitForDuration', { durationSeconds: 600 })];
 
 describe('with the server on', () => {
   let server;
@@ -21,7 +21,8 @@ describe('with the server on', () => {
 
   const listRuns = () => server.runtime.runRepository.listRuns({ limit: 10 });
   const getStatus = () => server.localServer.state.getState().status;
-  const runMacro = ({ id }, query = '', options = {}) => server.sendRequest('POST', `/api/macros/${id}/run${query}`, options);
+  const runMacro = ({ id }, query = '', options = {}) =>
+    server.sendRequest('POST', `/api/macros/${id}/run${query}`, options);
 
   test.each([
     ['no', null],
@@ -56,7 +57,9 @@ describe('with the server on', () => {
   });
 
   test('a body over 1 MB returns 413', async () => {
-    const { status } = await runMacro(await server.exposeMacro([]), '', { body: 'a'.repeat(2 ** 20 + 1) });
+    const { status } = await runMacro(await server.exposeMacro([]), '', {
+      body: 'a'.repeat(2 ** 20 + 1),
+    });
     expect(status).toBe(413);
   });
 
@@ -64,7 +67,10 @@ describe('with the server on', () => {
     await server.exposeMacro([], 'Remote');
     await server.exposeMacro([], 'Hook', 'ring');
     await server.saveMacro([], 'Private');
-    await server.runtime.macroRepository.setEnabled((await server.exposeMacro([], 'Off')).id, false);
+    await server.runtime.macroRepository.setEnabled(
+      (await server.exposeMacro([], 'Off')).id,
+      false,
+    );
     expect((await server.sendRequest('GET', '/api/macros')).body.macros).toMatchObject([
       { name: 'Hook', canRun: false, webhooks: ['ring'] },
       { name: 'Remote', canRun: true, webhooks: [] },
@@ -94,7 +100,9 @@ describe('with the server on', () => {
   test('a full queue returns 429', async () => {
     const macro = await server.exposeMacro(LONG_WAIT);
     const responses = await Promise.all(Array.from({ length: 7 }, () => runMacro(macro)));
-    expect(responses.map(({ status }) => status).sort()).toEqual([202, 202, 202, 202, 202, 202, 429]);
+    expect(responses.map(({ status }) => status).sort()).toEqual([
+      202, 202, 202, 202, 202, 202, 429,
+    ]);
   });
 
   test('paused triggers return 409', async () => {
@@ -108,7 +116,10 @@ describe('with the server on', () => {
   });
 
   test('a foreign Host is refused', async () => {
-    const [response] = await once(get(server.url, { headers: { Host: `example.com:${server.port}` } }), 'response');
+    const [response] = await once(
+      get(server.url, { headers: { Host: `example.com:${server.port}` } }),
+      'response',
+    );
     expect(response.statusCode).toBe(403);
   });
 
@@ -128,11 +139,14 @@ describe('with the server on', () => {
   test('repeated refusals share an entry of the recent requests', async () => {
     await server.sendRequest('GET', '/api/macros', { pin: null });
     await server.sendRequest('GET', '/api/macros', { pin: null });
-    expect(server.localServer.state.getState().requests).toMatchObject([{ text: 'Refused: no PIN', repeatCount: 2 }]);
+    expect(server.localServer.state.getState().requests).toMatchObject([
+      { text: 'Refused: no PIN', repeatCount: 2 },
+    ]);
   });
 
   describe('a webhook', () => {
-    const respondWith = (params) => server.exposeMacro([buildStep('respondToWebhook', params), ...LONG_WAIT], 'Hook', 'ring');
+    const respondWith = (params) =>
+      server.exposeMacro([buildStep('respondToWebhook', params), ...LONG_WAIT], 'Hook', 'ring');
     const callWebhook = (options = {}) => server.sendRequest('POST', '/api/webhooks/ring', options);
 
     test.each([
@@ -141,7 +155,9 @@ describe('with the server on', () => {
       ['text/plain', '{"a":1}', '{"a":1}'],
     ])('parses %s', async (mediaType, body, expectedValue) => {
       await respondWith({ bodyType: 'json', json: '{{trigger.body}}' });
-      expect((await callWebhook({ headers: { 'Content-Type': mediaType }, body })).body).toEqual(expectedValue);
+      expect((await callWebhook({ headers: { 'Content-Type': mediaType }, body })).body).toEqual(
+        expectedValue,
+      );
     });
 
     test('is answered with the status and headers of the step', async () => {
@@ -164,7 +180,10 @@ describe('with the server on', () => {
 
     test('returns 500 when the macro fails before it responds', async () => {
       await respondWith({ headers: { 'X-Name': '{{trigger.body}}' } });
-      expect(await callWebhook({ body: 'a\r\nSet-Cookie: b' })).toMatchObject({ status: 500, body: { status: 'failed' } });
+      expect(await callWebhook({ body: 'a\r\nSet-Cookie: b' })).toMatchObject({
+        status: 500,
+        body: { status: 'failed' },
+      });
     });
   });
 
@@ -177,14 +196,19 @@ describe('with the server on', () => {
   test('the server follows Wi-Fi', async () => {
     const setSsid = (ssid) => {
       server.platform.simulatedDevice.state.setState({ ssid });
-      return new Promise((resolve) => server.localServer.state.subscribe(({ status }) => resolve(status.type)));
+      return new Promise((resolve) =>
+        server.localServer.state.subscribe(({ status }) => resolve(status.type)),
+      );
     };
     expect([await setSsid(null), await setSsid('Home')]).toEqual(['noNetwork', 'listening']);
   });
 
   test('the server starts again with the app', async () => {
     const restartedRuntime = await createRuntime(server.platform);
-    expect(restartedRuntime.server.localServer.state.getState().status).toEqual({ type: 'listening', url: server.url });
+    expect(restartedRuntime.server.localServer.state.getState().status).toEqual({
+      type: 'listening',
+      url: server.url,
+    });
   });
 
   test('setServerEnabled closes the port', async () => {
@@ -205,8 +229,14 @@ test('a fresh install has the server off', async () => {
 });
 
 test('each install has its own PIN', async () => {
-  const installs = await Promise.all([createTestRuntime(), createTestRuntime(), createTestRuntime()]);
-  const pins = await Promise.all(installs.map(({ runtime }) => runtime.server.localServer.getPin()));
+  const installs = await Promise.all([
+    createTestRuntime(),
+    createTestRuntime(),
+    createTestRuntime(),
+  ]);
+  const pins = await Promise.all(
+    installs.map(({ runtime }) => runtime.server.localServer.getPin()),
+  );
   expect(new Set(pins).size).toBeGreaterThan(1);
 });
 

@@ -12,12 +12,18 @@ describe('the page for a PC', () => {
     const requestedUrls = [];
     page.on('request', (request) => requestedUrls.push(request.url()));
     await page.goto(url);
-    return { page, listOutsideUrls: () => requestedUrls.filter((requestedUrl) => !requestedUrl.startsWith(url)) };
+    return {
+      page,
+      listOutsideUrls: () => requestedUrls.filter((requestedUrl) => !requestedUrl.startsWith(url)),
+    };
   }
 
   test('runs a macro and shows its name and result as text, with no outside asset', async () => {
     const markup = '<img src=x onerror=alert(1)>';
-    const { page, listOutsideUrls } = await openPcPage(markup, { actionType: 'returnValue', params: { value: 'Hello, {{name}}' } });
+    const { page, listOutsideUrls } = await openPcPage(markup, {
+      actionType: 'returnValue',
+      params: { value: 'Hello, {{name}}' },
+    });
     await enterPin(page);
     await page.getByRole('heading', { name: markup }).waitFor();
     await clickButton(page, 'Add input');
@@ -29,7 +35,10 @@ describe('the page for a PC', () => {
   });
 
   test('stops a run after a retry of the PIN', async () => {
-    const { page } = await openPcPage('Timer', { actionType: 'waitDuration', params: { durationSeconds: 600 } });
+    const { page } = await openPcPage('Timer', {
+      actionType: 'waitForDuration',
+      params: { durationSeconds: 600 },
+    });
     await enterPin(page, '000000');
     await page.getByText('That PIN is wrong').waitFor();
     await enterPin(page);
@@ -60,12 +69,20 @@ describe('nearby devices', () => {
 
   test('a received macro goes through the import review', async () => {
     const page = await openPairedApp();
-    const text = JSON.stringify({ schemaVersion: 1, macros: [{ name: 'Greet', graph: { steps: [] } }] });
-    await page.evaluate((fileText) => window.tapwren.platform.simulatedLan.sendItem('macro', 'Greet', fileText), text);
+    const text = JSON.stringify({
+      schemaVersion: 1,
+      macros: [{ name: 'Greet', graph: { steps: [] } }],
+    });
+    await page.evaluate(
+      (fileText) => window.tapwren.platform.simulatedLan.sendItem('macro', 'Greet', fileText),
+      text,
+    );
     await clickButton(page, 'Review Greet');
     await page.getByRole('button', { name: /^Import/ }).click();
     await page.getByText('Macro from Kitchen tablet').waitFor({ state: 'detached' });
-    const macros = await page.evaluate(() => window.tapwren.runtime.macroRepository.listSummaries());
+    const macros = await page.evaluate(() =>
+      window.tapwren.runtime.macroRepository.listSummaries(),
+    );
     expect(macros).toMatchObject([{ name: 'Greet', enabled: false }]);
   });
 });

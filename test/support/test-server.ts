@@ -36,14 +36,22 @@ export async function startTestServer() {
   }
 
   /** Sends the right PIN unless pin is given. A JSON response body is parsed. */
-  async function sendRequest(method, path, { pin = TEST_PIN, headers = {}, body = undefined } = {}) {
+  async function sendRequest(
+    method,
+    path,
+    { pin = TEST_PIN, headers = {}, body = undefined } = {},
+  ) {
     const response = await fetch(url + path, {
       method,
       headers: { ...(pin && { 'X-Tapwren-Pin': pin }), ...headers },
       body,
     });
     const isJson = response.headers.get('content-type')?.startsWith('application/json');
-    return { status: response.status, headers: response.headers, body: await (isJson ? response.json() : response.text()) };
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: await (isJson ? response.json() : response.text()),
+    };
   }
 
   return { ...testRuntime, localServer, port, url, exposeMacro, sendRequest };

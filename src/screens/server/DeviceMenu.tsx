@@ -149,7 +149,7 @@ export function DeviceMenu({ device, onClose }: DeviceMenuProps): JSX.Element {
             onPress={() => setKind('variable')}
           />
           <ListRow
-            icon="circle-minus"
+            icon="link-off"
             titleColor="danger"
             title={translate('lan.forget')}
             onPress={() => runCommand(forgetDevice)}

@@ -16,9 +16,14 @@ function waitForState(store, isExpected) {
   });
 }
 
-const waitForStage = (stage) => waitForState(server.pairing.state, ({ pairing }) => pairing?.stage === stage);
-const listPairedNames = () => server.devices.state.getState().config.pairedDevices.map(({ name }) => name);
-const listDeliveries = () => simulatedLan.state.getState().deliveries.map(({ item, bytes }) => [item.kind, item.name, Buffer.from(bytes).toString()]);
+const waitForStage = (stage) =>
+  waitForState(server.pairing.state, ({ pairing }) => pairing?.stage === stage);
+const listPairedNames = () =>
+  server.devices.state.getState().config.pairedDevices.map(({ name }) => name);
+const listDeliveries = () =>
+  simulatedLan.state
+    .getState()
+    .deliveries.map(({ item, bytes }) => [item.kind, item.name, Buffer.from(bytes).toString()]);
 
 beforeEach(async () => {
   testRuntime = await createTestRuntime();
@@ -94,7 +99,9 @@ describe('with the screen open', () => {
   test('a received file never replaces another', async () => {
     await simulatedLan.sendItem('file', 'a.txt', 'first');
     await simulatedLan.sendItem('file', 'a.txt', 'second');
-    expect(readFileSync(path.join(testRuntime.filesDirectory, 'Received/a.txt'), 'utf8')).toBe('first');
+    expect(readFileSync(path.join(testRuntime.filesDirectory, 'Received/a.txt'), 'utf8')).toBe(
+      'first',
+    );
   });
 
   test('a file name cannot leave the Received directory', async () => {
@@ -112,7 +119,9 @@ describe('with the screen open', () => {
 
 describe('actions', () => {
   test('listLanDevices lists the paired devices that are nearby', async () => {
-    expect(await testRuntime.runAction('listLanDevices')).toMatchObject([{ name: 'Kitchen tablet' }]);
+    expect(await testRuntime.runAction('listLanDevices')).toMatchObject([
+      { name: 'Kitchen tablet' },
+    ]);
   });
 
   test('listLanDevices fails without Wi-Fi', async () => {
@@ -121,17 +130,25 @@ describe('actions', () => {
   });
 
   test('sendLanData sends the value under its topic', async () => {
-    await testRuntime.runAction('sendLanData', { device: 'kitchen tablet', topic: 'menu', value: ['Soup'] });
+    await testRuntime.runAction('sendLanData', {
+      device: 'kitchen tablet',
+      topic: 'menu',
+      value: ['Soup'],
+    });
     expect(listDeliveries()).toEqual([['data', 'menu', '["Soup"]']]);
   });
 
   test('sendLanData refuses an unpaired device', async () => {
-    await expect(testRuntime.runAction('sendLanData', { device: 'Work phone', value: 1 })).rejects.toThrow('isn’t paired');
+    await expect(
+      testRuntime.runAction('sendLanData', { device: 'Work phone', value: 1 }),
+    ).rejects.toThrow('isn’t paired');
   });
 
   test('sendLanData fails when the device is away', async () => {
     simulatedLan.state.setState({ devices: [] });
-    await expect(testRuntime.runAction('sendLanData', { device: 'Kitchen tablet', value: 1 })).rejects.toThrow('isn’t nearby');
+    await expect(
+      testRuntime.runAction('sendLanData', { device: 'Kitchen tablet', value: 1 }),
+    ).rejects.toThrow('isn’t nearby');
   });
 
   test('sendLanFile sends the content', async () => {
@@ -142,8 +159,13 @@ describe('actions', () => {
 
   test('stopping the run cancels its transfer', async () => {
     simulatedLan.state.setState({ peerBehavior: 'stall' });
-    void testRuntime.runSteps([buildStep('sendLanData', { device: 'Kitchen tablet', value: 'Hello' })]);
-    await waitForState(server.transfers.state, ({ transfers }) => transfers[0]?.transferredBytes > 0);
+    void testRuntime.runSteps([
+      buildStep('sendLanData', { device: 'Kitchen tablet', value: 'Hello' }),
+    ]);
+    await waitForState(
+      server.transfers.state,
+      ({ transfers }) => transfers[0]?.transferredBytes > 0,
+    );
     await testRuntime.runtime.runs.stopAllRuns();
     await systemClock.sleep(0);
     expect(server.transfers.state.getState().transfers[0].status).toBe('cancelled');
@@ -158,13 +180,18 @@ describe('actions', () => {
   });
 
   test('waitForLanData takes data that arrived earlier in the run', async () => {
-    const result = testRuntime.runSteps([buildStep('listLanDevices', { searchSeconds: 30 }), buildStep('waitForLanData', { timeoutSeconds: 1 })]);
+    const result = testRuntime.runSteps([
+      buildStep('listLanDevices', { searchSeconds: 30 }),
+      buildStep('waitForLanData', { timeoutSeconds: 1 }),
+    ]);
     await waitForState(server.devices.state, ({ status }) => status.type === 'active');
     await simulatedLan.sendItem('data', '', '1');
     expect((await result).run.status).toBe('ok');
   });
 
   test('waitForLanData times out', async () => {
-    await expect(testRuntime.runAction('waitForLanData', { timeoutSeconds: 5 })).rejects.toThrow('Nothing arrived within 5 s');
+    await expect(testRuntime.runAction('waitForLanData', { timeoutSeconds: 5 })).rejects.toThrow(
+      'Nothing arrived within 5 s',
+    );
   });
 });

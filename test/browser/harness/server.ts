@@ -23,23 +23,25 @@ export async function enableServer(page: Page): Promise<string> {
 }
 
 /** Saves a macro with a webhook trigger of webhookName, or else with a local-server trigger. */
-export function exposeMacro(page: Page, name: string, outlines: StepOutline[], webhookName?: string): Promise<void> {
-  return page.evaluate(
-    async (macroJson) => {
-      const { runtime, saveMacro } = window.tapwren;
-      const fields = JSON.parse(macroJson);
-      await saveMacro(fields.name, fields.outlines);
-      await runtime.triggerRepository.saveTrigger({
-        id: runtime.createId(),
-        macroId: (await runtime.macroRepository.findSummary(fields.name))!.id,
-        type: fields.webhookName ? 'webhook' : 'localServer',
-        config: fields.webhookName ? { name: fields.webhookName } : {},
-        enabled: true,
-        lastFiredAt: null,
-      });
-    },
-    JSON.stringify({ name, outlines, webhookName }),
-  );
+export function exposeMacro(
+  page: Page,
+  name: string,
+  outlines: StepOutline[],
+  webhookName?: string,
+): Promise<void> {
+  return page.evaluate(async (macroJson) => {
+    const { runtime, saveMacro } = window.tapwren;
+    const fields = JSON.parse(macroJson);
+    await saveMacro(fields.name, fields.outlines);
+    await runtime.triggerRepository.saveTrigger({
+      id: runtime.createId(),
+      macroId: (await runtime.macroRepository.findSummary(fields.name))!.id,
+      type: fields.webhookName ? 'webhook' : 'localServer',
+      config: fields.webhookName ? { name: fields.webhookName } : {},
+      enabled: true,
+      lastFiredAt: null,
+    });
+  }, JSON.stringify({ name, outlines, webhookName }));
 }
 
 export async function enterPin(pcPage: Page, pin = TEST_PIN): Promise<void> {
