@@ -154,10 +154,10 @@ describe('with the server on', () => {
       ['application/x-www-form-urlencoded', 'a=1+2&b=x&b=y', { a: '1 2', b: ['x', 'y'] }],
       ['text/plain', '{"a":1}', '{"a":1}'],
     ])('parses %s', async (mediaType, body, expectedValue) => {
-      await respondWith({ bodyType: 'json', json: '{{trigger.body}}' });
-      expect((await callWebhook({ headers: { 'Content-Type': mediaType }, body })).body).toEqual(
-        expectedValue,
-      );
+      await respondWith({ bodyType: 'json', body: '{"echo": {{trigger.body}} }' });
+      expect((await callWebhook({ headers: { 'Content-Type': mediaType }, body })).body).toEqual({
+        echo: expectedValue,
+      });
     });
 
     test('is answered with the status and headers of the step', async () => {
@@ -167,7 +167,7 @@ describe('with the server on', () => {
     });
 
     test('does not give the PIN to the macro', async () => {
-      await respondWith({ text: '{{trigger}}' });
+      await respondWith({ body: '{{trigger}}' });
       const { body } = await callWebhook();
       expect(body).toContain('remoteAddress');
       expect(body).not.toContain(TEST_PIN);

@@ -7,13 +7,12 @@ import { buildResponse } from '../../server/http-responses';
 import { defineAction, defineGroup } from '../define-action';
 import {
   defineChoiceParam,
-  defineJsonParam,
   defineKeyValueParam,
   defineNumberParam,
-  defineTextParam,
   makeOptional,
   type KeyValuePair,
 } from '../params';
+import { defineBodyParam } from './http-params';
 import { lanActions } from './lan-actions';
 
 /** The transport writes these itself, and another value would corrupt the connection. */
@@ -43,27 +42,21 @@ const respondToWebhook = defineAction({
   params: {
     statusCode: defineNumberParam({ min: 200, max: 599, isInteger: true, defaultValue: 200 }),
     bodyType: defineChoiceParam({ options: ['text', 'json'] }),
-    text: makeOptional(
-      defineTextParam({ isMultiline: true, isVisible: ({ bodyType }) => bodyType !== 'json' }),
-    ),
-    json: makeOptional(defineJsonParam({ isVisible: ({ bodyType }) => bodyType === 'json' })),
+    body: makeOptional(defineBodyParam()),
     headers: defineKeyValueParam({ isAdvanced: true }),
   },
   effects: ['webhookResponder'],
   output: { type: 'bool', defaultName: 'wasAnswered', mock: true },
   risks: ['sendsData'],
-  example: { statusCode: 200, text: 'Done' },
-  executeStep(
-    { statusCode, bodyType, text = '', json = null, headers },
-    { webhookResponder, log },
-  ) {
-    const [mediaType, body] =
-      bodyType === 'json' ? ['application/json', JSON.stringify(json)] : ['text/plain', text];
+  example: { statusCode: 200, body: 'Done' },
+  executeStep({ statusCode, bodyType, body, headers }, { webhookResponder, log }) {
+    const isJson = bodyType === 'json';
+    const text = isJson ? (body?.readJsonText() ?? 'null') : (body?.readText() ?? '');
     const wasAnswered = webhookResponder.sendResponse(
       buildResponse(
         statusCode,
-        mediaType,
-        BODILESS_STATUSES.includes(statusCode) ? '' : body,
+        isJson ? 'application/json' : 'text/plain',
+        BODILESS_STATUSES.includes(statusCode) ? '' : text,
         buildHeaders(headers),
       ),
     );

@@ -181,11 +181,12 @@ describe('actions', () => {
 
   test('waitForLanData takes data that arrived earlier in the run', async () => {
     const result = testRuntime.runSteps([
-      buildStep('listLanDevices', { searchSeconds: 30 }),
-      buildStep('waitForLanData', { timeoutSeconds: 1 }),
+      buildStep('waitForLanData', { topic: 'second' }),
+      buildStep('waitForLanData', { topic: 'first', timeoutSeconds: 1 }),
     ]);
     await waitForState(server.devices.state, ({ status }) => status.type === 'active');
-    await simulatedLan.sendItem('data', '', '1');
+    await simulatedLan.sendItem('data', 'first', '1');
+    await simulatedLan.sendItem('data', 'second', '2');
     expect((await result).run.status).toBe('ok');
   });
 
