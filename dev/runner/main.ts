@@ -4,11 +4,13 @@ import { EXIT_CODES, printJson, type Command } from './command';
 import { describeCatalog } from './commands/describe-catalog';
 import { listNextRuns } from './commands/list-next-runs';
 import { runMacro } from './commands/run-macro';
+import { startServer } from './commands/start-server';
 
 const COMMANDS = new Map<string, Command>([
   ['describe-catalog', describeCatalog],
   ['list-next-runs', listNextRuns],
   ['run-macro', runMacro],
+  ['start-server', startServer],
 ]);
 
 async function runCommand([name = '', ...args]: string[]): Promise<number> {

@@ -47,6 +47,7 @@ const EFFECT_CAPABILITIES: Partial<Record<keyof EffectServices, CapabilityType |
   macroReader: null,
   macroControl: 'macros',
   macroBackup: 'files',
+  serverControl: 'device',
   fileReader: 'files',
   fileWriter: 'files',
   filePicker: 'files',

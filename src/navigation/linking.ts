@@ -11,6 +11,7 @@ export const linking: LinkingOptions<RootParamList> = {
       RunDetail: 'run/:runId',
       Editor: 'macro/:macroId?',
       Permissions: 'permissions',
+      Server: 'server',
       PdfPreview: 'pdf',
     },
   },

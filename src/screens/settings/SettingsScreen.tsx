@@ -2,6 +2,7 @@ import { useState, type ComponentType, type JSX } from 'react';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { useTranslate } from '../../hooks/useTranslate';
+import { ServerSection } from '../server/ServerSection';
 import { AboutSection } from './AboutSection';
 import { AppearanceSection } from './AppearanceSection';
 import { BackupSection } from './BackupSection';
@@ -18,6 +19,7 @@ const SECTIONS: ComponentType<SectionProps>[] = [
   LanguageSection,
   ScreenControlSection,
   PermissionsSection,
+  ServerSection,
   LogsSection,
   BackupSection,
   PurchaseSection,
