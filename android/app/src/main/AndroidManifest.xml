@@ -188,13 +188,63 @@
         </service>
 
         <receiver android:name=".device.NotificationTapReceiver" android:exported="false" />
-        <receiver android:name=".device.ReminderReceiver" android:exported="false">
+        <receiver android:name=".device.ReminderReceiver" android:exported="false" />
+
+        <receiver android:name=".triggers.SystemEventReceiver" android:exported="false">
             <intent-filter>
                 <action android:name="android.intent.action.BOOT_COMPLETED" />
                 <action android:name="android.intent.action.MY_PACKAGE_REPLACED" />
+                <action android:name="android.intent.action.TIME_SET" />
+                <action android:name="android.intent.action.TIMEZONE_CHANGED" />
                 <action android:name="android.app.action.SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED" />
             </intent-filter>
         </receiver>
+        <receiver android:name=".triggers.ScheduleAlarmReceiver" android:exported="false" />
+        <!-- Bluetooth is an app of its own, so its protected broadcasts need an exported receiver. -->
+        <receiver android:name=".triggers.BluetoothReceiver" android:enabled="false" android:exported="true">
+            <intent-filter>
+                <action android:name="android.bluetooth.device.action.ACL_CONNECTED" />
+                <action android:name="android.bluetooth.device.action.ACL_DISCONNECTED" />
+            </intent-filter>
+        </receiver>
+        <activity
+            android:name=".triggers.ShortcutActivity"
+            android:excludeFromRecents="true"
+            android:exported="false"
+            android:noHistory="true"
+            android:taskAffinity=""
+            android:theme="@android:style/Theme.Translucent.NoTitleBar" />
+        <service
+            android:name=".triggers.FirstTileService"
+            android:exported="true"
+            android:icon="@drawable/ic_notification"
+            android:label="@string/first_tile"
+            android:permission="android.permission.BIND_QUICK_SETTINGS_TILE">
+            <intent-filter>
+                <action android:name="android.service.quicksettings.action.QS_TILE" />
+            </intent-filter>
+        </service>
+        <service
+            android:name=".triggers.SecondTileService"
+            android:exported="true"
+            android:icon="@drawable/ic_notification"
+            android:label="@string/second_tile"
+            android:permission="android.permission.BIND_QUICK_SETTINGS_TILE">
+            <intent-filter>
+                <action android:name="android.service.quicksettings.action.QS_TILE" />
+            </intent-filter>
+        </service>
+        <service
+            android:name=".triggers.ThirdTileService"
+            android:exported="true"
+            android:icon="@drawable/ic_notification"
+            android:label="@string/third_tile"
+            android:permission="android.permission.BIND_QUICK_SETTINGS_TILE">
+            <intent-filter>
+                <action android:name="android.service.quicksettings.action.QS_TILE" />
+            </intent-filter>
+        </service>
+
 
         <receiver android:name=".system.SleepAlarmReceiver" android:exported="false" />
         <receiver android:name=".system.StopRequestReceiver" android:exported="false" />
