@@ -1,0 +1,82 @@
+import type { ActionDefinition, ActionRegistry } from '../engine/action-definition';
+import { applyDefaults } from '../engine/param-definition';
+import { listStepVariables } from '../engine/step-validation';
+import type { Step, StepParams } from '../macro/macro';
+
+const SCREEN_EFFECTS = ['screen', 'optionalScreen'];
+/** Storage that passes data between steps, tracked under a name that no variable can have. */
+const STORAGE_NAMES: Record<string, string> = {
+  fileReader: '#files',
+  fileWriter: '#files',
+  clipboard: '#clipboard',
+};
+
+interface StepFlow {
+  step: Step;
+  isAiStep: boolean;
+  readsScreen: boolean;
+  /** A script can read and write any variable. */
+  runsCode: boolean;
+  inputNames: string[];
+  outputNames: string[];
+}
+
+function readsScreen(action: ActionDefinition, params: StepParams): boolean {
+  const { includesScreen, source } = applyDefaults(action.params, params);
+  const isOptedOut = action.category === 'ai' && (includesScreen === false || source === 'file');
+  return !isOptedOut && action.effects.some((effect) => SCREEN_EFFECTS.includes(effect));
+}
+
+function describeFlow(action: ActionDefinition, step: Step): StepFlow {
+  const { required, optional, assigned } = listStepVariables(action, step.params);
+  const storageNames = action.effects.flatMap((effect) => STORAGE_NAMES[effect] ?? []);
+  const updatedNames = Object.entries(action.params)
+    .filter(([, { kind }]) => kind === 'variableName')
+    .map(([name]) => String(step.params[name]));
+  const isAiStep = action.category === 'ai';
+  return {
+    step,
+    isAiStep,
+    readsScreen: readsScreen(action, step.params),
+    runsCode: action.risks?.includes('runsCode') ?? false,
+    inputNames: [...required, ...optional, ...storageNames],
+    outputNames: [
+      ...assigned,
+      ...updatedNames,
+      ...storageNames,
+      ...(isAiStep && action.group === 'agents' ? ['ai'] : []),
+      ...(action.outlets?.includes('loop') && assigned.length > 0 ? ['loop'] : []),
+    ],
+  };
+}
+
+/**
+ * Lists the AI steps whose prompt may hold screen content: read by the step itself, or derived
+ * from it through this macro's variables, files or the clipboard. Step order is ignored, because
+ * loops and global variables carry values backwards.
+ */
+export function listScreenSendingSteps(registry: ActionRegistry, steps: Step[]): Step[] {
+  if (!steps.some(({ actionType }) => registry.get(actionType)?.category === 'ai')) {
+    return [];
+  }
+  const flows = steps.flatMap((step) => {
+    const action = registry.get(step.actionType);
+    return action && !step.disabled ? [describeFlow(action, step)] : [];
+  });
+  const hasScript = flows.some(({ runsCode }) => runsCode);
+  const derivedNames = new Set<string>();
+  const hasScreenData = (flow: StepFlow): boolean =>
+    flow.readsScreen ||
+    flow.inputNames.some((name) => derivedNames.has(name)) ||
+    (hasScript && derivedNames.size > 0 && flow.inputNames.length > 0);
+
+  for (let previousSize = -1; previousSize < derivedNames.size; ) {
+    previousSize = derivedNames.size;
+    for (const flow of flows) {
+      if (hasScreenData(flow)) {
+        flow.outputNames.forEach((name) => derivedNames.add(name));
+      }
+    }
+  }
+  return flows.filter((flow) => flow.isAiStep && hasScreenData(flow)).map(({ step }) => step);
+}
