@@ -33,10 +33,9 @@ function describeFlow(action: ActionDefinition, step: Step): StepFlow {
   const updatedNames = Object.entries(action.params)
     .filter(([, { kind }]) => kind === 'variableName')
     .map(([name]) => String(step.params[name]));
-  const isAiStep = action.category === 'ai';
   return {
     step,
-    isAiStep,
+    isAiStep: action.category === 'ai',
     readsScreen: readsScreen(action, step.params),
     runsCode: action.risks?.includes('runsCode') ?? false,
     inputNames: [...required, ...optional, ...storageNames],
@@ -44,7 +43,7 @@ function describeFlow(action: ActionDefinition, step: Step): StepFlow {
       ...assigned,
       ...updatedNames,
       ...storageNames,
-      ...(isAiStep && action.group === 'agents' ? ['ai'] : []),
+      ...Object.keys(action.getMockVariables?.(step.params) ?? {}),
       ...(action.outlets?.includes('loop') && assigned.length > 0 ? ['loop'] : []),
     ],
   };

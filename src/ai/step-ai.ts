@@ -1,9 +1,10 @@
 import { base64 } from '@scure/base';
+import type { Screen } from '../automation/screen';
 import type { StepContext } from '../engine/step-context';
 import { translate } from '../i18n/i18n';
 import { UserError } from '../i18n/user-error';
 import type { CloudProviderId } from '../platform/ai';
-import type { Bounds, UiTree } from '../platform/automation';
+import type { Bounds } from '../platform/automation';
 import type { CoreServices } from '../runtime/core-services';
 import { drawImage, scaleSize } from '../vision/drawings';
 import type { AiClient, AiImage, CompletionOptions, JsonSchema } from './ai-client';
@@ -63,15 +64,23 @@ export class StepAi {
     };
   }
 
-  /** Downscales the image. With the tree of a screenshot, covers password fields and secrets. */
-  async encodeImage(localPath: string, tree?: UiTree): Promise<AiImage> {
+  /** Blacks out password fields and secrets, wherever they were before or after the capture. */
+  async encodeScreenshot(screen: Screen): Promise<AiImage> {
+    const redactor = await this.dependencies.providers.createRedactor(this.context.run.listSecrets());
+    const treeBefore = await screen.readTree();
+    const { path } = await screen.takeScreenshot();
+    const treeAfter = await screen.readTree();
+    const coveredAreas = [...treeBefore.nodes, ...treeAfter.nodes]
+      .filter(({ isPassword, text }) => isPassword || redactor.hasSecret(text))
+      .map(({ bounds }) => bounds);
+    return this.encodeImage(path, coveredAreas);
+  }
+
+  async encodeImage(localPath: string, coveredAreas: Bounds[] = []): Promise<AiImage> {
     const { images, fileSystem } = this.dependencies.core.platform;
     const size = await images.readInfo(localPath);
     const scale = Math.min(1, MAX_IMAGE_SIDE / Math.max(size.width, size.height));
-    const redactor = await this.dependencies.providers.createRedactor(this.context.run.listSecrets());
-    const rectangles = (tree?.nodes ?? [])
-      .filter(({ isPassword, text }) => isPassword || redactor.hasSecret(text))
-      .map(({ bounds }) => ({ bounds: scaleBounds(bounds, scale), color: '#000000' }));
+    const rectangles = coveredAreas.map((bounds) => ({ bounds: scaleBounds(bounds, scale), color: '#000000' }));
     const drawing = drawImage(
       { path: localPath, ...scaleSize(size, scale) },
       { backgroundColor: '#FFFFFF', rectangles },

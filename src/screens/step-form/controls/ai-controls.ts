@@ -1,3 +1,4 @@
+import { LabelsControl } from './LabelsControl';
 import type { ParamControls } from './param-control';
 
-export const aiControls: ParamControls = {};
+export const aiControls: ParamControls = { aiLabels: LabelsControl };
