@@ -41,7 +41,10 @@ export interface Completion {
   stopReason: 'complete' | 'truncated' | 'refused' | 'inputTooLong' | 'malformed';
 }
 
-export type GenerateText = (request: CompletionRequest, signal?: AbortSignal) => Promise<Completion>;
+export type GenerateText = (
+  request: CompletionRequest,
+  signal?: AbortSignal,
+) => Promise<Completion>;
 
 /** The model answered, but not in the requested form. */
 export class InvalidOutputError extends UserError {}

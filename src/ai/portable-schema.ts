@@ -3,7 +3,14 @@ import { getField, isValueObject, type Value, type ValueObject } from '../macro/
 
 const SCALAR_TYPES: Value[] = ['string', 'number', 'integer', 'boolean'];
 /** Each of these widens or redirects a schema, so dropping it could exclude a valid answer. */
-const UNSUPPORTED_KEYWORDS = ['$ref', 'anyOf', 'oneOf', 'allOf', 'prefixItems', 'patternProperties'];
+const UNSUPPORTED_KEYWORDS = [
+  '$ref',
+  'anyOf',
+  'oneOf',
+  'allOf',
+  'prefixItems',
+  'patternProperties',
+];
 
 export function defineObjectSchema(
   properties: Record<string, ValueObject>,

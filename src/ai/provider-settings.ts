@@ -1,3 +1,4 @@
+import type { StepParams } from '../macro/macro';
 import { CLOUD_PROVIDER_IDS } from '../platform/ai';
 import type { ModelFile } from './local/model-import';
 
@@ -19,6 +20,11 @@ export interface AiSettings {
   /** The first provider that was set up, until the user chooses another. */
   defaultProviderId: ProviderId | null;
   modelFile: ModelFile | null;
+}
+
+/** Returns undefined when a variable selects the provider of the step. */
+export function parseProviderChoice({ provider }: StepParams): ProviderChoice | undefined {
+  return provider ? (['default', ...PROVIDER_IDS] as const).find((id) => id === provider) : 'default';
 }
 
 export function listUsableProviderIds({ providers }: AiSettings): ProviderId[] {

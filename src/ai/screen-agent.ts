@@ -111,7 +111,11 @@ export class ScreenAgent {
       `Stay within these apps: ${allowedApps.map(({ label }) => label).join(', ')}.`,
       `Goal: ${goal}`,
     );
-    const data = { app: tree.packageName, history: this.history, elements: describeElements(nodes) };
+    const data = {
+      app: tree.packageName,
+      history: this.history,
+      elements: describeElements(nodes),
+    };
     return this.client.complete<Decision>(formatData(data), DECISION_SCHEMA, { instructions });
   }
 

@@ -5,17 +5,17 @@ import type { Step } from '../macro/macro';
 import { CLOUD_PROVIDER_IDS, type CloudProviderId } from '../platform/ai';
 import type { CoreServices } from '../runtime/core-services';
 import { DocumentCollection } from '../storage/document-collection';
-import { findProvider, PROVIDER_IDS, type AiSettings } from './provider-settings';
+import { findProvider, parseProviderChoice, type AiSettings } from './provider-settings';
 import { listScreenSendingSteps } from './screen-data-flow';
 
 export type ConsentsByMacroId = Record<string, CloudProviderId[]>;
 
 /** The cloud providers that an AI step may call. With a variable as its provider, that is any. */
-export function listCloudProviderIds(
+function listCloudProviderIds(
   settings: AiSettings,
-  { provider = 'default' }: Step['params'],
+  params: Step['params'],
 ): CloudProviderId[] {
-  const choice = (['default', ...PROVIDER_IDS] as const).find((option) => option === provider);
+  const choice = parseProviderChoice(params);
   return CLOUD_PROVIDER_IDS.filter((id) => findProvider(settings, choice ?? id)?.id === id);
 }
 

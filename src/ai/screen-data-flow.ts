@@ -69,7 +69,7 @@ export function listScreenSendingSteps(registry: ActionRegistry, steps: Step[]):
     flow.inputNames.some((name) => derivedNames.has(name)) ||
     (hasScript && derivedNames.size > 0 && flow.inputNames.length > 0);
 
-  for (let previousSize = -1; previousSize < derivedNames.size; ) {
+  for (let previousSize = -1; previousSize < derivedNames.size;) {
     previousSize = derivedNames.size;
     for (const flow of flows) {
       if (hasScreenData(flow)) {

@@ -27,9 +27,12 @@ export async function readScreenContent(screen: Screen): Promise<string> {
 /** With packageNames, only the elements in those apps' windows. */
 export function listElements(tree: UiTree, packageNames?: string[]): UiNode[] {
   return listReadableNodes(tree)
-    .filter(({ windowIndex }) => packageNames?.includes(tree.windows[windowIndex]!.packageName) ?? true)
     .filter(
-      (node) => getNodeLabel(node) !== '' || node.isClickable || node.isEditable || node.isCheckable,
+      ({ windowIndex }) => packageNames?.includes(tree.windows[windowIndex]!.packageName) ?? true,
+    )
+    .filter(
+      (node) =>
+        getNodeLabel(node) !== '' || node.isClickable || node.isEditable || node.isCheckable,
     )
     .slice(0, MAX_ELEMENT_COUNT);
 }

@@ -66,7 +66,9 @@ export class StepAi {
 
   /** Blacks out password fields and secrets, wherever they were before or after the capture. */
   async encodeScreenshot(screen: Screen): Promise<AiImage> {
-    const redactor = await this.dependencies.providers.createRedactor(this.context.run.listSecrets());
+    const redactor = await this.dependencies.providers.createRedactor(
+      this.context.run.listSecrets(),
+    );
     const treeBefore = await screen.readTree();
     const { path } = await screen.takeScreenshot();
     const treeAfter = await screen.readTree();
@@ -80,7 +82,10 @@ export class StepAi {
     const { images, fileSystem } = this.dependencies.core.platform;
     const size = await images.readInfo(localPath);
     const scale = Math.min(1, MAX_IMAGE_SIDE / Math.max(size.width, size.height));
-    const rectangles = coveredAreas.map((bounds) => ({ bounds: scaleBounds(bounds, scale), color: '#000000' }));
+    const rectangles = coveredAreas.map((bounds) => ({
+      bounds: scaleBounds(bounds, scale),
+      color: '#000000',
+    }));
     const drawing = drawImage(
       { path: localPath, ...scaleSize(size, scale) },
       { backgroundColor: '#FFFFFF', rectangles },
@@ -88,7 +93,10 @@ export class StepAi {
     const path = await fileSystem.createTemporaryPath('.jpeg');
     try {
       await images.renderDrawing(drawing, { path, format: 'jpeg', quality: 85 });
-      return { mimeType: 'image/jpeg', base64: base64.encode(await fileSystem.readLocalFile(path)) };
+      return {
+        mimeType: 'image/jpeg',
+        base64: base64.encode(await fileSystem.readLocalFile(path)),
+      };
     } finally {
       await fileSystem.deleteLocalFile(path);
     }
@@ -105,7 +113,10 @@ export class StepAi {
     const steps = macro?.graph.steps ?? [];
     // A step that was removed from a called macro during the run cannot be analysed any more.
     const isKnownStep = steps.some(({ id }) => id === stepId);
-    if (!isKnownStep || listScreenSendingSteps(core.registry, steps).some(({ id }) => id === stepId)) {
+    if (
+      !isKnownStep ||
+      listScreenSendingSteps(core.registry, steps).some(({ id }) => id === stepId)
+    ) {
       throw new UserError('ai.error.noConsent', {
         provider: translate(`ai.provider.${providerId}`),
         name: macro?.name ?? '',

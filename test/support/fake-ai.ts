@@ -24,7 +24,8 @@ export async function connectFakeAi({ runtime, environment }, providerId = 'open
     goOffline: () => environment.conditions.setState({ isOnline: false }),
     listRequests: () => aiServer.listRequests(),
     /** The bodies of all requests since the last replyWith, as one text. */
-    readSentText: async () => JSON.stringify((await aiServer.listRequests()).map(({ body }) => body)),
+    readSentText: async () =>
+      JSON.stringify((await aiServer.listRequests()).map(({ body }) => body)),
   };
 }
 

@@ -9,8 +9,8 @@ export function AiPanel({ environment: { host } }: PreviewProps): JSX.Element {
   return (
     <Panel title="AI (stand-in)">
       <p>
-        No AI model runs in the preview. All three cloud providers are a loopback stand-in with fixed
-        answers, and so is the local model. Its only key is <code>{TEST_API_KEY}</code>.
+        No AI model runs in the preview. All three cloud providers are a loopback stand-in with
+        fixed answers, and so is the local model. Its only key is <code>{TEST_API_KEY}</code>.
       </p>
       {Object.entries(PROVIDER_FAILURES).map(([name, replies]) => (
         <button

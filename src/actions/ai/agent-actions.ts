@@ -1,4 +1,9 @@
-import { assertUniqueNames, buildFieldSchemas, completeRecord, createMockRecord } from '../../ai/output-fields';
+import {
+  assertUniqueNames,
+  buildFieldSchemas,
+  completeRecord,
+  createMockRecord,
+} from '../../ai/output-fields';
 import { defineObjectSchema } from '../../ai/portable-schema';
 import { formatData, joinInstructions } from '../../ai/prompt-data';
 import { ScreenAgent } from '../../ai/screen-agent';
@@ -47,7 +52,10 @@ async function formatEvidence(
 }
 
 /** Hands result to the following steps as `ai.last`. */
-function passToChain<Result extends ValueObject>({ variables }: StepContext, result: Result): Result {
+function passToChain<Result extends ValueObject>(
+  { variables }: StepContext,
+  result: Result,
+): Result {
   variables.setValue('ai', { last: result }, 'local');
   return result;
 }

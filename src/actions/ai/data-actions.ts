@@ -96,7 +96,10 @@ async function extractData(
   }
   const recordSchema = buildRecordSchema(fields);
   if (!isList) {
-    return completeRecord(await client.complete<ValueObject>(prompt, recordSchema, options), fields);
+    return completeRecord(
+      await client.complete<ValueObject>(prompt, recordSchema, options),
+      fields,
+    );
   }
   const listSchema = defineObjectSchema({ rows: { type: 'array', items: recordSchema } });
   const { rows } = await client.complete<{ rows: ValueObject[] }>(prompt, listSchema, options);

@@ -66,7 +66,8 @@ export class CloudConnection {
 
   async getDefaultModel(): Promise<AiModel> {
     const models = await this.listModels();
-    const model = models.find(({ id }) => this.protocol.preferredModelPattern.test(id)) ?? models[0];
+    const model =
+      models.find(({ id }) => this.protocol.preferredModelPattern.test(id)) ?? models[0];
     if (!model) {
       throw new UserError('ai.error.noModels');
     }

@@ -5,4 +5,4 @@ export interface Spec extends TurboModule {
   cancelRequest(requestId: number): void;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('ModelFiles');
+export default TurboModuleRegistry.getEnforcing<Spec>('TapwrenModelFiles');

@@ -1,0 +1,52 @@
+import type { JSX, Ref } from 'react';
+import { View, type TextInput } from 'react-native';
+import { BareTextInput } from '../../components/BareTextInput';
+import { IconButton } from '../../components/IconButton';
+import { useTranslate } from '../../hooks/useTranslate';
+
+/** Leaves most of the prompt's token budget to the definitions. */
+const MAX_MESSAGE_LENGTH = 1000;
+const CHARACTERS_PER_LINE = 32;
+const MAX_LINE_COUNT = 5;
+
+export interface ComposerProps {
+  inputRef: Ref<TextInput>;
+  text: string;
+  isRefining: boolean;
+  onChangeText: (text: string) => void;
+  onSend: () => void;
+  /** Set while a request is pending. Stop then replaces Send. */
+  onStop?: () => void;
+}
+
+export function Composer({ inputRef, text, isRefining, onChangeText, onSend, onStop }: ComposerProps): JSX.Element {
+  const translate = useTranslate();
+  const label = translate(isRefining ? 'assistant.changePlaceholder' : 'assistant.placeholder');
+  const lineCount = text
+    .split('\n')
+    .reduce((count, line) => count + 1 + Math.floor(line.length / CHARACTERS_PER_LINE), 0);
+  return (
+    <View className="flex-1 flex-row items-end gap-2">
+      <View className="min-h-12 flex-1 justify-center rounded-[24px] bg-card px-4 py-3">
+        <BareTextInput
+          ref={inputRef}
+          aria-label={label}
+          placeholder={label}
+          multiline
+          numberOfLines={Math.min(lineCount, MAX_LINE_COUNT)}
+          maxLength={MAX_MESSAGE_LENGTH}
+          editable={!onStop}
+          value={text}
+          onChangeText={onChangeText}
+        />
+      </View>
+      <IconButton
+        variant="primary"
+        icon={onStop ? 'square' : 'arrow-up'}
+        label={translate(onStop ? 'common.stop' : 'assistant.send')}
+        isDisabled={!onStop && text.trim() === ''}
+        onPress={onStop ?? onSend}
+      />
+    </View>
+  );
+}
