@@ -16,7 +16,7 @@ export interface AiFeature extends Feature<AiEffects> {
 
 export function createAiFeature(
   core: CoreServices,
-  { network }: Omit<Features, 'macroControl' | 'ai' | 'integrations' | 'server'>,
+  { network }: Pick<Features, 'network'> & Partial<Features>,
 ): AiFeature {
   const providers = new AiProviders(core, network.httpClient);
   const consents = new ScreenConsents(core);

@@ -1,6 +1,6 @@
+import { getStepFacts } from '../editor/step-facts';
 import type { ActionDefinition, ActionRegistry } from '../engine/action-definition';
 import { applyDefaults } from '../engine/param-definition';
-import { listStepVariables } from '../engine/step-validation';
 import type { Step, StepParams } from '../macro/macro';
 
 const SCREEN_EFFECTS = ['screen', 'optionalScreen'];
@@ -28,7 +28,7 @@ function readsScreen(action: ActionDefinition, params: StepParams): boolean {
 }
 
 function describeFlow(action: ActionDefinition, step: Step): StepFlow {
-  const { required, optional, assigned } = listStepVariables(action, step.params);
+  const { required, optional, assigned } = getStepFacts(action, step).variables;
   const storageNames = action.effects.flatMap((effect) => STORAGE_NAMES[effect] ?? []);
   const updatedNames = Object.entries(action.params)
     .filter(([, { kind }]) => kind === 'variableName')

@@ -31,6 +31,7 @@ export async function connectFakeAi({ runtime, environment }, providerId = 'open
 
 /** Imports the stand-in's model file, makes it the default, and returns its controls. */
 export async function connectLocalModel({ runtime, platform }) {
+  platform.simulatedLocalModel.copyDurationMs = 0;
   const options = { signal: new AbortController().signal, onProgress: () => undefined };
   await runtime.ai.providers.importModelFile(await platform.modelFiles.pickFile(), options);
   await runtime.ai.providers.setDefaultProvider('local');

@@ -65,7 +65,9 @@ export function createAiStandIns(
       async copyFile(_uri, localPath, signal) {
         const { header, sizeBytes } = simulated.pickedFile!;
         for (let chunkNumber = 1; chunkNumber <= COPY_CHUNK_COUNT; chunkNumber++) {
-          await clock.sleep(simulated.copyDurationMs / COPY_CHUNK_COUNT, signal);
+          if (simulated.copyDurationMs > 0) {
+            await clock.sleep(simulated.copyDurationMs / COPY_CHUNK_COUNT, signal);
+          }
           simulated.fileSizes.set(localPath, (sizeBytes * chunkNumber) / COPY_CHUNK_COUNT);
         }
         await host.fileSystem.writeLocalFile(localPath, new TextEncoder().encode(header));

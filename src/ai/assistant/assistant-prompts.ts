@@ -1,3 +1,4 @@
+import { difference, union } from 'es-toolkit';
 import type { ActionDefinition } from '../../engine/action-definition';
 import { OUTLETS, type Branch } from '../../macro/macro';
 import { ALL_TRIGGERS } from '../../triggers/trigger-registry';
@@ -16,6 +17,15 @@ export const PROMPT_TOKEN_BUDGET = 3000;
 const TRIGGERS_PER_PHRASE = 3;
 /** Hundreds of connector operations share words with the built-in actions. */
 const CONNECTOR_WEIGHT = 0.6;
+
+/** A plan expresses control flow and arithmetic in words that no title has. */
+const IMPLIED_ACTIONS: [phrasePattern: RegExp, actionTypes: string[]][] = [
+  [/\b(if|whether|unless|otherwise|only when)\b/i, ['evaluateCondition']],
+  [/\b(repeat\w*|loop\w*|times)\b/i, ['repeatSteps', 'repeatForDuration', 'repeatWhile']],
+  [/\b(each|every)\b/i, ['repeatForEach']],
+  [/\b(multiply|divide|subtract|sum|compute|percent)\b/i, ['calculateExpression']],
+  [/\bcases?\b|\bdepending\b/i, ['switchValue', 'matchCase']],
+];
 
 const TEXT_SCHEMA = { type: 'string' };
 const TEXT_LIST_SCHEMA = { type: 'array', items: TEXT_SCHEMA };
@@ -114,7 +124,14 @@ export function createInstructionsBuilder(actions: ActionDefinition[]): BuildIns
       'Actions:',
       ...usedActions.map(formatAction),
     ];
-    for (const action of searchActions(plan).filter((item) => !usedActions.includes(item))) {
+    const impliedTypes = IMPLIED_ACTIONS.flatMap(([pattern, types]) =>
+      plan.some((phrase) => pattern.test(phrase)) ? types : [],
+    );
+    const candidates = union(
+      actions.filter(({ type }) => impliedTypes.includes(type)),
+      searchActions(plan),
+    );
+    for (const action of difference(candidates, usedActions)) {
       const line = formatAction(action);
       if (countPromptTokens([...lines, line].join('\n'), description) <= PROMPT_TOKEN_BUDGET) {
         lines.push(line);

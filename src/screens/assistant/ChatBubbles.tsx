@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useTranslate } from '../../hooks/useTranslate';
-import { usePalette } from '../../theme/ThemeProvider';
+import { useTheme } from '../../theme/ThemeProvider';
 import type { PendingTurn } from './useConversation';
 
 export const ANSWER_CLASS_NAME = 'rounded-[18px] rounded-bl-[4px] bg-card p-3.5';
@@ -41,11 +41,11 @@ export interface PendingAnswerProps {
 
 export function PendingAnswer({ pending, onRetry, onEdit }: PendingAnswerProps): JSX.Element {
   const translate = useTranslate();
-  const palette = usePalette();
+  const { colors } = useTheme();
   if ('phase' in pending) {
     return (
       <View aria-live="polite" className={`flex-row items-center gap-2.5 self-start ${ANSWER_CLASS_NAME}`}>
-        <ActivityIndicator color={palette.link} />
+        <ActivityIndicator color={colors.link} />
         <Text color="muted" className="shrink">
           {translate(`assistant.phase.${pending.phase}`)}
         </Text>

@@ -6,8 +6,7 @@ import { useTranslate } from '../../hooks/useTranslate';
 
 /** Leaves most of the prompt's token budget to the definitions. */
 const MAX_MESSAGE_LENGTH = 1000;
-const CHARACTERS_PER_LINE = 32;
-const MAX_LINE_COUNT = 5;
+const MAX_LINE_COUNT = 4;
 
 export interface ComposerProps {
   inputRef: Ref<TextInput>;
@@ -22,18 +21,15 @@ export interface ComposerProps {
 export function Composer({ inputRef, text, isRefining, onChangeText, onSend, onStop }: ComposerProps): JSX.Element {
   const translate = useTranslate();
   const label = translate(isRefining ? 'assistant.changePlaceholder' : 'assistant.placeholder');
-  const lineCount = text
-    .split('\n')
-    .reduce((count, line) => count + 1 + Math.floor(line.length / CHARACTERS_PER_LINE), 0);
   return (
     <View className="flex-1 flex-row items-end gap-2">
-      <View className="min-h-12 flex-1 justify-center rounded-[24px] bg-card px-4 py-3">
+      <View className="min-h-12 flex-1 flex-row items-center rounded-[24px] bg-card px-1">
         <BareTextInput
           ref={inputRef}
           aria-label={label}
           placeholder={label}
           multiline
-          numberOfLines={Math.min(lineCount, MAX_LINE_COUNT)}
+          numberOfLines={text === '' ? 1 : MAX_LINE_COUNT}
           maxLength={MAX_MESSAGE_LENGTH}
           editable={!onStop}
           value={text}
