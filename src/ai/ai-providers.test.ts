@@ -6,7 +6,10 @@ import { createRuntime } from '../runtime/create-runtime';
 import { defineObjectSchema } from './portable-schema';
 
 const GIGABYTE = 1024 ** 3;
-const SCHEMA = defineObjectSchema({ total: { type: 'number', minimum: 0 }, note: { type: 'string' } }, ['total']);
+const SCHEMA = defineObjectSchema(
+  { total: { type: 'number', minimum: 0 }, note: { type: 'string' } },
+  ['total'],
+);
 const SIMPLE_SCHEMA = {
   type: 'object',
   properties: { total: { type: 'number' }, note: { type: 'string' } },
@@ -22,8 +25,17 @@ const EXPECTED_REQUESTS = {
     body: {
       model: 'gpt-stand-in',
       store: false,
-      input: [{ content: [{ type: 'input_image', image_url: 'data:image/jpeg;base64,AAAA' }, { type: 'input_text', text: 'Hi' }] }],
-      text: { format: { type: 'json_schema', strict: true, schema: { required: ['total', 'note'] } } },
+      input: [
+        {
+          content: [
+            { type: 'input_image', image_url: 'data:image/jpeg;base64,AAAA' },
+            { type: 'input_text', text: 'Hi' },
+          ],
+        },
+      ],
+      text: {
+        format: { type: 'json_schema', strict: true, schema: { required: ['total', 'note'] } },
+      },
     },
   },
   anthropic: {
@@ -31,7 +43,14 @@ const EXPECTED_REQUESTS = {
     headers: { authorization: `Bearer ${TEST_API_KEY}`, 'anthropic-version': '2026-10-21' },
     body: {
       model: 'claude-stand-in',
-      messages: [{ content: [{ type: 'image', source: { data: 'AAAA' } }, { type: 'text', text: 'Hi' }] }],
+      messages: [
+        {
+          content: [
+            { type: 'image', source: { data: 'AAAA' } },
+            { type: 'text', text: 'Hi' },
+          ],
+        },
+      ],
       output_config: { format: { type: 'json_schema', schema: SIMPLE_SCHEMA } },
     },
   },
@@ -92,7 +111,9 @@ describe.each(['openai', 'anthropic', 'gemini'])('%s over HTTP', (providerId) =>
     const { sendRequest } = app.platform.http;
     const spy = jest
       .spyOn(app.platform.http, 'sendRequest')
-      .mockImplementation((request) => sendRequest({ ...request, timeoutMs: request.timeoutMs / 1000 }));
+      .mockImplementation((request) =>
+        sendRequest({ ...request, timeoutMs: request.timeoutMs / 1000 }),
+      );
     await fake.failWith('hang');
     await expect(fake.client.complete('Hi')).rejects.toThrow('did not answer within 60 s');
     expect(spy.mock.calls.map(([request]) => request.timeoutMs)).toEqual([60_000]);
@@ -109,7 +130,9 @@ describe.each(['openai', 'anthropic', 'gemini'])('%s over HTTP', (providerId) =>
   });
 
   test('a key that the provider refuses does not replace the stored one', async () => {
-    await expect(app.runtime.ai.providers.saveApiKey(providerId, 'another-key')).rejects.toThrow('did not accept the API key');
+    await expect(app.runtime.ai.providers.saveApiKey(providerId, 'another-key')).rejects.toThrow(
+      'did not accept the API key',
+    );
     expect(await app.platform.keystore.getSecret(`ai.${providerId}`)).toBe(TEST_API_KEY);
   });
 
@@ -126,7 +149,11 @@ describe('any cloud provider', () => {
   test.each([
     ['OpenAI', 429, { type: 'insufficient_quota' }],
     ['Anthropic', 402, { type: 'billing_error' }],
-    ['Gemini', 429, { code: 429, details: [{ violations: [{ quotaId: 'RequestsPerDayPerModel' }] }] }],
+    [
+      'Gemini',
+      429,
+      { code: 429, details: [{ violations: [{ quotaId: 'RequestsPerDayPerModel' }] }] },
+    ],
   ])("%s's exhausted quota is named and not retried", async (_name, status, error) => {
     await app.environment.host.aiServer.setReplies([{ response: { status, body: { error } } }]);
     await expect(fake.client.complete('Hi')).rejects.toThrow('quota or credit is used up');
@@ -163,7 +190,9 @@ describe('any cloud provider', () => {
   });
 
   test('the database holds the alias of a key and not the key', async () => {
-    const documents = JSON.stringify(await app.platform.database.queryRows('SELECT * FROM documents'));
+    const documents = JSON.stringify(
+      await app.platform.database.queryRows('SELECT * FROM documents'),
+    );
     expect(documents).toContain('ai.openai');
     expect(documents).not.toContain(TEST_API_KEY);
   });
@@ -217,7 +246,7 @@ describe('the local model', () => {
     const states = [simulated.isLoaded];
     await client.complete('Hi');
     states.push(simulated.isLoaded);
-    await clock.advance(60_000);
+    await clock.advanceTime(60_000);
     await flushPromises();
     expect([...states, simulated.isLoaded]).toEqual([false, true, false]);
   });
@@ -225,7 +254,9 @@ describe('the local model', () => {
   test('a cancelled generation lets the next request run', async () => {
     simulated.replies = [{ hangs: true }, { text: 'Second' }];
     const controller = new AbortController();
-    const first = client.complete('Hi', undefined, { signal: controller.signal }).catch(() => 'cancelled');
+    const first = client
+      .complete('Hi', undefined, { signal: controller.signal })
+      .catch(() => 'cancelled');
     const second = client.complete('Hi');
     await flushPromises();
     controller.abort();
@@ -236,7 +267,7 @@ describe('the local model', () => {
     simulated.replies = [{ hangs: true }];
     const completion = client.complete('Hi').catch((error) => error.message);
     await flushPromises();
-    await clock.advance(300_000);
+    await clock.advanceTime(300_000);
     expect(await completion).toContain('did not answer within 300 s');
   });
 

@@ -24,7 +24,9 @@ export interface AiSettings {
 
 /** Returns undefined when a variable selects the provider of the step. */
 export function parseProviderChoice({ provider }: StepParams): ProviderChoice | undefined {
-  return provider ? (['default', ...PROVIDER_IDS] as const).find((id) => id === provider) : 'default';
+  return provider
+    ? (['default', ...PROVIDER_IDS] as const).find((id) => id === provider)
+    : 'default';
 }
 
 export function listUsableProviderIds({ providers }: AiSettings): ProviderId[] {

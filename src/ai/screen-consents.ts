@@ -11,10 +11,7 @@ import { listScreenSendingSteps } from './screen-data-flow';
 export type ConsentsByMacroId = Record<string, CloudProviderId[]>;
 
 /** The cloud providers that an AI step may call. With a variable as its provider, that is any. */
-function listCloudProviderIds(
-  settings: AiSettings,
-  params: Step['params'],
-): CloudProviderId[] {
+function listCloudProviderIds(settings: AiSettings, params: Step['params']): CloudProviderId[] {
   const choice = parseProviderChoice(params);
   return CLOUD_PROVIDER_IDS.filter((id) => findProvider(settings, choice ?? id)?.id === id);
 }

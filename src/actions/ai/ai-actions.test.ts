@@ -58,40 +58,54 @@ describe('text actions', () => {
   });
 
   test('an empty text fails without a request', async () => {
-    await expect(app.runAction('summarizeText', { text: '{{text}}' }, { text: ' ' })).rejects.toThrow('no text');
+    await expect(
+      app.runAction('summarizeText', { text: '{{text}}' }, { text: ' ' }),
+    ).rejects.toThrow('no text');
     expect(await fake.listRequests()).toEqual([]);
   });
 
   test('classifyText returns a label', async () => {
     await fake.replyWith({ label: 'spam' });
-    expect(await app.runAction('classifyText', { text: 'Win!', labels: ['ok', 'spam'] })).toBe('spam');
+    expect(await app.runAction('classifyText', { text: 'Win!', labels: ['ok', 'spam'] })).toBe(
+      'spam',
+    );
   });
 
   test("classifyText fails on a label that is not the user's", async () => {
     await fake.replyWith({ label: 'other' });
-    await expect(app.runAction('classifyText', { text: 'Win!', labels: ['ok', 'spam'] })).rejects.toThrow('does not match');
+    await expect(
+      app.runAction('classifyText', { text: 'Win!', labels: ['ok', 'spam'] }),
+    ).rejects.toThrow('does not match');
   });
 
-  test.each(['{{secret.bank}}', 'correct-horse'])('the secret in the prompt %s is masked', async (prompt) => {
-    await app.runtime.secrets.setSecret('bank', 'correct-horse');
-    await app.runAction('completePrompt', { prompt: `Use ${prompt}` });
-    expect(await fake.readSentText()).toContain('Use ••••••');
-  });
+  test.each(['{{secret.bank}}', 'correct-horse'])(
+    'the secret in the prompt %s is masked',
+    async (prompt) => {
+      await app.runtime.secrets.setSecret('bank', 'correct-horse');
+      await app.runAction('completePrompt', { prompt: `Use ${prompt}` });
+      expect(await fake.readSentText()).toContain('Use ••••••');
+    },
+  );
 
   test('offline, the step fails and its else block runs', async () => {
     fake.goOffline();
     const remember = buildStep('setVariable', { variableName: 'why', value: '{{error.message}}' });
-    const { variables } = await app.runSteps([buildStep('completePrompt', { prompt: 'Hi' }, { else: [remember] })]);
+    const { variables } = await app.runSteps([
+      buildStep('completePrompt', { prompt: 'Hi' }, { else: [remember] }),
+    ]);
     expect(variables.why).toBe('AI provider unreachable');
   });
 
   test('a step that names a missing provider does not fall back to another', async () => {
-    await expect(app.runAction('completePrompt', { prompt: 'Hi', provider: 'gemini' })).rejects.toThrow('Gemini is not set up');
+    await expect(
+      app.runAction('completePrompt', { prompt: 'Hi', provider: 'gemini' }),
+    ).rejects.toThrow('Gemini is not set up');
   });
 });
 
 describe('the preprocessor', () => {
-  const extract = (params) => app.runAction('extractStructuredData', { text: 'Receipt', ...params });
+  const extract = (params) =>
+    app.runAction('extractStructuredData', { text: 'Receipt', ...params });
 
   test('it returns the declared fields, with null for a missing optional one', async () => {
     await fake.replyWith({ total: 9.5, extra: 1 });
@@ -101,7 +115,10 @@ describe('the preprocessor', () => {
 
   test('it returns every match as a table', async () => {
     await fake.replyWith({ rows: [{ total: 1 }, { total: 2 }] });
-    expect([...(await extract({ fields: [TOTAL_FIELD], isList: true }))]).toEqual([{ total: 1 }, { total: 2 }]);
+    expect([...(await extract({ fields: [TOTAL_FIELD], isList: true }))]).toEqual([
+      { total: 1 },
+      { total: 2 },
+    ]);
   });
 
   test.each([
@@ -122,16 +139,26 @@ describe('the preprocessor', () => {
 
   test('a dry run provides the declared fields to later steps', async () => {
     const { variables } = await app.runSteps(
-      [buildStep('extractStructuredData', { text: 'x', fields: [{ name: 'shop' }], outputName: 'data' })],
+      [
+        buildStep('extractStructuredData', {
+          text: 'x',
+          fields: [{ name: 'shop' }],
+          outputName: 'data',
+        }),
+      ],
       { isDry: true },
     );
     expect(variables.data).toEqual({ shop: 'Sample' });
   });
 
   test("extractWebPageData sends a page's text without its scripts", async () => {
-    const { url } = await startLoopbackServer(() => ({ body: '<p>Price 12</p><script>track()</script>' }));
+    const { url } = await startLoopbackServer(() => ({
+      body: '<p>Price 12</p><script>track()</script>',
+    }));
     await fake.replyWith({ total: 12 });
-    expect(await app.runAction('extractWebPageData', { url, fields: [TOTAL_FIELD] })).toEqual({ total: 12 });
+    expect(await app.runAction('extractWebPageData', { url, fields: [TOTAL_FIELD] })).toEqual({
+      total: 12,
+    });
     expect(await fake.readSentText()).toMatch(/^(?!.*track).*Price 12/);
   });
 
@@ -150,22 +177,32 @@ describe('describeImage', () => {
   test('it blacks out the password field of a screenshot', async () => {
     phone.launchApp('com.example.signup');
     const spy = jest.spyOn(app.platform.images, 'renderDrawing');
-    const { run } = await runWithConsent([buildStep('describeImage', { question: 'What is this?' })]);
+    const { run } = await runWithConsent([
+      buildStep('describeImage', { question: 'What is this?' }),
+    ]);
     expect(run.status).toBe('ok');
-    expect(spy.mock.calls.at(-1)[0].rectangles).toContainEqual(expect.objectContaining({ color: '#000000' }));
+    expect(spy.mock.calls.at(-1)[0].rectangles).toContainEqual(
+      expect.objectContaining({ color: '#000000' }),
+    );
     expect(await fake.readSentText()).toContain('data:image/jpeg;base64,/9j/');
   }, 20_000);
 
   test('a file that is no image fails without a request', async () => {
     writeFileSync(path.join(app.filesDirectory, 'fake.png'), 'text');
-    await expect(app.runAction('describeImage', { source: 'file', path: 'fake.png', question: 'What?' })).rejects.toThrow();
+    await expect(
+      app.runAction('describeImage', { source: 'file', path: 'fake.png', question: 'What?' }),
+    ).rejects.toThrow();
     expect(await fake.listRequests()).toEqual([]);
   });
 });
 
 describe('agent chains', () => {
   const chain = [
-    buildStep('decideNextStep', { question: 'Which app?', choices: ['Clock', 'Chat'], input: 'Wake me' }),
+    buildStep('decideNextStep', {
+      question: 'Which app?',
+      choices: ['Clock', 'Chat'],
+      input: 'Wake me',
+    }),
     buildStep('openApp', { appIdentifier: '{{ai.last.choice}}' }),
   ];
 
@@ -184,27 +221,42 @@ describe('agent chains', () => {
   test('evaluateAiCondition takes the else block on a no', async () => {
     await fake.replyWith({ reason: 'Just a greeting.', answer: false });
     const remember = buildStep('setVariable', { variableName: 'why', value: '{{ai.last.reason}}' });
-    const { variables } = await app.runSteps([buildStep('evaluateAiCondition', { question: 'Urgent?', input: 'Hi' }, { else: [remember] })]);
+    const { variables } = await app.runSteps([
+      buildStep('evaluateAiCondition', { question: 'Urgent?', input: 'Hi' }, { else: [remember] }),
+    ]);
     expect(variables.why).toBe('Just a greeting.');
   });
 
   test('findElementByDescription taps the element that the model names', async () => {
     phone.launchApp('com.example.clock');
     await fake.replyWith({ reason: '', number: await findElementNumber(app.platform, 'Start') });
-    const { variables } = await runWithConsent([buildStep('findElementByDescription', { description: 'Go', tapsElement: true })]);
+    const { variables } = await runWithConsent([
+      buildStep('findElementByDescription', { description: 'Go', tapsElement: true }),
+    ]);
     const { text, x, y } = variables.ai.last;
-    expect([text, phone.state.getState().gestures]).toMatchObject(['Start', [{ type: 'tap', x, y }]]);
+    expect([text, phone.state.getState().gestures]).toMatchObject([
+      'Start',
+      [{ type: 'tap', x, y }],
+    ]);
   });
 
   test('findElementByDescription fails when the model finds none', async () => {
     await fake.replyWith({ reason: '', number: 0 });
-    const { run } = await runWithConsent([buildStep('findElementByDescription', { description: 'Go' })]);
+    const { run } = await runWithConsent([
+      buildStep('findElementByDescription', { description: 'Go' }),
+    ]);
     expect(run.message).toContain('found nothing like “Go”');
   });
 });
 
 describe('runScreenAgent', () => {
-  const decide = (action, fields = {}) => ({ reason: 'Why not', action, element: 0, text: '', ...fields });
+  const decide = (action, fields = {}) => ({
+    reason: 'Why not',
+    action,
+    element: 0,
+    text: '',
+    ...fields,
+  });
   let adbApp;
   let adbPhone;
 
@@ -260,10 +312,35 @@ describe('consent to send the screen', () => {
   const screenSteps = [readScreen, summarize('{{seen}}')];
 
   test.each([
-    ['a step that reads the screen', [buildStep('extractScreenData', { fields: [TOTAL_FIELD] })], 1],
-    ['a decision that includes the screen', [buildStep('evaluateAiCondition', { question: 'Ok?', includesScreen: true })], 1],
-    ['a derived variable', [readScreen, buildStep('setVariable', { variableName: 'copy', value: 'x {{seen}}' }), summarize('{{copy}}')], 1],
-    ['a file', [readScreen, buildStep('writeTextFile', { path: 'a.txt', text: '{{seen}}' }), buildStep('readTextFile', { path: 'a.txt', outputName: 'read' }), summarize('{{read}}')], 1],
+    [
+      'a step that reads the screen',
+      [buildStep('extractScreenData', { fields: [TOTAL_FIELD] })],
+      1,
+    ],
+    [
+      'a decision that includes the screen',
+      [buildStep('evaluateAiCondition', { question: 'Ok?', includesScreen: true })],
+      1,
+    ],
+    [
+      'a derived variable',
+      [
+        readScreen,
+        buildStep('setVariable', { variableName: 'copy', value: 'x {{seen}}' }),
+        summarize('{{copy}}'),
+      ],
+      1,
+    ],
+    [
+      'a file',
+      [
+        readScreen,
+        buildStep('writeTextFile', { path: 'a.txt', text: '{{seen}}' }),
+        buildStep('readTextFile', { path: 'a.txt', outputName: 'read' }),
+        summarize('{{read}}'),
+      ],
+      1,
+    ],
     ['a decision without the screen', [buildStep('evaluateAiCondition', { question: 'Ok?' })], 0],
     ['unrelated text', [readScreen, summarize('{{trigger.text}}')], 0],
   ])('the analysis of %s', async (_name, outlines, stepCount) => {
@@ -272,20 +349,24 @@ describe('consent to send the screen', () => {
   });
 
   test('without it the step fails and sends nothing', async () => {
-    expect((await app.runSteps(screenSteps)).run.message).toContain('is not allowed to send screen content to OpenAI');
+    expect((await app.runSteps(screenSteps)).run.message).toContain(
+      'is not allowed to send screen content to OpenAI',
+    );
     expect(await fake.listRequests()).toEqual([]);
   });
 
   test('it does not cover another provider', async () => {
     await connectFakeAi(app, 'anthropic');
-    expect((await runWithConsent(screenSteps)).run.message).toContain('send screen content to Anthropic');
+    expect((await runWithConsent(screenSteps)).run.message).toContain(
+      'send screen content to Anthropic',
+    );
   });
 
   test('it does not travel through an export and an import', async () => {
     const { library, ai, runs } = app.runtime;
     const macro = await app.saveMacro(screenSteps);
     await ai.consents.grantConsent(macro.id, ['openai']);
-    const plan = await library.planImport((await library.exportMacros([macro.id])).text);
+    const plan = await library.planImport((await library.exportMacro(macro.id)).text);
     await library.applyImport(plan);
     const { run } = await runs.startRun({ macro: plan.macros[0].macro }).result;
     expect(run.message).toContain('is not allowed to send screen content');

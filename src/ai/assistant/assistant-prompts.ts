@@ -55,7 +55,10 @@ export type DraftOutput = {
 
 export const DRAFT_SCHEMA = defineObjectSchema({
   name: TEXT_SCHEMA,
-  triggers: { type: 'array', items: defineObjectSchema({ type: TEXT_SCHEMA, params: TEXT_SCHEMA }) },
+  triggers: {
+    type: 'array',
+    items: defineObjectSchema({ type: TEXT_SCHEMA, params: TEXT_SCHEMA }),
+  },
   steps: {
     type: 'array',
     items: defineObjectSchema({

@@ -5,7 +5,9 @@ import type { ActionTexts } from '../../i18n/action-texts';
 const FIELD_BOOSTS = { title: 3, type: 2, keywords: 2, description: 1 };
 const MAX_RESULT_COUNT = 15;
 const STOP_WORDS = new Set(
-  'a an and are as at be by for from i in into is it its me my of on or that the then to with'.split(' '),
+  'a an and are as at be by for from i in into is it its me my of on or that the then to with'.split(
+    ' ',
+  ),
 );
 
 export interface SearchDocument<Definition> {
@@ -37,10 +39,14 @@ export function createDefinitionSearch<Definition>(
       boostDocument: (id: number) => documents[id]!.weight,
     },
   });
-  index.addAll(documents.map(({ type, texts }, id) => ({ ...texts, id, type: words(type).join(' ') })));
+  index.addAll(
+    documents.map(({ type, texts }, id) => ({ ...texts, id, type: words(type).join(' ') })),
+  );
   return (phrases) => {
     const rankings = phrases.map((phrase) => index.search(phrase).slice(0, MAX_RESULT_COUNT));
-    const ids = (rankings.length > 0 ? zip(...rankings) : []).flat().flatMap((result) => (result ? [result.id as number] : []));
+    const ids = (rankings.length > 0 ? zip(...rankings) : [])
+      .flat()
+      .flatMap((result) => (result ? [result.id as number] : []));
     return [...new Set(ids)].map((id) => documents[id]!.definition);
   };
 }

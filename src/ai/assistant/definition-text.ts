@@ -14,7 +14,10 @@ const PLAIN_KINDS = ['text', 'number', 'boolean', 'choice', 'duration', 'app', '
 const KIND_NAMES: Record<string, string> = { duration: 'number', boolean: 'bool', app: 'app name' };
 
 /** Prompts and the selection are in English, whatever the app's language. */
-export function getEnglishTexts(textKey: string, fallback: { getTexts(): ActionTexts }): ActionTexts {
+export function getEnglishTexts(
+  textKey: string,
+  fallback: { getTexts(): ActionTexts },
+): ActionTexts {
   return i18n.getResource('en', 'actions', textKey) ?? fallback.getTexts();
 }
 
@@ -51,7 +54,9 @@ function formatParams(params: ParamDefinitions): string {
 
 function formatExample({ params, example }: ActionDefinition | TriggerDefinition): string {
   const exampleText = JSON.stringify(example);
-  const isNeeded = Object.keys(example).some((name) => !PLAIN_KINDS.includes(params[name]?.kind ?? 'text'));
+  const isNeeded = Object.keys(example).some(
+    (name) => !PLAIN_KINDS.includes(params[name]?.kind ?? 'text'),
+  );
   return isNeeded && exampleText.length <= MAX_EXAMPLE_LENGTH ? ` e.g. ${exampleText}` : '';
 }
 

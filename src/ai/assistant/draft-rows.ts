@@ -53,7 +53,9 @@ function listRows(draft: MacroDraft, registry: ActionRegistry): DraftRow[] {
       params: step.params,
       sentence: describeStep(action, step),
       depth,
-      blockLabel: startsBlock ? getOutletLabel(parent.entry.step, parent.outlet, registry) : undefined,
+      blockLabel: startsBlock
+        ? getOutletLabel(parent.entry.step, parent.outlet, registry)
+        : undefined,
       missingLabels: draft.missingNames[step.id]!.map((name) => getParamLabel(action, name)),
       warnings: draft.warnings[step.id]!,
     };
@@ -75,7 +77,11 @@ export function listDraftRows(
   const parts = diffArrays(previousRows, rows, {
     comparator: (first, second) => first.type === second.type,
   });
-  const getContent = ({ params, depth, blockLabel }: DraftRow): unknown => [params, depth, blockLabel];
+  const getContent = ({ params, depth, blockLabel }: DraftRow): unknown => [
+    params,
+    depth,
+    blockLabel,
+  ];
   let previousIndex = 0;
   return parts.flatMap(({ value, added, removed }) =>
     value.map((row): DraftRow => {
@@ -86,7 +92,9 @@ export function listDraftRows(
       if (removed) {
         return { ...row, change: 'removed', missingLabels: [], warnings: [] };
       }
-      return isEqual(getContent(row), getContent(previousRow)) ? row : { ...row, change: 'changed' };
+      return isEqual(getContent(row), getContent(previousRow))
+        ? row
+        : { ...row, change: 'changed' };
     }),
   );
 }

@@ -1,4 +1,4 @@
-import { attempt, omit, union } from 'es-toolkit';
+import { attempt, union } from 'es-toolkit';
 import { getStepEntries } from '../../editor/step-entries';
 import { getStepFacts } from '../../editor/step-facts';
 import { findProblems, type CheckEnvironment } from '../../editor/step-problems';
@@ -66,7 +66,7 @@ function readParams(
   const unknownNames = entries
     .filter(([name, value]) => isUnknownValue(definitions[name]?.kind ?? '', value, description))
     .map(([name]) => name);
-  const params = omit(parsed, unknownNames);
+  const params = Object.fromEntries(entries.filter(([name]) => !unknownNames.includes(name)));
   const completeParams = applyDefaults(definitions, params);
   const messages = Object.entries(validateParams(definitions, params));
   const absentNames = messages.map(([name]) => name).filter((name) => (params[name] ?? '') === '');
@@ -112,7 +112,8 @@ function readSteps(
     } else if (
       ownerAction &&
       block !== 'none' &&
-      (getOwnOutlets(ownerAction).includes(block) || (block === 'else' && hasErrorOutlet(ownerAction)))
+      (getOwnOutlets(ownerAction).includes(block) ||
+        (block === 'else' && hasErrorOutlet(ownerAction)))
     ) {
       (owner.blocks[block] ??= []).push(outline);
     } else {
@@ -127,13 +128,22 @@ function addTriggers({ draft, errors }: DraftReading, { core, description }: Dra
     const definition = TRIGGER_REGISTRY.get(type);
     const reading = definition && readParams(definition.configParams, paramsText, description);
     errors.push(
-      ...(reading?.errors ?? ['There is no such trigger.']).map((error) => `Trigger ${type}: ${error}`),
+      ...(reading?.errors ?? ['There is no such trigger.']).map(
+        (error) => `Trigger ${type}: ${error}`,
+      ),
     );
     if (reading) {
       const id = core.createId();
       const enabled = reading.missingNames.length === 0;
       const macroId = draft.macro.id;
-      draft.triggers.push({ id, macroId, type, config: reading.params, enabled, lastFiredAt: null });
+      draft.triggers.push({
+        id,
+        macroId,
+        type,
+        config: reading.params,
+        enabled,
+        lastFiredAt: null,
+      });
       draft.missingNames[id] = reading.missingNames;
     }
   }

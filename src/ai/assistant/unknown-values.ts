@@ -27,7 +27,9 @@ function isHostMentioned(host: string, description: string): boolean {
 function hasInventedAddress(text: string, description: string): boolean {
   const removeNonDigits = (source: string): string => source.replace(/\D/g, '');
   if (PHONE_NUMBER_PATTERN.test(text) && !DATE_PATTERN.test(text)) {
-    return !removeNonDigits(description).includes(removeNonDigits(text).slice(-SUBSCRIBER_DIGIT_COUNT));
+    return !removeNonDigits(description).includes(
+      removeNonDigits(text).slice(-SUBSCRIBER_DIGIT_COUNT),
+    );
   }
   return (
     [...text.matchAll(HOST_PATTERN)].some(([, host]) => !isHostMentioned(host!, description)) ||

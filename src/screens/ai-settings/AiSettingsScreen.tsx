@@ -37,7 +37,11 @@ function ProviderRow({ providerId }: { providerId: ProviderId }): JSX.Element {
         )
       }
       hasChevron
-      onPress={() => (isLocal ? navigation.navigate('LocalModel') : navigation.navigate('CloudProvider', { providerId }))}
+      onPress={() =>
+        isLocal
+          ? navigation.navigate('LocalModel')
+          : navigation.navigate('CloudProvider', { providerId })
+      }
     />
   );
 }
@@ -55,7 +59,11 @@ export function AiSettingsScreen(): JSX.Element {
           <SelectRow
             title={translate('ai.provider.default')}
             subtitle={translate('aiSettings.defaultHint')}
-            options={usableIds.map((id) => ({ ...PROVIDER_TILES[id], value: id, label: translate(`ai.provider.${id}`) }))}
+            options={usableIds.map((id) => ({
+              ...PROVIDER_TILES[id],
+              value: id,
+              label: translate(`ai.provider.${id}`),
+            }))}
             value={findProvider(settings, 'default')?.id}
             placeholder={translate('common.notSet')}
             onChange={(id) => runCommand(() => providers.setDefaultProvider(id))}

@@ -19,7 +19,10 @@ export function AiStepNotices(step: Pick<Step, 'macroId' | 'actionType' | 'param
         tone="warning"
         icon="sparkles"
         message={translate('aiSettings.stepNeedsProvider')}
-        action={{ label: translate('form.setUp'), onPress: () => navigation.navigate('AiSettings') }}
+        action={{
+          label: translate('form.setUp'),
+          onPress: () => navigation.navigate('AiSettings'),
+        }}
       />
     );
   }

@@ -60,7 +60,14 @@ function KeyForm({ providerId, onClose }: KeyFormProps): JSX.Element {
       header={<Header title={provider} />}
       footer={
         <>
-          {onClose && <Button variant="neutral" label={translate('common.cancel')} onPress={onClose} className="flex-1" />}
+          {onClose && (
+            <Button
+              variant="neutral"
+              label={translate('common.cancel')}
+              onPress={onClose}
+              className="flex-1"
+            />
+          )}
           <Button
             label={translate('aiSettings.saveKey')}
             isDisabled={apiKey.trim() === ''}
@@ -96,7 +103,11 @@ function KeyForm({ providerId, onClose }: KeyFormProps): JSX.Element {
           />
         </RowContent>
       </RowGroup>
-      <Notice tone="neutral" icon="shield-check" message={translate('aiSettings.keyPrivacy', { provider })} />
+      <Notice
+        tone="neutral"
+        icon="shield-check"
+        message={translate('aiSettings.keyPrivacy', { provider })}
+      />
     </Screen>
   );
 }
@@ -107,12 +118,18 @@ interface ConnectedProviderProps {
   onReplaceKey: () => void;
 }
 
-function ConnectedProvider({ providerId, provider, onReplaceKey }: ConnectedProviderProps): JSX.Element {
+function ConnectedProvider({
+  providerId,
+  provider,
+  onReplaceKey,
+}: ConnectedProviderProps): JSX.Element {
   const translate = useTranslate();
   const runCommand = useCommandRunner();
   const removeProvider = useProviderRemoval();
   const { providers } = useRuntime().ai;
-  const models = useAsyncData(useCallback(() => providers.listModels(providerId), [providers, providerId]));
+  const models = useAsyncData(
+    useCallback(() => providers.listModels(providerId), [providers, providerId]),
+  );
   return (
     <Screen header={<Header title={translate(`ai.provider.${providerId}`)} />}>
       <RowGroup>
@@ -138,9 +155,22 @@ function ConnectedProvider({ providerId, provider, onReplaceKey }: ConnectedProv
       <ConnectionTest key={provider.model} provider={provider} />
       <SectionHeading title={translate('aiSettings.key')} />
       <RowGroup>
-        <ListRow icon="key-round" title="•••• •••• ••••" accessibilityLabel={translate('aiSettings.keyStored')} subtitle={translate('aiSettings.keyStored')} />
-        <ListRow title={translate('aiSettings.replaceKey')} titleColor="link" onPress={onReplaceKey} />
-        <ListRow title={translate('aiSettings.removeKey')} titleColor="danger" onPress={() => removeProvider(provider)} />
+        <ListRow
+          icon="key-round"
+          title="•••• •••• ••••"
+          accessibilityLabel={translate('aiSettings.keyStored')}
+          subtitle={translate('aiSettings.keyStored')}
+        />
+        <ListRow
+          title={translate('aiSettings.replaceKey')}
+          titleColor="link"
+          onPress={onReplaceKey}
+        />
+        <ListRow
+          title={translate('aiSettings.removeKey')}
+          titleColor="danger"
+          onPress={() => removeProvider(provider)}
+        />
       </RowGroup>
     </Screen>
   );
@@ -151,7 +181,15 @@ export function CloudProviderScreen({ route }: RouteProps<'CloudProvider'>): JSX
   const provider = useAiSettings().providers[providerId];
   const [isReplacingKey, setIsReplacingKey] = useState(false);
   if (!provider || isReplacingKey) {
-    return <KeyForm providerId={providerId} onClose={provider && (() => setIsReplacingKey(false))} />;
+    return (
+      <KeyForm providerId={providerId} onClose={provider && (() => setIsReplacingKey(false))} />
+    );
   }
-  return <ConnectedProvider providerId={providerId} provider={provider} onReplaceKey={() => setIsReplacingKey(true)} />;
+  return (
+    <ConnectedProvider
+      providerId={providerId}
+      provider={provider}
+      onReplaceKey={() => setIsReplacingKey(true)}
+    />
+  );
 }

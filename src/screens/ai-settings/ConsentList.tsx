@@ -33,7 +33,9 @@ export function ConsentList(): JSX.Element | null {
             icon={icon}
             tileColor={color}
             title={name}
-            subtitle={consents[id]!.map((providerId) => translate(`ai.provider.${providerId}`)).join(', ')}
+            subtitle={consents[id]!.map((providerId) =>
+              translate(`ai.provider.${providerId}`),
+            ).join(', ')}
             action={
               <Button
                 variant="danger"

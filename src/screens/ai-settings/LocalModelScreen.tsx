@@ -24,7 +24,9 @@ const VERDICT_TONES = { fits: 'neutral', tight: 'warning', tooLarge: 'danger' } 
 function MemoryNotice({ sizeBytes }: Pick<ModelFile, 'sizeBytes'>): JSX.Element | undefined {
   const translate = useTranslate();
   const { platform } = useRuntime();
-  const { data } = useAsyncData(useCallback(() => checkMemory(platform, sizeBytes), [platform, sizeBytes]));
+  const { data } = useAsyncData(
+    useCallback(() => checkMemory(platform, sizeBytes), [platform, sizeBytes]),
+  );
   return (
     data && (
       <Notice
@@ -39,7 +41,11 @@ function MemoryNotice({ sizeBytes }: Pick<ModelFile, 'sizeBytes'>): JSX.Element 
   );
 }
 
-function CopyProgress({ name, sizeBytes, copiedBytes }: NonNullable<ModelImport['copy']>): JSX.Element {
+function CopyProgress({
+  name,
+  sizeBytes,
+  copiedBytes,
+}: NonNullable<ModelImport['copy']>): JSX.Element {
   const translate = useTranslate();
   const label = translate(sizeBytes ? 'aiSettings.copyingOf' : 'aiSettings.copying', {
     copied: formatByteSize(copiedBytes),
@@ -74,7 +80,14 @@ export function LocalModelScreen(): JSX.Element {
     return (
       <Screen
         header={header}
-        footer={<Button variant="neutral" label={translate('common.cancel')} onPress={cancelCopy} className="flex-1" />}
+        footer={
+          <Button
+            variant="neutral"
+            label={translate('common.cancel')}
+            onPress={cancelCopy}
+            className="flex-1"
+          />
+        }
       >
         <CopyProgress {...copy} />
       </Screen>
@@ -86,14 +99,26 @@ export function LocalModelScreen(): JSX.Element {
       {provider && modelFile ? (
         <>
           <RowGroup>
-            <ListRow {...PROVIDER_TILES.local} title={modelFile.name} subtitle={formatByteSize(modelFile.sizeBytes)} />
+            <ListRow
+              {...PROVIDER_TILES.local}
+              title={modelFile.name}
+              subtitle={formatByteSize(modelFile.sizeBytes)}
+            />
             <ProviderSwitch provider={provider} />
           </RowGroup>
           <MemoryNotice sizeBytes={modelFile.sizeBytes} />
           <ConnectionTest provider={provider} />
           <RowGroup>
-            <ListRow title={translate('aiSettings.replaceFile')} titleColor="link" onPress={() => void pickAndImport()} />
-            <ListRow title={translate('aiSettings.removeFile')} titleColor="danger" onPress={() => removeProvider(provider)} />
+            <ListRow
+              title={translate('aiSettings.replaceFile')}
+              titleColor="link"
+              onPress={() => void pickAndImport()}
+            />
+            <ListRow
+              title={translate('aiSettings.removeFile')}
+              titleColor="danger"
+              onPress={() => removeProvider(provider)}
+            />
           </RowGroup>
         </>
       ) : (
@@ -101,7 +126,11 @@ export function LocalModelScreen(): JSX.Element {
           icon="cpu"
           title={translate('aiSettings.localTitle')}
           message={translate('aiSettings.localMessage')}
-          action={{ label: translate('aiSettings.chooseFile'), icon: 'folder-open', onPress: () => void pickAndImport() }}
+          action={{
+            label: translate('aiSettings.chooseFile'),
+            icon: 'folder-open',
+            onPress: () => void pickAndImport(),
+          }}
         />
       )}
     </Screen>

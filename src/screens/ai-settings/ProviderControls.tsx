@@ -39,7 +39,9 @@ export function ConnectionTest({ provider }: ProviderProps): JSX.Element {
     requestRef.current = new AbortController();
     setResult('pending');
     try {
-      const duration = formatDuration(await providers.testConnection(provider, requestRef.current.signal));
+      const duration = formatDuration(
+        await providers.testConnection(provider, requestRef.current.signal),
+      );
       setResult({ tone: 'success', message: translate('aiSettings.testPassed', { duration }) });
     } catch (error) {
       setResult({ tone: 'danger', message: getErrorMessage(error) });
@@ -51,7 +53,9 @@ export function ConnectionTest({ provider }: ProviderProps): JSX.Element {
       <Button
         variant="soft"
         icon="plug-zap"
-        label={translate(provider.id === 'local' ? 'aiSettings.testModel' : 'aiSettings.testConnection')}
+        label={translate(
+          provider.id === 'local' ? 'aiSettings.testModel' : 'aiSettings.testConnection',
+        )}
         isBusy={result === 'pending'}
         onPress={() => void testConnection()}
       />
@@ -67,9 +71,13 @@ export function useProviderRemoval(): (provider: AiProvider) => void {
   const { providers } = useRuntime().ai;
   return (provider) =>
     runCommand(async () => {
-      const label = translate(provider.id === 'local' ? 'aiSettings.removeFile' : 'aiSettings.removeKey');
+      const label = translate(
+        provider.id === 'local' ? 'aiSettings.removeFile' : 'aiSettings.removeKey',
+      );
       const isConfirmed = await confirm({
-        title: translate('aiSettings.removeTitle', { provider: translate(`ai.provider.${provider.id}`) }),
+        title: translate('aiSettings.removeTitle', {
+          provider: translate(`ai.provider.${provider.id}`),
+        }),
         message: translate('aiSettings.removeMessage'),
         confirmLabel: label,
         isDestructive: true,

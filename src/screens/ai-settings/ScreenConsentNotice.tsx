@@ -15,14 +15,20 @@ export interface ScreenConsentNoticeProps {
 }
 
 /** Asks for consent while steps would send screen content to a cloud provider without it. */
-export function ScreenConsentNotice({ macroId, steps }: ScreenConsentNoticeProps): JSX.Element | null {
+export function ScreenConsentNotice({
+  macroId,
+  steps,
+}: ScreenConsentNoticeProps): JSX.Element | null {
   const translate = useTranslate();
   const confirm = useConfirm();
   const runCommand = useCommandRunner();
   const { registry, ai } = useRuntime();
   const settings = useAiSettings();
   const allowedIds = useStore(ai.consents.state, (consents) => consents[macroId]);
-  const recipientIds = useMemo(() => listScreenRecipients(registry, settings, steps), [registry, settings, steps]);
+  const recipientIds = useMemo(
+    () => listScreenRecipients(registry, settings, steps),
+    [registry, settings, steps],
+  );
   const missingIds = recipientIds.filter((id) => !allowedIds?.includes(id));
   if (missingIds.length === 0) {
     return null;

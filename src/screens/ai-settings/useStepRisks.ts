@@ -4,7 +4,10 @@ import type { StepParams } from '../../macro/macro';
 import { useAiSettings } from './useAiSettings';
 
 /** The action's risks, without `sendsData` for an AI step that runs wholly on the phone. */
-export function useStepRisks(action: ActionDefinition | undefined, params: StepParams): ActionRisk[] {
+export function useStepRisks(
+  action: ActionDefinition | undefined,
+  params: StepParams,
+): ActionRisk[] {
   const settings = useAiSettings();
   const choice = parseProviderChoice(params);
   const isOnDevice =

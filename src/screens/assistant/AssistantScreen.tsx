@@ -86,7 +86,9 @@ export function AssistantScreen(): JSX.Element {
             void sendMessage(text.trim(), providerId);
             setText('');
           }}
-          onStop={pending && 'phase' in pending ? () => editPendingMessage(pending.message) : undefined}
+          onStop={
+            pending && 'phase' in pending ? () => editPendingMessage(pending.message) : undefined
+          }
         />
       }
     >

@@ -44,7 +44,10 @@ export function PendingAnswer({ pending, onRetry, onEdit }: PendingAnswerProps):
   const { colors } = useTheme();
   if ('phase' in pending) {
     return (
-      <View aria-live="polite" className={`flex-row items-center gap-2.5 self-start ${ANSWER_CLASS_NAME}`}>
+      <View
+        aria-live="polite"
+        className={`flex-row items-center gap-2.5 self-start ${ANSWER_CLASS_NAME}`}
+      >
         <ActivityIndicator color={colors.link} />
         <Text color="muted" className="shrink">
           {translate(`assistant.phase.${pending.phase}`)}
@@ -59,8 +62,18 @@ export function PendingAnswer({ pending, onRetry, onEdit }: PendingAnswerProps):
         <Text className="flex-1">{pending.error}</Text>
       </View>
       <View className="flex-row gap-2">
-        <Button variant="neutral" label={translate('common.edit')} onPress={onEdit} className="flex-1" />
-        <Button variant="soft" label={translate('common.retry')} onPress={onRetry} className="flex-1" />
+        <Button
+          variant="neutral"
+          label={translate('common.edit')}
+          onPress={onEdit}
+          className="flex-1"
+        />
+        <Button
+          variant="soft"
+          label={translate('common.retry')}
+          onPress={onRetry}
+          className="flex-1"
+        />
       </View>
     </View>
   );

@@ -18,7 +18,14 @@ export interface ComposerProps {
   onStop?: () => void;
 }
 
-export function Composer({ inputRef, text, isRefining, onChangeText, onSend, onStop }: ComposerProps): JSX.Element {
+export function Composer({
+  inputRef,
+  text,
+  isRefining,
+  onChangeText,
+  onSend,
+  onStop,
+}: ComposerProps): JSX.Element {
   const translate = useTranslate();
   const label = translate(isRefining ? 'assistant.changePlaceholder' : 'assistant.placeholder');
   return (

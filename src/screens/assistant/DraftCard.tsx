@@ -26,14 +26,22 @@ function Capabilities({ draft }: { draft: MacroDraft }): JSX.Element {
     .map((name) => translate(`permission.${name}`));
   const lines = capabilities.map(({ type, details }) => ({
     ...CAPABILITY_STYLES[type],
-    text: translate(`capability.${type}`) + (DETAILED_TYPES.includes(type) ? `: ${details.join(', ')}` : ''),
+    text:
+      translate(`capability.${type}`) +
+      (DETAILED_TYPES.includes(type) ? `: ${details.join(', ')}` : ''),
   }));
   if (triggerPermissions.length > 0) {
-    const text = translate('assistant.triggerPermissions', { permissions: triggerPermissions.join(', ') });
+    const text = translate('assistant.triggerPermissions', {
+      permissions: triggerPermissions.join(', '),
+    });
     lines.push({ ...CAPABILITY_STYLES.permissions, text });
   }
   if (lines.length === 0) {
-    lines.push({ icon: 'shield-check', color: 'success', text: translate('import.noCapabilities') });
+    lines.push({
+      icon: 'shield-check',
+      color: 'success',
+      text: translate('import.noCapabilities'),
+    });
   }
   return (
     <View className="gap-1.5">
@@ -65,7 +73,15 @@ export interface DraftCardProps {
   onDiscard: () => void;
 }
 
-export function DraftCard({ draft, previous, hasButtons, isAccepting, onAccept, onRefine, onDiscard }: DraftCardProps): JSX.Element {
+export function DraftCard({
+  draft,
+  previous,
+  hasButtons,
+  isAccepting,
+  onAccept,
+  onRefine,
+  onDiscard,
+}: DraftCardProps): JSX.Element {
   const translate = useTranslate();
   const { registry } = useRuntime();
   const rows = useMemo(() => listDraftRows(draft, previous, registry), [draft, previous, registry]);
@@ -74,7 +90,8 @@ export function DraftCard({ draft, previous, hasButtons, isAccepting, onAccept, 
   const summary = [
     triggers.length > 0 && translate('macros.triggerCount', { count: triggers.length }),
     translate('macros.stepCount', { count: macro.graph.steps.length }),
-    previous && translate('assistant.changeCount', { count: rows.filter(({ change }) => change).length }),
+    previous &&
+      translate('assistant.changeCount', { count: rows.filter(({ change }) => change).length }),
   ];
   return (
     <View className={`gap-3 ${ANSWER_CLASS_NAME}`}>
@@ -91,15 +108,34 @@ export function DraftCard({ draft, previous, hasButtons, isAccepting, onAccept, 
         <DraftRowView key={row.id} row={row} />
       ))}
       {missingCount > 0 && (
-        <Notice tone="warning" message={translate('assistant.missingCount', { count: missingCount })} />
+        <Notice
+          tone="warning"
+          message={translate('assistant.missingCount', { count: missingCount })}
+        />
       )}
       <Divider />
       <Capabilities draft={draft} />
       {hasButtons && (
         <View className="flex-row flex-wrap gap-2">
-          <Button variant="neutral" label={translate('common.discard')} onPress={onDiscard} className="grow" />
-          <Button variant="neutral" label={translate('assistant.refine')} onPress={onRefine} className="grow" />
-          <Button icon="check" label={translate('assistant.accept')} isBusy={isAccepting} onPress={onAccept} className="grow" />
+          <Button
+            variant="neutral"
+            label={translate('common.discard')}
+            onPress={onDiscard}
+            className="grow"
+          />
+          <Button
+            variant="neutral"
+            label={translate('assistant.refine')}
+            onPress={onRefine}
+            className="grow"
+          />
+          <Button
+            icon="check"
+            label={translate('assistant.accept')}
+            isBusy={isAccepting}
+            onPress={onAccept}
+            className="grow"
+          />
         </View>
       )}
     </View>

@@ -23,7 +23,10 @@ export function DraftRowView({ row }: { row: DraftRow }): JSX.Element {
     ...row.warnings,
   ];
   return (
-    <View className="gap-1.5" style={{ marginLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH }}>
+    <View
+      className="gap-1.5"
+      style={{ marginLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH }}
+    >
       {blockLabel && (
         <Text variant="label" color="muted">
           {blockLabel}
@@ -31,7 +34,11 @@ export function DraftRowView({ row }: { row: DraftRow }): JSX.Element {
       )}
       <View accessible className="min-h-9 flex-row items-center gap-3">
         <View className={change === 'removed' ? 'opacity-50' : ''}>
-          {trigger ? <IconTile icon={trigger.icon} color={trigger.color} size="small" /> : <StepTile actionType={type} />}
+          {trigger ? (
+            <IconTile icon={trigger.icon} color={trigger.color} size="small" />
+          ) : (
+            <StepTile actionType={type} />
+          )}
         </View>
         <View className="flex-1">
           {change === 'removed' ? (
@@ -47,7 +54,9 @@ export function DraftRowView({ row }: { row: DraftRow }): JSX.Element {
             </Text>
           ))}
         </View>
-        {change && <Badge label={translate(`assistant.change.${change}`)} tone={CHANGE_TONES[change]} />}
+        {change && (
+          <Badge label={translate(`assistant.change.${change}`)} tone={CHANGE_TONES[change]} />
+        )}
       </View>
     </View>
   );

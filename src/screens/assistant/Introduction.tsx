@@ -39,12 +39,21 @@ export function Introduction({ providerId, onPickExample }: IntroductionProps): 
         {EXAMPLES.map(({ name, icon }) => {
           const description = translate(`assistant.example.${name}`);
           return (
-            <ListRow key={name} icon={icon} title={description} onPress={() => onPickExample(description)} />
+            <ListRow
+              key={name}
+              icon={icon}
+              title={description}
+              onPress={() => onPickExample(description)}
+            />
           );
         })}
       </RowGroup>
       <View className="flex-row gap-2 px-1">
-        <Icon name={isLocal ? 'shield-check' : 'cloud-upload'} color={isLocal ? 'success' : 'muted'} size={16} />
+        <Icon
+          name={isLocal ? 'shield-check' : 'cloud-upload'}
+          color={isLocal ? 'success' : 'muted'}
+          size={16}
+        />
         <Text variant="caption" color="muted" className="flex-1">
           {translate(isLocal ? 'assistant.privacy.local' : 'assistant.privacy.cloud', {
             provider: translate(`ai.provider.${providerId}`),

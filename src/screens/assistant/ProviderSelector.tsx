@@ -38,9 +38,16 @@ export function ProviderSelector({ value, onChange }: ProviderSelectorProps): JS
             label: translate(`ai.provider.${id}`),
             description: settings.providers[id]?.model,
           })),
-          { value: 'manage', label: translate('assistant.manageProviders'), icon: 'settings', tileColor: 'slate' },
+          {
+            value: 'manage',
+            label: translate('assistant.manageProviders'),
+            icon: 'settings',
+            tileColor: 'slate',
+          },
         ]}
-        onChange={(choice) => (choice === 'manage' ? navigation.navigate('AiSettings') : onChange(choice))}
+        onChange={(choice) =>
+          choice === 'manage' ? navigation.navigate('AiSettings') : onChange(choice)
+        }
       />
     </>
   );
