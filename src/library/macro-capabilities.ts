@@ -54,6 +54,7 @@ const EFFECT_CAPABILITIES: Partial<Record<keyof EffectServices, CapabilityType |
   pdfEngine: 'files',
   pdfViewer: 'files',
   globalChanges: null,
+  ai: 'ai',
   screen: 'screen',
   optionalScreen: 'screen',
   installedApps: 'device',

@@ -17,10 +17,11 @@ async function openAppWithSamples() {
 const getButton = (page, name) =>
   page.getByRole('button', { name, exact: typeof name === 'string' });
 
-test('acceptance check 1: a fresh install offers to create or import a macro', async () => {
+test('acceptance check 1: a fresh install offers Create, Import and the Assistant', async () => {
   const page = await openApp();
   await getButton(page, 'Create your first macro').waitFor();
   expect(await getButton(page, 'Import').isVisible()).toBe(true);
+  expect(await getButton(page, 'Assistant').isVisible()).toBe(true);
 });
 
 test('acceptance check 9: an exported macro holds no key and is restored after deletion', async () => {

@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { UserError } from '../../../src/i18n/user-error';
 import { formatSentence } from '../../../src/macro/sentence';
 import { createRuntime } from '../../../src/runtime/create-runtime';
+import { TEST_API_KEY } from '../../stand-ins/ai/test-api-key';
 import { createStandInPlatform } from '../../stand-ins/create-stand-in-platform';
 import { EXIT_CODES, printJson, type Command } from '../command';
 import { createRunnerEnvironment, importMacroFile, resolveArgumentPath } from '../runner-runtime';
@@ -26,9 +27,12 @@ export const runMacro: Command = async (args) => {
     throw new Error(`run-macro takes one FILE, but received ${positionals.length}.`);
   }
   const environment = await createRunnerEnvironment(options['files-directory']);
-  environment.conditions.setState({ isOnline: !options.offline });
   const platform = createStandInPlatform(environment);
   const runtime = await createRuntime(platform);
+  if (options.offline) {
+    await runtime.ai.providers.saveApiKey('openai', TEST_API_KEY);
+    environment.conditions.setState({ isOnline: false });
+  }
   if (options['no-backend'] || options['ui-dump']) {
     platform.simulatedAccessibility.setState({ status: 'off' });
   }

@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTranslate } from '../../hooks/useTranslate';
 import { CanvasView } from './canvas/CanvasView';
 import { useEditor, useEditorState, useViewState } from './editor-context';
+import { EditorConsentNotice } from './EditorConsentNotice';
 import { EditorHeader } from './EditorHeader';
 import { EditorToolbar } from './EditorToolbar';
 import { StepList } from './list/StepList';
@@ -87,6 +88,7 @@ export function MacroEditor({
             onChange={setViewName}
           />
         )}
+        <EditorConsentNotice />
         {isDraftShown && (
           <Notice
             message={translate('editor.draft.restored')}

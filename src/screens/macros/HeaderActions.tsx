@@ -12,6 +12,13 @@ export function HeaderActions({ hasMacros }: { hasMacros: boolean }): JSX.Elemen
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <>
+      {hasMacros && (
+        <IconButton
+          icon="sparkles"
+          label={translate('assistant.title')}
+          onPress={() => navigation.navigate('Assistant')}
+        />
+      )}
       <IconButton
         icon="ellipsis-vertical"
         label={translate('common.moreOptions')}

@@ -78,6 +78,13 @@ export function MacrosEmptyState(): JSX.Element {
       <View className="flex-row gap-2.5">
         <Button
           variant="card"
+          icon="sparkles"
+          label={translate('assistant.title')}
+          onPress={() => navigation.navigate('Assistant')}
+          className="flex-1"
+        />
+        <Button
+          variant="card"
           icon="download"
           label={translate('macros.import')}
           onPress={importFile}

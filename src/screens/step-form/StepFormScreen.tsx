@@ -164,7 +164,12 @@ function StepForm({ sessionId, session, action }: StepFormProps): JSX.Element {
       <Text variant="caption" color="muted" className="px-0.5">
         {description}
       </Text>
-      <StepNotices action={action} permissionNames={permissionNames} />
+      <StepNotices
+        macroId={macro.id}
+        action={action}
+        params={completeParams}
+        permissionNames={permissionNames}
+      />
       <FormVariablesContext value={variables}>
         <SampleValuesContext value={samples.values}>
           {Preview && <Preview action={action} params={completeParams} />}

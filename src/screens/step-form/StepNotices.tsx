@@ -5,10 +5,13 @@ import type { ActionDefinition, ActionRisk } from '../../engine/action-definitio
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
+import type { StepParams } from '../../macro/macro';
 import type { PermissionName } from '../../platform/permissions';
 import { selectAreRootActionsVisible, selectHasPrivilegedShell } from '../../shell/shell-status';
 import type { IconName } from '../../theme/tokens';
 import { ConnectionNotice } from '../integrations/ConnectionNotice';
+import { AiStepNotices } from '../ai-settings/AiStepNotices';
+import { useStepRisks } from '../ai-settings/useStepRisks';
 import { PermissionNotices } from '../permissions/PermissionNotices';
 
 const RISK_ICONS: Record<ActionRisk, IconName> = {
@@ -19,15 +22,23 @@ const RISK_ICONS: Record<ActionRisk, IconName> = {
 };
 
 export interface StepNoticesProps {
+  macroId: string;
   action: ActionDefinition;
+  params: StepParams;
   permissionNames: PermissionName[];
 }
 
 /** What a step needs and what it risks. */
-export function StepNotices({ action, permissionNames }: StepNoticesProps): JSX.Element {
+export function StepNotices({
+  macroId,
+  action,
+  params,
+  permissionNames,
+}: StepNoticesProps): JSX.Element {
   const translate = useTranslate();
   const navigation = useAppNavigation();
-  const { privilege, risks = [] } = action;
+  const { privilege } = action;
+  const risks = useStepRisks(action, params);
   const hasPrivilege = useStore(
     useRuntime().shell.status,
     privilege === 'root' ? selectAreRootActionsVisible : selectHasPrivilegedShell,
@@ -49,6 +60,9 @@ export function StepNotices({ action, permissionNames }: StepNoticesProps): JSX.
         />
       )}
       <ConnectionNotice actionType={action.type} />
+      {action.category === 'ai' && (
+        <AiStepNotices macroId={macroId} actionType={action.type} params={params} />
+      )}
       <PermissionNotices permissionNames={permissionNames} />
       {risks.map((risk) => (
         <Notice

@@ -12,6 +12,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useTranslate } from '../../../hooks/useTranslate';
 import type { Step } from '../../../macro/macro';
 import type { ColorToken, IconName } from '../../../theme/tokens';
+import { useStepRisks } from '../../ai-settings/useStepRisks';
 
 export interface StepSummaryProps {
   step: Step;
@@ -30,7 +31,7 @@ export const StepSummary = memo(function StepSummary({
 }: StepSummaryProps): JSX.Element {
   const translate = useTranslate();
   const action = useRuntime().registry.get(step.actionType);
-  const risks = action?.risks?.map((risk) => translate(`editor.risk.${risk}`)) ?? [];
+  const risks = useStepRisks(action, step.params).map((risk) => translate(`editor.risk.${risk}`));
   const dimClassName = isSkipped ? 'opacity-50' : '';
   return (
     <>
