@@ -2,11 +2,8 @@ import { useState, type ComponentType, type JSX } from 'react';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { useTranslate } from '../../hooks/useTranslate';
-<<<<<<< ours
-import { ServerSection } from '../server/ServerSection';
-=======
 import { AiSection } from '../ai-settings/AiSection';
->>>>>>> theirs
+import { ServerSection } from '../server/ServerSection';
 import { AboutSection } from './AboutSection';
 import { AppearanceSection } from './AppearanceSection';
 import { BackupSection } from './BackupSection';
@@ -23,11 +20,8 @@ const SECTIONS: ComponentType<SectionProps>[] = [
   LanguageSection,
   ScreenControlSection,
   PermissionsSection,
-<<<<<<< ours
-  ServerSection,
-=======
   AiSection,
->>>>>>> theirs
+  ServerSection,
   LogsSection,
   BackupSection,
   PurchaseSection,
