@@ -19,4 +19,24 @@ import { tuya } from './tuya';
 import { wled } from './wled';
 import { yandexSmartHome } from './yandex-smart-home';
 
-export const smartHomeConnectors: Connector[] = [adafruitIo, govee, homeAssistant, ifttt, kodi, lifx, nanoleaf, netatmo, nukiBridge, openhab, philipsHue, sensibo, shelly, smartThings, switchBot, tasmota, tuya, wled, yandexSmartHome];
+export const smartHomeConnectors: Connector[] = [
+  adafruitIo,
+  govee,
+  homeAssistant,
+  ifttt,
+  kodi,
+  lifx,
+  nanoleaf,
+  netatmo,
+  nukiBridge,
+  openhab,
+  philipsHue,
+  sensibo,
+  shelly,
+  smartThings,
+  switchBot,
+  tasmota,
+  tuya,
+  wled,
+  yandexSmartHome,
+];

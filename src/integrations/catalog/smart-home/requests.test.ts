@@ -1,13 +1,28 @@
 import { callOperation } from '../../../../test/support/connector-harness';
 
 test('Home Assistant calls a service by its domain and name', async () => {
-  const { request } = await callOperation('homeAssistant.runAction', { credentials: { serverUrl: 'https://home.example', token: 'abc' }, params: { action: 'light.turn_on', entityId: 'light.kitchen', fields: { brightness_pct: 40 } } });
-  expect(request).toMatchObject({ method: 'POST', url: 'https://home.example/api/services/light/turn_on', headers: { authorization: 'Bearer abc' }, body: { entity_id: 'light.kitchen', brightness_pct: 40 } });
+  const { request } = await callOperation('homeAssistant.runAction', {
+    credentials: { serverUrl: 'https://home.example', token: 'abc' },
+    params: { action: 'light.turn_on', entityId: 'light.kitchen', fields: { brightness_pct: 40 } },
+  });
+  expect(request).toMatchObject({
+    method: 'POST',
+    url: 'https://home.example/api/services/light/turn_on',
+    headers: { authorization: 'Bearer abc' },
+    body: { entity_id: 'light.kitchen', brightness_pct: 40 },
+  });
 });
 
 test('Philips Hue turns a light off without dimming it', async () => {
-  const { request } = await callOperation('philipsHue.setLightState', { credentials: { host: 'hue.example', apiKey: 'key' }, params: { deviceId: '3f2a', isOn: false } });
-  expect(request).toMatchObject({ method: 'PUT', url: 'https://hue.example/clip/v2/resource/light/3f2a', headers: { 'hue-application-key': 'key' } });
+  const { request } = await callOperation('philipsHue.setLightState', {
+    credentials: { host: 'hue.example', apiKey: 'key' },
+    params: { deviceId: '3f2a', isOn: false },
+  });
+  expect(request).toMatchObject({
+    method: 'PUT',
+    url: 'https://hue.example/clip/v2/resource/light/3f2a',
+    headers: { 'hue-application-key': 'key' },
+  });
   expect(request.body).toEqual({ on: { on: false } });
 });
 
@@ -17,5 +32,9 @@ test('Shelly sets a switch through JSON-RPC', async () => {
 });
 
 test('Nuki does not repeat a lock action after a server error', async () => {
-  await expect(callOperation('nukiBridge.runAction', { responses: [{ status: 503 }, { body: { success: true } }] })).rejects.toThrow('503');
+  await expect(
+    callOperation('nukiBridge.runAction', {
+      responses: [{ status: 503 }, { body: { success: true } }],
+    }),
+  ).rejects.toThrow('503');
 });

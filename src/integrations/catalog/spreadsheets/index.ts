@@ -1,4 +1,30 @@
 import type { Connector } from '../../connector-schema';
+import { airtable } from './airtable';
+import { baserow } from './baserow';
+import { coda } from './coda';
 import { googleSheets } from './google-sheets';
+import { grist } from './grist';
+import { mementoDatabase } from './memento-database';
+import { microsoftExcel } from './microsoft-excel';
+import { ninox } from './ninox';
+import { nocodb } from './nocodb';
+import { seaTable } from './sea-table';
+import { sheetDb } from './sheet-db';
+import { smartsheet } from './smartsheet';
+import { supabase } from './supabase';
 
-export const spreadsheetConnectors: Connector[] = [googleSheets];
+export const spreadsheetConnectors: Connector[] = [
+  airtable,
+  baserow,
+  coda,
+  googleSheets,
+  grist,
+  mementoDatabase,
+  microsoftExcel,
+  ninox,
+  nocodb,
+  seaTable,
+  sheetDb,
+  smartsheet,
+  supabase,
+];

@@ -1,0 +1,69 @@
+import type { Connector, SavingRequest } from '../../connector-schema';
+
+const FIND_USER: SavingRequest = {
+  request: 'GET /users/me',
+  save: { userUri: ['resource.uri', 'https://api.calendly.com/users/AA01'] },
+};
+
+export const calendly: Connector = {
+  id: 'calendly',
+  name: 'Calendly',
+  icon: 'calendly',
+  docsUrl: 'https://developer.calendly.com/api-docs',
+  credentialsUrl: 'https://calendly.com/integrations/api_webhooks',
+  baseUrl: 'https://api.calendly.com',
+  fields: { token: { type: 'secret', label: 'accessToken' } },
+  auth: { type: 'bearer' },
+  test: { request: 'GET /users/me', account: 'resource.email' },
+  operations: {
+    listEvents: {
+      before: [FIND_USER],
+      request: 'GET /scheduled_events',
+      query: {
+        user: '{userUri}',
+        status: 'active',
+        min_start_time: '{$now}',
+        sort: 'start_time:asc',
+      },
+      items: 'collection',
+      paging: { type: 'url', next: 'pagination.next_page' },
+      output: {
+        id: ['uri', 'https://api.calendly.com/scheduled_events/GB01'],
+        title: ['name', 'Intro call'],
+        start: ['start_time', '2027-01-11T09:00:00Z'],
+      },
+    },
+    listContacts: {
+      request: 'GET /scheduled_events/{eventId|after:/}/invitees',
+      params: { eventId: 'id' },
+      items: 'collection',
+      output: { name: ['name', 'Ada'], email: ['email', 'ada@example.com'] },
+    },
+    cancelEvent: {
+      request: 'POST /scheduled_events/{eventId|after:/}/cancellation',
+      params: { eventId: 'id', comment: 'text?' },
+      json: { reason: '{comment}' },
+    },
+    listEventTypes: {
+      before: [FIND_USER],
+      request: 'GET /event_types',
+      query: { user: '{userUri}' },
+      items: 'collection',
+      output: {
+        id: ['uri', 'https://api.calendly.com/event_types/AA01'],
+        name: ['name', 'Intro call'],
+        url: ['scheduling_url', 'https://calendly.com/ada/intro'],
+      },
+    },
+    createShareLink: {
+      request: 'POST /scheduling_links',
+      params: { eventTypeId: 'id' },
+      json: {
+        max_event_count: 1,
+        owner_type: 'EventType',
+        owner: 'https://api.calendly.com/event_types/{eventTypeId|after:/}',
+      },
+      output: ['resource.booking_url', 'https://calendly.com/d/abcd'],
+    },
+  },
+};

@@ -1,0 +1,50 @@
+import type { Connector } from '../../connector-schema';
+import { SENDER, EMAIL_PARAMS, SEND_EMAIL } from './shared';
+
+export const resend: Connector = {
+  id: 'resend',
+  name: 'Resend',
+  icon: 'resend',
+  docsUrl: 'https://resend.com/docs/api-reference/introduction',
+  credentialsUrl: 'https://resend.com/api-keys',
+  baseUrl: 'https://api.resend.com',
+  fields: { apiKey: 'secret', from: SENDER },
+  auth: { type: 'bearer', token: '{apiKey}' },
+  test: { request: 'GET /domains' },
+  operations: {
+    sendEmail: {
+      ...SEND_EMAIL,
+      request: 'POST /emails',
+      params: {
+        ...EMAIL_PARAMS,
+        attachment: 'file?',
+        date: { type: 'date', isOptional: true, isAdvanced: true },
+      },
+      json: {
+        from: '{from}',
+        to: '{to}',
+        subject: '{subject}',
+        text: '{text}',
+        scheduled_at: '{date}',
+        attachments: [{ filename: '{attachment|name}', content: '{attachment|base64}' }],
+      },
+      output: { messageId: ['id', '49a3999c'] },
+    },
+    getEmail: {
+      request: 'GET /emails/{messageId}',
+      params: { messageId: 'id' },
+      output: { subject: ['subject', 'Invoice'], status: ['last_event', 'delivered'] },
+    },
+    listEmails: {
+      request: 'GET /emails',
+      query: { limit: 100 },
+      items: 'data',
+      output: {
+        id: ['id', '49a3999c'],
+        subject: ['subject', 'Invoice'],
+        status: ['last_event', 'delivered'],
+      },
+    },
+    cancelEmail: { request: 'POST /emails/{messageId}/cancel', params: { messageId: 'id' } },
+  },
+};
