@@ -1,7 +1,7 @@
 import type { ActionDefinition, ActionRegistry } from '../engine/action-definition';
 import type { Step } from '../macro/macro';
 import { getValueType } from '../macro/values/conversion';
-import { isValueObject, type Value, type ValueType } from '../macro/values/value';
+import { isValueObject, type Value, type ValueObject, type ValueType } from '../macro/values/value';
 import type { StepTree } from '../macro/step-tree';
 import { getStepEntries, isErrorBlock, listEnclosingBlocks, type StepEntry } from './step-entries';
 import { getStepFacts } from './step-facts';
@@ -21,16 +21,20 @@ function listFieldPaths(value: Value | undefined): string[] {
   if (!isValueObject(value)) {
     return [];
   }
-  return Object.entries(value).flatMap(([name, field]) => [
-    name,
-    ...listFieldPaths(field).map((path) => `${name}.${path}`),
-  ]);
+  // A key such as content-type cannot follow a dot.
+  return Object.entries(value)
+    .filter(([name]) => !name.includes('-'))
+    .flatMap(([name, field]) => [name, ...listFieldPaths(field).map((path) => `${name}.${path}`)]);
 }
 
 /** Lists the read-only values that the engine provides to the step of entry. */
-export function listContextVariables(entry: StepEntry, registry: ActionRegistry): ScopeVariable[] {
+export function listContextVariables(
+  entry: StepEntry,
+  registry: ActionRegistry,
+  triggerFields: ValueObject = {},
+): ScopeVariable[] {
   const blocks = listEnclosingBlocks(entry);
-  const variables = [defineObjectVariable('trigger', [])];
+  const variables = [defineObjectVariable('trigger', listFieldPaths(triggerFields))];
   const loop = blocks.find(({ outlet }) => outlet === 'loop')?.entry.step;
   if (loop) {
     const action = registry.get(loop.actionType);
@@ -89,6 +93,7 @@ export function listScopeVariables(
   tree: StepTree,
   entry: StepEntry,
   registry: ActionRegistry,
+  triggerFields: ValueObject = {},
 ): ScopeVariable[] {
   const variables = new Map<string, ScopeVariable>();
   const earlierEntries = [...getStepEntries(tree).values()].slice(0, entry.stepNumber - 1);
@@ -100,5 +105,8 @@ export function listScopeVariables(
       );
     }
   }
-  return [...[...variables.values()].reverse(), ...listContextVariables(entry, registry).reverse()];
+  return [
+    ...[...variables.values()].reverse(),
+    ...listContextVariables(entry, registry, triggerFields).reverse(),
+  ];
 }

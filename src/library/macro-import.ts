@@ -1,4 +1,5 @@
 import type { ActionRegistry } from '../engine/action-definition';
+import { extendScope } from '../engine/expressions/scope';
 import { validateParams } from '../engine/step-validation';
 import { VariableStore } from '../engine/variables/variable-store';
 import { translate } from '../i18n/i18n';
@@ -9,6 +10,7 @@ import { REMOVED_SECRET } from '../macro/file-format/secret-patterns';
 import type { Step } from '../macro/macro';
 import type { CoreServices } from '../runtime/core-services';
 import { readGlobalRecord } from '../storage/global-variable-repository';
+import { inspectTrigger } from '../triggers/trigger-inspection';
 import { copyMacros } from './copy-macros';
 import { removeAliases } from './secret-removal';
 
@@ -57,6 +59,10 @@ export async function planImport(core: CoreServices, text: string): Promise<Impo
   const file = parseMacroFile(text, platform.clock.getEpochMs());
   // Refuses a value above the limits now, so that applyImport cannot fail halfway.
   file.globals.forEach(({ name, value }) => new VariableStore().setValue(name, value));
+  const importScope = extendScope(
+    globals.store,
+    Object.fromEntries(file.globals.map((global) => [global.name, readGlobalRecord(global)])),
+  );
   const takenNames = (await macroRepository.listSummaries()).map(({ name }) => name);
   const macros = copyMacros(file.macros, takenNames, core).map((copy, index) => {
     const macro = sanitizeMacro(registry, copy);
@@ -64,6 +70,12 @@ export async function planImport(core: CoreServices, text: string): Promise<Impo
     const warnings = [
       ...(name === macro.name ? [] : [translate('import.warning.renamed', { name })]),
       ...macro.graph.steps.flatMap((step) => findStepWarning(registry, step) ?? []),
+      ...macro.triggers.flatMap((trigger, triggerIndex) => {
+        const { error } = inspectTrigger(trigger, importScope);
+        return error === null
+          ? []
+          : translate('triggers.import.warning', { number: triggerIndex + 1, message: error });
+      }),
     ];
     return { macro, warnings };
   });

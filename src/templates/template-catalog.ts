@@ -6,12 +6,14 @@ import { fileTemplates } from './categories/file-templates';
 import { phoneTemplates } from './categories/phone-templates';
 import { screenTemplates } from './categories/screen-templates';
 import { serviceTemplates } from './categories/service-templates';
+import { triggerTemplates } from './categories/trigger-templates';
 import { webTemplates } from './categories/web-templates';
 import type { Template } from './template-definition';
 
 /** The heading of category X is the text `templates.category.X`. */
 export const TEMPLATES_BY_CATEGORY = {
   screen: screenTemplates,
+  triggers: triggerTemplates,
   phone: phoneTemplates,
   files: fileTemplates,
   web: webTemplates,

@@ -54,6 +54,7 @@ export const runMacro: Command = async (args) => {
   const { run, log, variables } = await runtime.runs.startRun({
     macro: macros[0].macro,
     isDry: options['dry-run'],
+    triggerData: await runtime.triggers.samples.loadMacroSample(macros[0].macro.id),
   }).result;
   await printJson({
     status: run.status,

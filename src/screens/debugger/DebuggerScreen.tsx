@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import type { Tone } from '../../components/tones';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncData } from '../../hooks/useAsyncData';
+import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import type { Macro } from '../../macro/macro';
@@ -56,7 +57,8 @@ function Debugger({ macro }: { macro: Macro }): JSX.Element {
   const translate = useTranslate();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const { runs } = useRuntime();
+  const { runs, triggers } = useRuntime();
+  const runCommand = useCommandRunner();
   const snapshot = useDebugRun(macro.id);
   const breakpoints = useBreakpoints(snapshot?.session);
   const callStack = snapshot?.callStack.length ? snapshot.callStack : [macro];
@@ -74,6 +76,16 @@ function Debugger({ macro }: { macro: Macro }): JSX.Element {
     }
   });
 
+  async function startDebugRun(isDry: boolean): Promise<void> {
+    const triggerData = await triggers.samples.loadMacroSample(macro.id);
+    runs.startRun({
+      macro: breakpoints.applyBreakpoints(macro),
+      isDebug: true,
+      isDry,
+      triggerData,
+    });
+  }
+
   return (
     <Screen
       body="fixed"
@@ -87,9 +99,7 @@ function Debugger({ macro }: { macro: Macro }): JSX.Element {
       footer={
         <DebugControls
           snapshot={snapshot}
-          onStart={(isDry) =>
-            runs.startRun({ macro: breakpoints.applyBreakpoints(macro), isDebug: true, isDry })
-          }
+          onStart={(isDry) => runCommand(() => startDebugRun(isDry))}
         />
       }
     >

@@ -6,6 +6,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import type { Macro } from '../../macro/macro';
 import { useEditorState } from './editor-context';
+import { TriggersToolbarButton } from './TriggerEntryPoints';
 
 export interface EditorToolbarProps {
   saveMacro(): Promise<Macro | null>;
@@ -15,13 +16,17 @@ export interface EditorToolbarProps {
 export function EditorToolbar({ saveMacro }: EditorToolbarProps): JSX.Element {
   const translate = useTranslate();
   const navigation = useAppNavigation();
-  const { runs } = useRuntime();
+  const { runs, triggers } = useRuntime();
   const isEmpty = useEditorState((state) => state.document.tree.sequence.length === 0);
 
   async function startRun(isDry: boolean): Promise<void> {
     const macro = await saveMacro();
     if (macro) {
-      runs.startRun({ macro, isDry });
+      runs.startRun({
+        macro,
+        isDry,
+        triggerData: await triggers.samples.loadMacroSample(macro.id),
+      });
     }
   }
 
@@ -46,6 +51,7 @@ export function EditorToolbar({ saveMacro }: EditorToolbarProps): JSX.Element {
         isDisabled={isEmpty}
         onPress={openDebugger}
       />
+      <TriggersToolbarButton />
       <Button
         icon="play"
         label={translate('editor.run')}

@@ -19,6 +19,7 @@ import { MacroDetailsSheet } from './MacroDetailsSheet';
 import { RunProgress } from './RunProgress';
 import { SelectionHeader, SelectionToolbar } from './SelectionBars';
 import { StepSheets } from './StepSheets';
+import { SaveMacroContext } from './TriggerEntryPoints';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import { useMacroSaving } from './useMacroSaving';
 
@@ -64,50 +65,52 @@ export function MacroEditor({
   }
 
   return (
-    <Screen
-      body="fullWidth"
-      header={
-        isSelecting ? (
-          <SelectionHeader />
-        ) : (
-          <EditorHeader onTitlePress={() => setIsEditingDetails(true)} onSave={handleSave} />
-        )
-      }
-      footer={isSelecting ? <SelectionToolbar /> : <EditorToolbar saveMacro={saveMacro} />}
-      floatingAction={<RunProgress />}
-    >
-      <View className="w-full max-w-content gap-2 self-center px-4 pb-2">
-        {!isSelecting && (
-          <SegmentedControl
-            label={translate('editor.view')}
-            options={VIEW_NAMES.map((value) => ({
-              value,
-              label: translate(`editor.view.${value}`),
-            }))}
-            value={viewName}
-            onChange={setViewName}
+    <SaveMacroContext value={saveMacro}>
+      <Screen
+        body="fullWidth"
+        header={
+          isSelecting ? (
+            <SelectionHeader />
+          ) : (
+            <EditorHeader onTitlePress={() => setIsEditingDetails(true)} onSave={handleSave} />
+          )
+        }
+        footer={isSelecting ? <SelectionToolbar /> : <EditorToolbar saveMacro={saveMacro} />}
+        floatingAction={<RunProgress />}
+      >
+        <View className="w-full max-w-content gap-2 self-center px-4 pb-2">
+          {!isSelecting && (
+            <SegmentedControl
+              label={translate('editor.view')}
+              options={VIEW_NAMES.map((value) => ({
+                value,
+                label: translate(`editor.view.${value}`),
+              }))}
+              value={viewName}
+              onChange={setViewName}
+            />
+          )}
+          <EditorConsentNotice />
+          {isDraftShown && (
+            <Notice
+              message={translate('editor.draft.restored')}
+              action={{ label: translate('common.discard'), onPress: store.getState().undo }}
+            />
+          )}
+        </View>
+        {viewName === 'canvas' && !isSelecting ? <CanvasView /> : <StepList />}
+        <UnsavedChangesGuard storage={storage} />
+        <StepSheets storage={storage} />
+        {(isEditingDetails || resolveNaming) && (
+          <MacroDetailsSheet
+            isSaving={resolveNaming !== null}
+            onClose={(isApplied) => {
+              setIsEditingDetails(false);
+              resolveNaming?.(isApplied);
+            }}
           />
         )}
-        <EditorConsentNotice />
-        {isDraftShown && (
-          <Notice
-            message={translate('editor.draft.restored')}
-            action={{ label: translate('common.discard'), onPress: store.getState().undo }}
-          />
-        )}
-      </View>
-      {viewName === 'canvas' && !isSelecting ? <CanvasView /> : <StepList />}
-      <UnsavedChangesGuard storage={storage} />
-      <StepSheets storage={storage} />
-      {(isEditingDetails || resolveNaming) && (
-        <MacroDetailsSheet
-          isSaving={resolveNaming !== null}
-          onClose={(isApplied) => {
-            setIsEditingDetails(false);
-            resolveNaming?.(isApplied);
-          }}
-        />
-      )}
-    </Screen>
+      </Screen>
+    </SaveMacroContext>
   );
 }

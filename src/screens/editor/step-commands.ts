@@ -225,7 +225,12 @@ export class StepCommands {
     const entry = entries.get(stepId)!;
     return {
       macro: buildMacro(baseMacro, document),
-      variables: listScopeVariables(tree, entry, this.runtime.registry),
+      variables: listScopeVariables(
+        tree,
+        entry,
+        this.runtime.registry,
+        this.runtime.triggers.service.getDeclaredFields(baseMacro.id),
+      ),
       stepNumber: entry.stepNumber,
       previousActionType: entries.get(entry.incomingPoint?.anchorId ?? '')?.step.actionType,
     };

@@ -9,10 +9,13 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { listCapabilities } from '../../library/macro-capabilities';
 import type { PlannedMacro } from '../../library/macro-import';
+import { formatSentence } from '../../macro/sentence';
 import type { ColorToken, IconName } from '../../theme/tokens';
 import { CAPABILITY_STYLES } from './capability-styles';
+import { describeTrigger, getTriggerTile } from '../../triggers/trigger-registry';
 
 const MAX_WARNING_COUNT = 5;
+const MAX_TRIGGER_COUNT = 10;
 
 interface FindingProps {
   icon: IconName;
@@ -70,6 +73,26 @@ export function MacroReview({ macro, warnings, onShowSteps }: MacroReviewProps):
           {warnings.length > MAX_WARNING_COUNT && (
             <Text variant="caption" color="warning" className="ml-8">
               {translate('import.more', { count: warnings.length - MAX_WARNING_COUNT })}
+            </Text>
+          )}
+        </RowContent>
+      )}
+      {macro.triggers.length > 0 && (
+        <RowContent>
+          <Text variant="caption" color="muted">
+            {translate('triggers.import.heading')}
+          </Text>
+          {macro.triggers.slice(0, MAX_TRIGGER_COUNT).map((trigger) => (
+            <Finding
+              key={trigger.id}
+              icon={getTriggerTile(trigger.type).icon}
+              color="link"
+              title={formatSentence(describeTrigger(trigger))}
+            />
+          ))}
+          {macro.triggers.length > MAX_TRIGGER_COUNT && (
+            <Text variant="caption" color="muted" className="ml-8">
+              {translate('import.more', { count: macro.triggers.length - MAX_TRIGGER_COUNT })}
             </Text>
           )}
         </RowContent>
