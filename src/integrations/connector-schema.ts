@@ -96,7 +96,7 @@ const request = z.strictObject({
     )
     .optional(),
   /** By default the body is JSON where it parses as an object or a list, and otherwise text. */
-  response: z.enum(['text', 'xml', 'csv', 'jsonLines', 'file']).optional(),
+  response: z.enum(['text', 'xml', 'csv', 'jsonLines', 'webDav', 'file']).optional(),
   charset: z.string().optional(),
   errors: errorRules.optional(),
   /** The request changes nothing and may be repeated. True by default for GET, HEAD and PROPFIND. */
@@ -108,7 +108,13 @@ const savingRequest = request.extend({ save: extractions });
 
 /** cursor, page and offset put their value wherever the request has `{$page}`. */
 const paging = z.discriminatedUnion('type', [
-  z.strictObject({ type: z.literal('cursor'), next: path, hasMore: path.optional() }),
+  z.strictObject({
+    type: z.literal('cursor'),
+    next: path,
+    hasMore: path.optional(),
+    /** Replaces the operation's request from the second page on. */
+    nextRequest: request.optional(),
+  }),
   z.strictObject({ type: z.literal('page'), pageSize: z.int(), start: z.int().optional() }),
   z.strictObject({ type: z.literal('offset'), pageSize: z.int(), start: z.int().optional() }),
   z.strictObject({ type: z.literal('url'), next: path }),

@@ -92,7 +92,12 @@ async function collectRows(
   let page: PageLocator | undefined = getFirstPage(paging);
   for (let pageIndex = 0; page && rows.length < maxItemCount; pageIndex++) {
     const { $page, pageUrl } = page;
-    const response = await session.sendRequest(operation, { ...values, $page }, { pageUrl });
+    const nextRequest = paging?.type === 'cursor' && pageIndex > 0 ? paging.nextRequest : undefined;
+    const response = await session.sendRequest(
+      nextRequest ?? operation,
+      { ...values, $page },
+      { pageUrl },
+    );
     const pageRows = listRows(operation, response, scope);
     pageRows.forEach((row) => rows.push(row));
     page = paging && findNextPage(paging, page, response, pageRows.length);

@@ -45,6 +45,14 @@ function parseColor(value: Value): number[] {
   return match.slice(1).map((digits) => parseInt(digits, 16));
 }
 
+/** With an empty variable, `Backups/{name}` would address the whole directory. */
+function requireFileName(path: Value): Value {
+  if (/(^|\/)[\s.]*$/.test(convertToText(path))) {
+    throw createValueError('integrations.error.invalidId', path);
+  }
+  return path;
+}
+
 const VALUE_FILTERS: Record<string, Filter> = {
   text: convertToText,
   number: convertToNumber,
@@ -72,6 +80,9 @@ const VALUE_FILTERS: Record<string, Filter> = {
   base64: (value) => base64.encode(strToU8(convertToText(value))),
   base64url: (value) => base64urlnopad.encode(strToU8(convertToText(value))),
   path: (value) => convertToText(value).replace(/^\/+/, ''),
+  directory: (value) => convertToText(value).replace(/\/*$/, '/').replace(/^\/+/, ''),
+  requireName: requireFileName,
+  urlDecode: (value) => decodeURIComponent(convertToText(value)),
   html: (value) => escapeMarkup(convertToText(value)),
   quote: (value) => convertToText(value).replaceAll("'", "''"),
   backslash: (value) => convertToText(value).replace(/['"\\]/g, '\\$&'),

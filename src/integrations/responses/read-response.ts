@@ -8,6 +8,7 @@ import type { ClientResponse } from '../../network/http-client';
 import type { Extraction, RequestTemplate, ResponseRule } from '../connector-schema';
 import { isEmpty, type TemplateScope } from '../requests/template';
 import { readPath } from './response-path';
+import { listWebDavEntries } from './web-dav';
 
 export interface ServiceResponse extends ClientResponse {
   body: Value;
@@ -61,6 +62,8 @@ export async function parseBody(
       return bodyText;
     case 'xml':
       return parseXmlBody(bodyText);
+    case 'webDav':
+      return listWebDavEntries(await parseXmlBody(bodyText));
     case 'csv':
       return (await import('../../formats/csv')).parseCsv(bodyText, { hasHeader: true });
     case 'jsonLines':
