@@ -22,7 +22,8 @@ export function createSampleCredentials(connector) {
       host: 'device.example',
       url: 'https://server.example',
     };
-    return field.default ?? samples[field.type];
+    // A numeric example marks a field that a request converts to a number.
+    return field.default ?? field.example?.match(/^\d+$/)?.[0] ?? samples[field.type];
   });
 }
 

@@ -101,5 +101,5 @@ export function createSampleResponse(
   }
   matches.forEach(({ endpoint }) => addMocks(response, endpoint.save));
   const format = matches.at(-1)?.endpoint.response;
-  return format === 'xml' || format === 'csv' ? { ...response, body: '' } : response;
+  return ['xml', 'csv', 'webDav'].includes(format ?? '') ? { ...response, body: '' } : response;
 }
