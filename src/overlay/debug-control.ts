@@ -47,19 +47,16 @@ function buildDebugControl(
     buildButtons([
       {
         label: translate('common.stop'),
-        icon: 'square',
         variant: 'danger',
         onTap: () => void runs.stopRun(run.id),
       },
       {
         label: translate(pause ? 'debugger.step' : 'debugger.pause'),
-        icon: pause ? 'redo-dot' : 'pause',
         variant: 'neutral',
         onTap: () => session.stepOver(),
       },
       {
         label: translate('debugger.continue'),
-        icon: 'play',
         variant: pause ? 'primary' : 'soft',
         onTap: () => session.continueRun(),
       },

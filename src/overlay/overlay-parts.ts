@@ -56,29 +56,24 @@ export function buildScroll(maxHeight: number, child: OverlayNode): OverlayNode 
 export interface ButtonContent {
   label: string;
   variant: keyof typeof BUTTON_COLORS;
-  icon?: IconName;
   onTap(): void;
 }
 
 /** Side by side while the labels are short, and stacked otherwise. */
 export function buildButtons(buttons: ButtonContent[]): StackNode {
   const fitsInRow = buttons.every(({ label }) => label.length * buttons.length <= 26);
-  const nodes = buttons.map(({ label, variant, icon, onTap }) => {
+  const nodes = buttons.map(({ label, variant, onTap }) => {
     const { background, color } = BUTTON_COLORS[variant];
     return buildRow(
       {
         background,
         radius: 12,
         padding: [14, 8],
-        gap: 6,
         isCentered: true,
         isFlexible: fitsInRow,
         onTap,
       },
-      [
-        icon && buildIcon(icon, color, 18),
-        buildText('strong', label, { color, isCentered: true, maxLineCount: 2 }),
-      ],
+      [buildText('strong', label, { color, isCentered: true, maxLineCount: 2 })],
     );
   });
   return (fitsInRow ? buildRow : buildColumn)({ gap: 8 }, nodes);

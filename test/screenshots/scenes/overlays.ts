@@ -1,5 +1,6 @@
 import type { StepOutline } from '../../../src/macro/step-outline';
 import { WORKBENCH_VIEWPORT } from '../../browser/harness/app-page';
+import { openStepForm } from '../../browser/harness/step-form';
 import type { Scene } from '../scene';
 
 function createScene(
@@ -26,6 +27,11 @@ function createScene(
 }
 
 export const scenes: Scene[] = [
+  {
+    name: 'overlay-step-preview',
+    prepare: (page) =>
+      openStepForm(page, [{ actionType: 'showOverlayButton', params: { label: 'Start' } }]),
+  },
   createScene('panels', 'Saved', [
     [
       'showOverlayPanel',
