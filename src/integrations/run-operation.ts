@@ -3,6 +3,7 @@ import { convertToText } from '../macro/values/conversion';
 import { isValueObject, type Value } from '../macro/values/value';
 import { findNextLink } from '../network/headers';
 import { parseUrl, resolveUrl } from '../network/url';
+import { isReadOnly } from './connector';
 import type { Operation, Paging } from './connector-schema';
 import type { ConnectorSession } from './connector-session';
 import { isEmpty, type TemplateScope } from './requests/template';
@@ -128,5 +129,13 @@ export async function runOperation(
     return collectRows(session, operation, values);
   }
   const response = await session.sendRequest(operation, values);
-  return operation.output && extractOutput(response, operation.output, session.createScope(values));
+  const output =
+    operation.output && extractOutput(response, operation.output, session.createScope(values));
+  // Several services answer a query for an unknown symbol or id with status 200 and no value.
+  if (isReadOnly(operation) && Array.isArray(operation.output) && output === null) {
+    throw new UserError('integrations.error.unexpectedResponse', {
+      service: session.connector.name,
+    });
+  }
+  return output;
 }

@@ -53,6 +53,18 @@ function requireFileName(path: Value): Value {
   return path;
 }
 
+/** Excel reads a cell as if it were typed, so a formula or an id needs the apostrophe of text. */
+function protectCells(value: Value): Value {
+  if (Array.isArray(value)) {
+    return value.map(protectCells);
+  }
+  const isPlainNumber =
+    typeof value === 'string' && String(Number(value)) === value && value.length <= 15;
+  return typeof value === 'string' && !isPlainNumber && /^[=+\-@']|^\d+$/.test(value)
+    ? `'${value}`
+    : value;
+}
+
 const VALUE_FILTERS: Record<string, Filter> = {
   text: convertToText,
   number: convertToNumber,
@@ -87,6 +99,7 @@ const VALUE_FILTERS: Record<string, Filter> = {
   quote: (value) => convertToText(value).replaceAll("'", "''"),
   backslash: (value) => convertToText(value).replace(/['"\\]/g, '\\$&'),
   grid: (value) => convertTableToGrid(convertToTable(value)),
+  cells: protectCells,
   rgb: parseColor,
 };
 

@@ -4,7 +4,7 @@ const params = { title: 'Dentist', start: '2027-01-11 10:00', end: '2027-01-11 1
 
 test('Google Calendar creates an event in the primary calendar', async () => {
   const { request } = await callOperation('googleCalendar.createEvent', {
-    params,
+    params: { ...params, calendarId: '' },
     credentials: { calendarId: 'primary' },
   });
   expect(request).toMatchObject({

@@ -65,6 +65,7 @@ test.each([
 test.each([
   ['kraken.getQuote', { error: ['EQuery:Unknown asset pair'] }, 'Unknown asset pair'],
   ['finnhub.getQuote', { c: 0, h: 0, l: 0, t: 0 }, 'Finnhub'],
+  ['coinGecko.getPrice', {}, 'CoinGecko'],
 ])('%s fails instead of returning a wrong price for %j', async (actionType, body, expected) => {
   await expect(callOperation(actionType, { responses: [{ body }] })).rejects.toThrow(expected);
 });
