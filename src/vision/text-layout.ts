@@ -92,7 +92,8 @@ export function arrangeCells(rows: OcrLine[][]): string[][] {
 
 function foldHomoglyphs(text: string): string {
   return Array.from(
-    normalizeText(text),
+    // Tesseract reads ґ as г.
+    normalizeText(text).replace(/ґ/g, 'г'),
     (letter) => LATIN_HOMOGLYPHS[CYRILLIC_HOMOGLYPHS.indexOf(letter)] ?? letter,
   ).join('');
 }

@@ -6,11 +6,17 @@ import { TESSERACT_LANGUAGES } from '../../../src/vision/tesseract-languages';
 import { offsetBounds, openArea, readPixels, type PixelImage } from './pixel-image';
 
 const PACKAGES_DIRECTORY = path.join(__dirname, '../../../node_modules/@tesseract.js-data');
-/** The same files as in the APK. Russian has no npm package, so it needs tesseract-ocr-rus. */
+const DEBIAN_DIRECTORY = '/usr/share/tesseract-ocr/5/tessdata';
+/** Russian has no npm package, so it needs tesseract-ocr-rus. */
 const LANGUAGE_FILES: Record<string, string> = {
   eng: path.join(PACKAGES_DIRECTORY, 'eng/4.0.0_best_int/eng.traineddata.gz'),
   ukr: path.join(PACKAGES_DIRECTORY, 'ukr/4.0.0_best_int/ukr.traineddata.gz'),
-  rus: '/usr/share/tesseract-ocr/5/tessdata/rus.traineddata',
+  rus: path.join(DEBIAN_DIRECTORY, 'rus.traineddata'),
+};
+/** Debian's Ukrainian model reads Latin words and symbols between Cyrillic ones better. */
+export const APK_LANGUAGE_FILES = {
+  ...LANGUAGE_FILES,
+  ukr: path.join(DEBIAN_DIRECTORY, 'ukr.traineddata'),
 };
 /** Longer than any stroke of body text. */
 const BACKGROUND_RUN_LENGTH = 36;
@@ -37,16 +43,17 @@ function removeBackground({ data, width, height }: PixelImage): Buffer {
 /** Loads the languages once for all pages. Tesseract's English model also stands in for ML Kit. */
 export async function withTesseract<Result>(
   language: OcrLanguage,
+  languageFiles: Record<string, string>,
   readPages: (recognizePage: (page: Buffer) => Promise<OcrWord[]>) => Promise<Result>,
 ): Promise<Result> {
   const { createWorker, OEM, PSM } = await import('tesseract.js');
   const codes = (language === 'latin' ? ['eng'] : TESSERACT_LANGUAGES[language]).filter(
-    (code) => language !== 'mixed' || existsSync(LANGUAGE_FILES[code]!),
+    (code) => language !== 'mixed' || existsSync(languageFiles[code]!),
   );
   const langPath = mkdtempSync(path.join(tmpdir(), 'tessdata-'));
   for (const code of codes) {
     // tesseract.js recognizes compressed data by its content.
-    writeFileSync(path.join(langPath, `${code}.traineddata`), readFileSync(LANGUAGE_FILES[code]!));
+    writeFileSync(path.join(langPath, `${code}.traineddata`), readFileSync(languageFiles[code]!));
   }
   const worker = await createWorker(codes, OEM.LSTM_ONLY, {
     langPath,
@@ -77,6 +84,8 @@ export async function withTesseract<Result>(
 
 export async function recognizeWords(area: ImageArea, language: OcrLanguage): Promise<OcrWord[]> {
   const page = removeBackground(await readPixels(await openArea(area)));
-  const words = await withTesseract(language, (recognizePage) => recognizePage(page));
+  const words = await withTesseract(language, LANGUAGE_FILES, (recognizePage) =>
+    recognizePage(page),
+  );
   return words.map(({ text, bounds }) => ({ text, bounds: offsetBounds(bounds, area.bounds) }));
 }

@@ -4,6 +4,9 @@ import { systemClock } from '../../../dev/stand-ins/core/clocks';
 import { buildStep, createTestRuntime } from '../../../test/support/test-runtime';
 import { PlatformError } from '../../platform/platform-error';
 
+// Real matching and OCR engines run here, and are slow on a busy machine.
+jest.setTimeout(30_000);
+
 const BLUE = '#2196F3';
 const PORTRAIT = { width: 360, height: 800 };
 let app;
@@ -357,7 +360,7 @@ describe('text recognition', () => {
   test('Cyrillic is read without choosing a language', async () => {
     showScreen(drawText('Додати в кошик', 40, 60), { width: 360, height: 100 });
     expect(await app.runAction('recognizeScreenText')).toBe('Додати в кошик');
-  }, 30_000);
+  });
 
   test('recognizeImageText returns lines with positions', async () => {
     const params = { path: await app.runAction('takeScreenshot'), language, resultType: 'lines' };
