@@ -8,7 +8,7 @@ describe('the page for a PC', () => {
     const phone = await openApp();
     await exposeMacro(phone, name, [step]);
     const url = await enableServer(phone);
-    const page = await phone.context().newPage();
+    const page = await phone.context().browser().newPage();
     const requestedUrls = [];
     page.on('request', (request) => requestedUrls.push(request.url()));
     await page.goto(url);

@@ -7,6 +7,8 @@ import {
 } from '../../browser/harness/server';
 import type { Scene } from '../scene';
 
+const PC_VIEWPORT = { width: 900, height: 720 };
+
 async function clickButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) {
     await page.getByRole('button', { name, exact: true }).click();
@@ -101,17 +103,26 @@ async function showPcPage(
   page: Page,
   preparePage: (pcPage: Page) => Promise<unknown>,
 ): Promise<void> {
-  const pcPage = await page.context().newPage();
+  const pcPage = await page
+    .context()
+    .browser()!
+    .newPage({ viewport: PC_VIEWPORT, deviceScaleFactor: 2 });
   await pcPage.goto(await enableServer(page));
   await preparePage(pcPage);
   await pcPage.waitForFunction(() => [...document.images].every((image) => image.complete));
-  const picture = (await pcPage.screenshot()).toString('base64');
+  const sources: string[] = [];
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await pcPage.emulateMedia({ colorScheme });
+    const data = (await pcPage.screenshot()).toString('base64');
+    sources.push(
+      `<source media="(prefers-color-scheme: ${colorScheme})" srcset="data:image/png;base64,${data}">`,
+    );
+  }
+  await pcPage.close();
   await page.setContent(
-    `<body style="margin: 0"><img width="100%" src="data:image/png;base64,${picture}">`,
+    `<body style="margin: 0"><picture>${sources.join('')}<img width="100%"></picture>`,
   );
 }
-
-const PC_VIEWPORT = { width: 900, height: 720 };
 
 export const scenes: Scene[] = [
   {
