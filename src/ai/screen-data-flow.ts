@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import { getStepFacts } from '../editor/step-facts';
 import type { ActionDefinition, ActionRegistry } from '../engine/action-definition';
 import { applyDefaults } from '../engine/param-definition';
@@ -8,8 +9,12 @@ const SCREEN_EFFECTS = ['screen', 'optionalScreen'];
 const STORAGE_NAMES: Record<string, string> = {
   fileReader: '#files',
   fileWriter: '#files',
+  imageReader: '#files',
+  imageWriter: '#files',
+  userDatabases: '#databases',
   clipboard: '#clipboard',
 };
+const READ_ONLY_EFFECTS = ['fileReader', 'imageReader'];
 
 interface StepFlow {
   step: Step;
@@ -29,7 +34,7 @@ function readsScreen(action: ActionDefinition, params: StepParams): boolean {
 
 function describeFlow(action: ActionDefinition, step: Step): StepFlow {
   const { required, optional, assigned } = getStepFacts(action, step).variables;
-  const storageNames = action.effects.flatMap((effect) => STORAGE_NAMES[effect] ?? []);
+  const listStorageNames = (effects: readonly string[]): string[] => effects.flatMap((effect) => STORAGE_NAMES[effect] ?? []);
   const updatedNames = Object.entries(action.params)
     .filter(([, { kind }]) => kind === 'variableName')
     .map(([name]) => String(step.params[name]));
@@ -38,11 +43,11 @@ function describeFlow(action: ActionDefinition, step: Step): StepFlow {
     isAiStep: action.category === 'ai',
     readsScreen: readsScreen(action, step.params),
     runsCode: action.risks?.includes('runsCode') ?? false,
-    inputNames: [...required, ...optional, ...storageNames],
+    inputNames: [...required, ...optional, ...listStorageNames(action.effects)],
     outputNames: [
       ...assigned,
       ...updatedNames,
-      ...storageNames,
+      ...listStorageNames(difference(action.effects, READ_ONLY_EFFECTS)),
       ...Object.keys(action.getMockVariables?.(step.params) ?? {}),
       ...(action.outlets?.includes('loop') && assigned.length > 0 ? ['loop'] : []),
     ],
@@ -51,7 +56,7 @@ function describeFlow(action: ActionDefinition, step: Step): StepFlow {
 
 /**
  * Lists the AI steps whose prompt may hold screen content: read by the step itself, or derived
- * from it through this macro's variables, files or the clipboard. Step order is ignored, because
+ * from it through this macro's variables, files, databases or the clipboard. Step order is ignored, because
  * loops and global variables carry values backwards.
  */
 export function listScreenSendingSteps(registry: ActionRegistry, steps: Step[]): Step[] {

@@ -45,6 +45,7 @@ export function Composer({
       </View>
       <IconButton
         variant="primary"
+        iconSize={onStop && 16}
         icon={onStop ? 'square' : 'arrow-up'}
         label={translate(onStop ? 'common.stop' : 'assistant.send')}
         isDisabled={!onStop && text.trim() === ''}

@@ -1,4 +1,5 @@
 import { useState, type JSX } from 'react';
+import { View } from 'react-native';
 import { listUsableProviderIds, type ProviderId } from '../../ai/provider-settings';
 import { Chip } from '../../components/Chip';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
@@ -19,7 +20,7 @@ export function ProviderSelector({ value, onChange }: ProviderSelectorProps): JS
   const [isOpen, setIsOpen] = useState(false);
   const label = translate(`ai.provider.${value}`);
   return (
-    <>
+    <View className="pr-3">
       <Chip
         label={label}
         accessibilityLabel={`${translate('ai.param.provider')}: ${label}`}
@@ -49,6 +50,6 @@ export function ProviderSelector({ value, onChange }: ProviderSelectorProps): JS
           choice === 'manage' ? navigation.navigate('AiSettings') : onChange(choice)
         }
       />
-    </>
+    </View>
   );
 }
