@@ -142,7 +142,10 @@ export class AiProviders {
   }
 
   updateProvider(provider: AiProvider): Promise<void> {
-    return this.updateSettings((settings) => ({ ...settings, providers: { ...settings.providers, [provider.id]: provider } }));
+    return this.updateSettings((settings) => ({
+      ...settings,
+      providers: { ...settings.providers, [provider.id]: provider },
+    }));
   }
 
   setDefaultProvider(defaultProviderId: ProviderId): Promise<void> {

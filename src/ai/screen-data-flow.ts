@@ -34,7 +34,8 @@ function readsScreen(action: ActionDefinition, params: StepParams): boolean {
 
 function describeFlow(action: ActionDefinition, step: Step): StepFlow {
   const { required, optional, assigned } = getStepFacts(action, step).variables;
-  const listStorageNames = (effects: readonly string[]): string[] => effects.flatMap((effect) => STORAGE_NAMES[effect] ?? []);
+  const listStorageNames = (effects: readonly string[]): string[] =>
+    effects.flatMap((effect) => STORAGE_NAMES[effect] ?? []);
   const updatedNames = Object.entries(action.params)
     .filter(([, { kind }]) => kind === 'variableName')
     .map(([name]) => String(step.params[name]));

@@ -4,7 +4,10 @@ import { connectProvider, countRequests, requestDraft } from './harness/ai';
 import { openApp } from './harness/open-app';
 
 const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' }).last().click();
+  page
+    .getByRole('button', { name, exact: typeof name === 'string' })
+    .last()
+    .click();
 
 async function openEditor(page, outlines) {
   await page.evaluate(async (steps) => {
@@ -60,14 +63,18 @@ test('a user adds a key, describes a macro, refines it and accepts it', async ()
   await page.getByText('1 trigger · 4 steps · 1 change').waitFor();
   await pressButton(page, 'Accept');
   await page.getByRole('button', { name: 'Run', exact: true }).waitFor();
-  const summaries = await page.evaluate(() => window.tapwren.runtime.macroRepository.listSummaries());
+  const summaries = await page.evaluate(() =>
+    window.tapwren.runtime.macroRepository.listSummaries(),
+  );
   expect(summaries).toMatchObject([{ name: 'Save battery', enabled: true }]);
 });
 
 test('a macro sends the screen to a cloud provider once the user allows it in the editor', async () => {
   const page = await openApp();
   await connectProvider(page);
-  await openEditor(page, [{ actionType: 'extractScreenData', params: { fields: [{ name: 'title' }] } }]);
+  await openEditor(page, [
+    { actionType: 'extractScreenData', params: { fields: [{ name: 'title' }] } },
+  ]);
   await page.getByText('Sends data off this phone').waitFor();
   await pressButton(page, 'Allow');
   await pressButton(page, 'Allow for this macro');

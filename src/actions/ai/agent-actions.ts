@@ -88,7 +88,7 @@ const decideNextStep = defineAction({
   example: {
     question: 'Does this message need a reply?',
     choices: ['reply', 'ignore'],
-    input: '{{trigger.text}}',
+    input: '{{message}}',
   },
   async executeStep(params, context) {
     const { question, choices, fields, provider } = params;
@@ -126,7 +126,7 @@ const evaluateAiCondition = defineAction({
   isCondition: true,
   output: { type: 'bool', defaultName: 'isYes' },
   getMockVariables: () => ({ ai: { last: { answer: true, reason: MOCK_REASON } } }),
-  example: { question: 'Is this message urgent?', input: '{{trigger.text}}' },
+  example: { question: 'Is this message urgent?', input: '{{message}}' },
   async executeStep(params, context) {
     const client = await context.ai.getClient(params.provider);
     const { answer, reason } = await client.complete<{ answer: boolean; reason: string }>(

@@ -342,7 +342,14 @@ describe('consent to send the screen', () => {
       1,
     ],
     ['a decision without the screen', [buildStep('evaluateAiCondition', { question: 'Ok?' })], 0],
-    ['a screenshot file', [buildStep('takeScreenshot', { path: 'a.png' }), buildStep('describeImage', { source: 'file', path: 'a.png', question: 'What?' })], 1],
+    [
+      'a screenshot file',
+      [
+        buildStep('takeScreenshot', { path: 'a.png' }),
+        buildStep('describeImage', { source: 'file', path: 'a.png', question: 'What?' }),
+      ],
+      1,
+    ],
     ['unrelated text', [readScreen, summarize('{{trigger.text}}')], 0],
   ])('the analysis of %s', async (_name, outlines, stepCount) => {
     const { graph } = await app.saveMacro(outlines);

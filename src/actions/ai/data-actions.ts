@@ -115,7 +115,7 @@ const extractStructuredData = defineAction({
   output: EXTRACTION_OUTPUT,
   getSentenceVariant: getSchemaVariant,
   suggestedNextTypes: ['appendCsvRow', 'evaluateCondition'],
-  example: { text: '{{trigger.text}}', fields: EXAMPLE_FIELDS },
+  example: { text: '{{message}}', fields: EXAMPLE_FIELDS },
   executeStep: async (params, { ai }) =>
     extractData(await ai.getClient(params.provider), params.text, params),
 });

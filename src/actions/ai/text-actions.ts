@@ -159,7 +159,7 @@ const draftReply = defineAction({
   risks: ['sendsData'],
   output: { type: 'text', defaultName: 'reply', mock: 'Thanks, I will get back to you soon.' },
   suggestedNextTypes: ['replyToNotification', 'typeText'],
-  example: { text: '{{trigger.text}}', intent: 'I am driving and will call back.' },
+  example: { text: '{{message}}', intent: 'I am driving and will call back.' },
   executeStep: (params, { ai }) =>
     transformText(
       ai,
@@ -188,7 +188,7 @@ const classifyText = defineAction({
     getMock: ({ labels }) => [labels].flat()[0] ?? '',
   },
   suggestedNextTypes: ['switchValue', 'evaluateCondition'],
-  example: { text: '{{trigger.text}}', labels: ['urgent', 'normal', 'spam'] },
+  example: { text: '{{message}}', labels: ['urgent', 'normal', 'spam'] },
   async executeStep({ text, labels, guidance, provider }, { ai }) {
     const client = await ai.getClient(provider);
     const { label } = await client.complete<{ label: string }>(

@@ -30,7 +30,11 @@ export async function sendMessage(page: Page, message: string): Promise<void> {
 }
 
 /** Sends message in the open Assistant, and waits for the preview of output. */
-export async function requestDraft(page: Page, message: string, output: DraftOutput): Promise<void> {
+export async function requestDraft(
+  page: Page,
+  message: string,
+  output: DraftOutput,
+): Promise<void> {
   await setReplies(page, [{ json: STAND_IN_PLAN }, { json: output }]);
   await sendMessage(page, message);
   await page.getByRole('button', { name: 'Accept' }).waitFor();

@@ -31,10 +31,17 @@ async function openAiSettings(page: Page, rowName?: RegExp): Promise<void> {
   await (rowName && pressButton(page, rowName));
 }
 
-async function chooseModelFile(page: Page, gigabytes: number, copyDurationMs: number): Promise<void> {
+async function chooseModelFile(
+  page: Page,
+  gigabytes: number,
+  copyDurationMs: number,
+): Promise<void> {
   await page.evaluate(
     (fields) => void Object.assign(window.tapwren.platform.simulatedLocalModel, fields),
-    { copyDurationMs, pickedFile: { name: 'stand-in-3b-q4.gguf', sizeBytes: gigabytes * 1024 ** 3, header: 'GGUF' } },
+    {
+      copyDurationMs,
+      pickedFile: { name: 'stand-in-3b-q4.gguf', sizeBytes: gigabytes * 1024 ** 3, header: 'GGUF' },
+    },
   );
   await openAiSettings(page, /^Local model/);
   await pressButton(page, 'Choose model file');
@@ -60,11 +67,25 @@ const goOffline = (page: Page) =>
 export const scenes: Scene[] = [
   defineScene('assistant-no-provider', (page) => pressButton(page, 'Assistant')),
   defineScene('assistant-empty', openAssistant),
-  defineScene('assistant-pending', openAssistant, (page) => setReplies(page, PROVIDER_FAILURES.hang), sendDescription),
-  defineScene('assistant-offline', openAssistant, goOffline, sendDescription, waitForText(/unreachable/)),
+  defineScene(
+    'assistant-pending',
+    openAssistant,
+    (page) => setReplies(page, PROVIDER_FAILURES.hang),
+    sendDescription,
+  ),
+  defineScene(
+    'assistant-offline',
+    openAssistant,
+    goOffline,
+    sendDescription,
+    waitForText(/unreachable/),
+  ),
   defineScene('assistant-draft', openAssistant, requestFirstDraft),
   defineScene('assistant-refined', openAssistant, requestFirstDraft, (page) =>
-    requestDraft(page, 'Darker, no vibrate, and text Anna if it is locked', { ...STAND_IN_DRAFT, steps: REFINED_STEPS }),
+    requestDraft(page, 'Darker, no vibrate, and text Anna if it is locked', {
+      ...STAND_IN_DRAFT,
+      steps: REFINED_STEPS,
+    }),
   ),
   defineScene(
     'settings',
@@ -90,15 +111,34 @@ export const scenes: Scene[] = [
     (page) => pressButton(page, 'Test connection'),
     waitForText(/It works/),
   ),
-  defineScene('provider-offline', connectProvider, goOffline, (page) => openAiSettings(page, /^OpenAI/), waitForText(/unreachable/)),
+  defineScene(
+    'provider-offline',
+    connectProvider,
+    goOffline,
+    (page) => openAiSettings(page, /^OpenAI/),
+    waitForText(/unreachable/),
+  ),
   defineScene('local-too-large', (page) => chooseModelFile(page, 12, 0), waitForText(/too much/)),
-  defineScene('local-copying', (page) => chooseModelFile(page, 4, 15_000), waitForText(/Copying, [1-9]/)),
-  defineScene('local-ready', (page) => chooseModelFile(page, 1.9, 0), waitForText(/Test the model/)),
+  defineScene(
+    'local-copying',
+    (page) => chooseModelFile(page, 4, 15_000),
+    waitForText(/Copying, [1-9]/),
+  ),
+  defineScene(
+    'local-ready',
+    (page) => chooseModelFile(page, 1.9, 0),
+    waitForText(/Test the model/),
+  ),
   defineScene('form-schema-builder', connectProvider, (page) =>
     openStepForm(page, [{ actionType: 'extractScreenData', params: { fields: FIELDS } }]),
   ),
   defineScene('form-no-provider', (page) =>
-    openStepForm(page, [{ actionType: 'decideNextStep', params: { question: 'Does it need a reply?', choices: ['reply', 'ignore'] } }]),
+    openStepForm(page, [
+      {
+        actionType: 'decideNextStep',
+        params: { question: 'Does it need a reply?', choices: ['reply', 'ignore'] },
+      },
+    ]),
   ),
   defineScene(
     'editor-consent',
@@ -106,7 +146,10 @@ export const scenes: Scene[] = [
     (page) =>
       page.evaluate(async (fields) => {
         const macro = await window.tapwren.saveMacro('Log receipts', [
-          { actionType: 'extractScreenData', params: { fields: JSON.parse(fields), outputName: 'data' } },
+          {
+            actionType: 'extractScreenData',
+            params: { fields: JSON.parse(fields), outputName: 'data' },
+          },
         ]);
         window.tapwren.navigation.navigate('Editor', { macroId: macro.id });
       }, JSON.stringify(FIELDS)),
