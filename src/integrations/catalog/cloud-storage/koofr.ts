@@ -1,0 +1,59 @@
+import type { Connector } from '../../connector-schema';
+import { SAMPLE_NAME, SAMPLE_SIZE_BYTES, FOLDER, FILE_PATH } from './shared';
+
+export const koofr: Connector = {
+  id: 'koofr',
+  name: 'Koofr',
+  color: '#4C9A2A',
+  docsUrl: 'https://app.koofr.net/developers',
+  credentialsUrl: 'https://app.koofr.net/app/admin/preferences/password',
+  baseUrl: 'https://app.koofr.net',
+  fields: { email: 'text', appPassword: 'secret' },
+  auth: { type: 'basic', username: '{email}', password: '{appPassword}' },
+  test: { request: 'GET /api/v2/user', account: 'email' },
+  operations: {
+    listFiles: {
+      request: 'GET /api/v2/mounts/{libraryId}/files/list',
+      params: { folder: FOLDER, libraryId: { type: 'id', default: 'primary', isAdvanced: true } },
+      sentence: 'in {folder}',
+      query: { path: '/{folder|path}' },
+      items: 'files',
+      output: {
+        name: ['name', SAMPLE_NAME],
+        type: ['type', 'file'],
+        sizeBytes: ['size', SAMPLE_SIZE_BYTES],
+      },
+    },
+    uploadFile: {
+      request: 'POST /content/api/v2/mounts/{libraryId}/files/put',
+      params: {
+        file: 'file',
+        folder: FOLDER,
+        libraryId: { type: 'id', default: 'primary', isAdvanced: true },
+      },
+      sentence: '{file} to {folder}',
+      query: { path: '/{folder|path}' },
+      multipart: { file: '{file}' },
+      output: { name: ['0.name', SAMPLE_NAME] },
+    },
+    downloadFile: {
+      request: 'GET /content/api/v2/mounts/{libraryId}/files/get',
+      params: { path: FILE_PATH, libraryId: { type: 'id', default: 'primary', isAdvanced: true } },
+      sentence: '{path}',
+      query: { path: '/{path|path}' },
+      response: 'file',
+      downloadName: '{path}',
+    },
+    deleteFile: {
+      request: 'DELETE /api/v2/mounts/{libraryId}/files/remove',
+      params: { path: FILE_PATH, libraryId: { type: 'id', default: 'primary', isAdvanced: true } },
+      sentence: '{path}',
+      query: { path: '/{path|requireName|path}' },
+    },
+    listLibraries: {
+      request: 'GET /api/v2/mounts',
+      items: 'mounts',
+      output: { id: ['id', '41de0c7a-52b9-4f06-8d13-6e9b2a7f5c48'], name: ['name', 'Koofr'] },
+    },
+  },
+};

@@ -1,0 +1,214 @@
+import { callOperation } from '../../../../test/support/connector-harness';
+
+// The expected requests follow each service's documentation.
+
+describe('Google Drive', () => {
+  test('uploads through a resumable session', async () => {
+    const sessionUrl =
+      'https://www.googleapis.com/upload/drive/v3/files?uploadType=resumable&upload_id=xa298';
+    const { requests, output } = await callOperation('googleDrive.uploadFile', {
+      params: { file: 'sample.txt', folderId: 'folder-1' },
+      responses: [{ headers: { location: sessionUrl }, body: '' }, { body: { id: 'file-1' } }],
+    });
+    expect(requests).toMatchObject([
+      {
+        method: 'POST',
+        url: 'https://www.googleapis.com/upload/drive/v3/files',
+        query: { uploadType: 'resumable' },
+        headers: { authorization: 'Bearer access-token' },
+        body: { name: 'sample.txt', parents: ['folder-1'] },
+      },
+      { method: 'PUT', query: { upload_id: 'xa298' }, body: 'Sample' },
+    ]);
+    expect(output.id).toBe('file-1');
+  });
+
+  test('downloads a file under its name in Drive', async () => {
+    const { requests, output } = await callOperation('googleDrive.downloadFile', {
+      params: { fileId: 'file-1' },
+      responses: [{ body: { name: 'report.txt' } }, { body: 'Report' }],
+    });
+    expect(requests[1]).toMatchObject({
+      url: 'https://www.googleapis.com/drive/v3/files/file-1',
+      query: { alt: 'media' },
+    });
+    expect(output).toMatch(/report\.txt$/);
+  });
+
+  test('deletes a file by moving it to the trash', async () => {
+    const { request } = await callOperation('googleDrive.deleteFile', {
+      params: { fileId: 'file-1' },
+    });
+    expect(request).toMatchObject({
+      method: 'PATCH',
+      url: 'https://www.googleapis.com/drive/v3/files/file-1',
+      body: { trashed: true },
+    });
+  });
+});
+
+describe('Dropbox', () => {
+  test('uploads with its arguments in an ASCII header', async () => {
+    const { request } = await callOperation('dropbox.uploadFile', {
+      params: { file: 'sample.txt', folder: 'Café' },
+    });
+    expect(request).toMatchObject({
+      method: 'POST',
+      url: 'https://content.dropboxapi.com/2/files/upload',
+      headers: {
+        authorization: 'Bearer access-token',
+        'content-type': 'application/octet-stream',
+        'dropbox-api-arg': '{"path":"/Caf\\u00e9/sample.txt","mode":"add","autorename":true}',
+      },
+      body: 'Sample',
+    });
+  });
+
+  test('lists the root and continues with its cursor', async () => {
+    const { requests, output } = await callOperation('dropbox.listFiles', {
+      responses: [
+        { body: { entries: [{ '.tag': 'folder' }], cursor: 'c1', has_more: true } },
+        { body: { entries: [{ '.tag': 'file' }], cursor: 'c2', has_more: false } },
+      ],
+    });
+    expect(requests).toMatchObject([
+      { url: 'https://api.dropboxapi.com/2/files/list_folder', body: { path: '' } },
+      { url: 'https://api.dropboxapi.com/2/files/list_folder/continue', body: { cursor: 'c1' } },
+    ]);
+    expect(output.map(({ type }) => type)).toEqual(['folder', 'file']);
+  });
+});
+
+describe('OneDrive', () => {
+  test.each([
+    ['/', 'root:/sample.txt:'],
+    ['/Docs/2027/', 'root:/Docs/2027/sample.txt:'],
+  ])('uploads to %s without replacing a file', async (folder, expectedItem) => {
+    const { request } = await callOperation('oneDrive.uploadFile', {
+      params: { file: 'sample.txt', folder },
+    });
+    expect(request).toMatchObject({
+      method: 'PUT',
+      url: `https://graph.microsoft.com/v1.0/me/drive/${expectedItem}/content`,
+      query: { '@microsoft.graph.conflictBehavior': 'rename' },
+      body: 'Sample',
+    });
+  });
+
+  test('creates a read-only link', async () => {
+    const { request, output } = await callOperation('oneDrive.createShareLink', {
+      params: { fileId: 'item-1' },
+      responses: [{ status: 201, body: { link: { webUrl: 'https://1drv.ms/A6913278' } } }],
+    });
+    expect(request).toMatchObject({
+      method: 'POST',
+      url: 'https://graph.microsoft.com/v1.0/me/drive/items/item-1/createLink',
+      body: { type: 'view' },
+    });
+    expect(output).toEqual({ url: 'https://1drv.ms/A6913278' });
+  });
+});
+
+describe('Amazon S3', () => {
+  const credentials = {
+    accessKeyId: 'AKIA1',
+    secretAccessKey: 'secret-1',
+    region: 'eu-west-1',
+    bucket: 'backups',
+  };
+
+  test('puts a signed object only where none exists', async () => {
+    const { request } = await callOperation('amazonS3.uploadFile', {
+      credentials,
+      params: { file: 'sample.txt', folder: '/My notes', bucket: 'backups' },
+    });
+    expect(request).toMatchObject({
+      method: 'PUT',
+      url: 'https://s3.eu-west-1.amazonaws.com/backups/My%20notes/sample.txt',
+      headers: {
+        authorization: expect.stringMatching(
+          /Credential=AKIA1\/\d{8}\/eu-west-1\/s3\/aws4_request/,
+        ),
+        'if-none-match': '*',
+      },
+      body: 'Sample',
+    });
+  });
+
+  test('replaces an object when asked to', async () => {
+    const { request } = await callOperation('amazonS3.uploadFile', {
+      credentials,
+      params: { file: 'sample.txt', shouldReplace: true },
+    });
+    expect(request.headers).not.toHaveProperty('if-none-match');
+  });
+
+  test('lists the objects below a prefix', async () => {
+    const body = `<ListBucketResult xmlns="http://s3.amazonaws.com/doc/2006-03-01/"><IsTruncated>false</IsTruncated>
+  <Contents><Key>photos/a.jpg</Key><LastModified>2027-01-05T17:50:30.000Z</LastModified><Size>434234</Size></Contents>
+</ListBucketResult>`;
+    const { request, output } = await callOperation('amazonS3.listFiles', {
+      credentials,
+      params: { folder: 'photos', bucket: 'backups' },
+      responses: [{ body }],
+    });
+    expect(request).toMatchObject({
+      url: 'https://s3.eu-west-1.amazonaws.com/backups',
+      query: { 'list-type': '2', prefix: 'photos/' },
+    });
+    expect(output).toEqual([
+      { path: 'photos/a.jpg', sizeBytes: 434_234, modifiedAt: '2027-01-05T17:50:30.000Z' },
+    ]);
+  });
+});
+
+test('WebDAV lists decoded names without the directory itself', async () => {
+  const createResponse = (href, properties) => `<D:response><D:href>${href}</D:href>
+  <D:propstat><D:prop><D:getlastmodified/></D:prop><D:status>HTTP/1.1 404 Not Found</D:status></D:propstat>
+  <D:propstat><D:prop>${properties}</D:prop><D:status>HTTP/1.1 200 OK</D:status></D:propstat>
+</D:response>`;
+  const collection = '<D:resourcetype><D:collection/></D:resourcetype>';
+  const body = `<?xml version="1.0"?><D:multistatus xmlns:D="DAV:">
+  ${createResponse('/dav/Docs/', collection)}
+  ${createResponse('/dav/Docs/Old/', collection)}
+  ${createResponse('/dav/Docs/My%20notes.txt', '<D:resourcetype/><D:getcontentlength>4525</D:getcontentlength>')}
+</D:multistatus>`;
+  const { request, output } = await callOperation('webDav.listFiles', {
+    credentials: {
+      serverUrl: 'https://nas.example.com/dav',
+      username: 'olena',
+      password: 'secret-1',
+    },
+    params: { folder: '/Docs' },
+    responses: [{ status: 207, body }],
+  });
+  expect(request).toMatchObject({
+    method: 'PROPFIND',
+    url: 'https://nas.example.com/dav/Docs/',
+    headers: { depth: '1' },
+  });
+  expect(output).toEqual([
+    { name: 'Old', isFolder: true, sizeBytes: null, modifiedAt: null },
+    { name: 'My notes.txt', isFolder: false, sizeBytes: 4525, modifiedAt: null },
+  ]);
+});
+
+test('pCloud encodes the path of a download link once', async () => {
+  const { requests } = await callOperation('pcloud.downloadFile', {
+    params: { fileId: '1' },
+    responses: [
+      { body: { result: 0, hosts: ['c63.pcloud.com'], path: '/hash/My%20picture.jpg' } },
+      { body: 'Picture' },
+    ],
+  });
+  expect(requests[1].url).toBe('https://c63.pcloud.com/hash/My%20picture.jpg');
+});
+
+test.each(['dropbox', 'yandexDisk', 'nextcloudFiles', 'webDav', 'amazonS3', 'koofr'])(
+  '%s refuses to delete a path without a file name',
+  async (connectorId) => {
+    await expect(
+      callOperation(`${connectorId}.deleteFile`, { params: { path: '/Backups/' } }),
+    ).rejects.toThrow('cannot be used as an ID or a path');
+  },
+);

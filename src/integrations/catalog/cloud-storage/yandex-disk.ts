@@ -1,0 +1,81 @@
+import type { Connector } from '../../connector-schema';
+import {
+  SAMPLE_NAME,
+  SAMPLE_SIZE_BYTES,
+  SAMPLE_TIME,
+  FOLDER,
+  FILE_PATH,
+  FOLDER_PATH,
+  SHOULD_REPLACE,
+} from './shared';
+
+export const yandexDisk: Connector = {
+  id: 'yandexDisk',
+  name: 'Yandex Disk',
+  color: '#1F7BF2',
+  docsUrl: 'https://yandex.com/dev/disk-api/doc/en/',
+  credentialsUrl: 'https://oauth.yandex.com/client/new',
+  baseUrl: 'https://cloud-api.yandex.net/v1/disk',
+  fields: { token: 'secret' },
+  auth: { type: 'header', headers: { Authorization: 'OAuth {token}' } },
+  test: { request: 'GET .', account: 'user.login' },
+  operations: {
+    listFiles: {
+      request: 'GET /resources',
+      params: { folder: FOLDER },
+      sentence: 'in {folder}',
+      query: { path: '{folder}', limit: 100, offset: '{$page}' },
+      items: '_embedded.items',
+      paging: { type: 'offset', pageSize: 100 },
+      output: {
+        name: ['name', SAMPLE_NAME],
+        path: ['path', 'disk:/Photos/meter.jpg'],
+        type: ['type', 'file'],
+        sizeBytes: ['size', SAMPLE_SIZE_BYTES],
+        modifiedAt: ['modified', SAMPLE_TIME],
+      },
+    },
+    uploadFile: {
+      params: { file: 'file', folder: FOLDER, shouldReplace: SHOULD_REPLACE },
+      sentence: '{file} to {folder}',
+      before: [
+        {
+          request: 'GET /resources/upload',
+          query: {
+            path: 'disk:/{folder|after:disk:/|directory}{file|name}',
+            overwrite: '{shouldReplace}',
+          },
+          save: { uploadUrl: ['href', 'https://uploader1.disk.yandex.net/upload-target/1'] },
+        },
+      ],
+      request: 'PUT {uploadUrl}',
+      file: '{file}',
+    },
+    downloadFile: {
+      params: { path: FILE_PATH },
+      sentence: '{path}',
+      before: [
+        {
+          request: 'GET /resources/download',
+          query: { path: '{path}' },
+          save: { downloadUrl: ['href', 'https://downloader.disk.yandex.ru/disk/1'] },
+        },
+      ],
+      request: 'GET {downloadUrl}',
+      response: 'file',
+      downloadName: '{path}',
+    },
+    createFolder: {
+      request: 'PUT /resources',
+      params: { path: FOLDER_PATH },
+      sentence: '{path}',
+      query: { path: '{path}' },
+    },
+    deleteFile: {
+      request: 'DELETE /resources',
+      params: { path: FILE_PATH },
+      sentence: '{path}',
+      query: { path: '{path|requireName}' },
+    },
+  },
+};
