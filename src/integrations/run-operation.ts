@@ -2,7 +2,7 @@ import { UserError } from '../i18n/user-error';
 import { convertToText } from '../macro/values/conversion';
 import { isValueObject, type Value } from '../macro/values/value';
 import { findNextLink } from '../network/headers';
-import { parseUrl, resolveUrl } from '../network/url';
+import { resolveUrl } from '../network/url';
 import { isReadOnly } from './connector';
 import type { Operation, Paging } from './connector-schema';
 import type { ConnectorSession } from './connector-session';
@@ -102,9 +102,7 @@ async function collectRows(
     const pageRows = listRows(operation, response, scope);
     pageRows.forEach((row) => rows.push(row));
     page = paging && findNextPage(paging, page, response, pageRows.length);
-    const leavesOrigin =
-      page?.pageUrl && parseUrl(page.pageUrl).origin !== parseUrl(response.url).origin;
-    if (leavesOrigin || pageIndex >= MAX_PAGE_COUNT) {
+    if (pageIndex >= MAX_PAGE_COUNT) {
       throw new UserError('integrations.error.unexpectedResponse', {
         service: session.connector.name,
       });

@@ -157,6 +157,16 @@ describe('paging', () => {
     expect(await listItems({ type: 'page', pageSize: 2 }, respond, 3)).toEqual([1, 2, 1]);
   });
 
+  test('refuses a next page on the host that a redirect led to', async () => {
+    const replies = [
+      { status: 302, headers: { location: 'https://other.example/' } },
+      { body: { items: [1], next: '/2' } },
+    ];
+    await expect(
+      listItems({ type: 'url', next: 'next' }, (_request, index) => replies[index]),
+    ).rejects.toThrow('cannot use');
+  });
+
   test('refuses a next page on another host', async () => {
     const respond = () => ({ body: { items: [1], next: 'https://other.example/' } });
     await expect(listItems({ type: 'url', next: 'next' }, respond)).rejects.toThrow('cannot use');

@@ -1,3 +1,4 @@
+import { UserError } from '../../i18n/user-error';
 import { convertToText } from '../../macro/values/conversion';
 import { isValueObject, type Value, type ValueObject } from '../../macro/values/value';
 import { addDefaultHeader } from '../../network/headers';
@@ -124,6 +125,9 @@ export function buildRequest(input: RequestInput): { request: ServiceRequest; is
     : input.scope;
   const { method, target } = splitRequestLine(template);
   const { url, isOwnHost } = resolveTarget(connector.baseUrl, target, connectionScope, scope);
+  if (pageUrl && parseUrl(pageUrl).origin !== parseUrl(url).origin) {
+    throw new UserError('integrations.error.unexpectedResponse', { service: connector.name });
+  }
   const renderForService = (templates: ValueObject | false | undefined): ValueObject =>
     templates && isOwnHost ? renderObject(templates, connectionScope) : {};
 

@@ -30,7 +30,6 @@ export const googleSheets: Connector = {
         spreadsheetId: 'id',
         range: { type: 'id', label: 'sheet', default: 'A1', example: 'Sheet1' },
       },
-      sentence: '{values}',
       query: { ...WRITE_QUERY, insertDataOption: 'INSERT_ROWS' },
       json: { values: ['{values}'] },
       output: { range: ['updates.updatedRange', 'Sheet1!A7:C7'] },
