@@ -41,7 +41,11 @@ test('Slack posts a message in which control characters are escaped', async () =
 
 test('Google Sheets appends raw values to the spreadsheet of a pasted link', async () => {
   const { request } = await callOperation('googleSheets.addRow', {
-    params: { spreadsheetId: 'https://docs.google.com/spreadsheets/d/1Bxi/edit#gid=0', range: 'Sheet1', values: ['=1+1', 2] },
+    params: {
+      spreadsheetId: 'https://docs.google.com/spreadsheets/d/1Bxi/edit#gid=0',
+      range: 'Sheet1',
+      values: ['=1+1', 2],
+    },
   });
   expect(request).toMatchObject({
     method: 'POST',
