@@ -102,7 +102,7 @@ export function PlaceControl(control: ParamControlProps): JSX.Element {
   return (
     <>
       <LocationControl {...control} />
-      <View className="-mt-1 px-4 pb-3">
+      <View className="-mt-1 px-3.5 pb-3">
         <Button
           variant="soft"
           icon="search"

@@ -4,10 +4,11 @@ import { CollapsibleSection } from '../../components/CollapsibleSection';
 import { Field } from '../../components/Field';
 import { RowContent, RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
 import { ValueEditor } from '../../components/values/ValueEditor';
 import { VariableChip } from '../../components/VariableChip';
 import { useTranslate } from '../../hooks/useTranslate';
-import { getValueType } from '../../macro/values/conversion';
+import { convertToText, getValueType } from '../../macro/values/conversion';
 import type { ValueObject } from '../../macro/values/value';
 import type { TriggerSample } from '../../triggers/trigger-samples';
 
@@ -38,12 +39,22 @@ export function SampleSection({
               <Text>
                 <VariableChip name={`trigger.${name}`} />
               </Text>
-              <ValueEditor
-                label={`trigger.${name}`}
-                type={typeof declaredValue === 'object' ? 'json' : getValueType(declaredValue)}
-                value={triggerData[name] ?? declaredValue}
-                onChange={(value) => onChange({ ...triggerData, [name]: value })}
-              />
+              {typeof declaredValue === 'string' ? (
+                <TextField
+                  label={`trigger.${name}`}
+                  isLabelHidden
+                  value={convertToText(triggerData[name] ?? declaredValue)}
+                  multiline={convertToText(triggerData[name] ?? '').includes('\n')}
+                  onChangeText={(text) => onChange({ ...triggerData, [name]: text })}
+                />
+              ) : (
+                <ValueEditor
+                  label={`trigger.${name}`}
+                  type={typeof declaredValue === 'object' ? 'json' : getValueType(declaredValue)}
+                  value={triggerData[name] ?? declaredValue}
+                  onChange={(value) => onChange({ ...triggerData, [name]: value })}
+                />
+              )}
             </Field>
           </RowContent>
         ))}
