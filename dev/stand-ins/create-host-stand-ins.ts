@@ -28,12 +28,12 @@ export type HostStandIns = FilesHost &
 export function createHostStandIns(options: HostOptions): HostStandIns {
   return {
     ...createFilesHost(options),
-    ...createNetworkHost(options),
+    ...createNetworkHost(),
     ...createShellHost(options),
-    ...createVisionHost(options),
+    ...createVisionHost(),
     ...createScriptHost(options),
-    ...createAiHost(options),
-    ...createIntegrationsHost(options),
-    ...createServerHost(options),
+    ...createAiHost(),
+    ...createIntegrationsHost(),
+    ...createServerHost(),
   };
 }

@@ -43,130 +43,20 @@ export type StandInPlatform = CoreStandIns &
 /** Runs in Node and in the browser. Each group receives the earlier stand-ins that it depends on. */
 export function createStandInPlatform(environment: StandInEnvironment): StandInPlatform {
   const core = createCoreStandIns(environment);
-  const files = createFilesStandIns(environment, { ...core });
-  const network = createNetworkStandIns(environment, { ...core, ...files });
-  const automation = createAutomationStandIns(environment, { ...core, ...files, ...network });
-  const device = createDeviceStandIns(environment, {
-    ...core,
-    ...files,
-    ...network,
-    ...automation,
-  });
-  const shell = createShellStandIns(environment, {
-    ...core,
-    ...files,
-    ...network,
-    ...automation,
-    ...device,
-  });
-  const overlay = createOverlayStandIns(environment, {
-    ...core,
-    ...files,
-    ...network,
-    ...automation,
-    ...device,
-    ...shell,
-  });
-  const vision = createVisionStandIns(environment, {
-    ...core,
-    ...files,
-    ...network,
-    ...automation,
-    ...device,
-    ...shell,
-    ...overlay,
-  });
-  const script = createScriptStandIns(environment, {
-    ...core,
-    ...files,
-    ...network,
-    ...automation,
-    ...device,
-    ...shell,
-    ...overlay,
-    ...vision,
-  });
-  const media = createMediaStandIns(environment, {
-    ...core,
-    ...files,
-    ...network,
-    ...automation,
-    ...device,
-    ...shell,
-    ...overlay,
-    ...vision,
-    ...script,
-  });
-  const library = createLibraryStandIns(environment, {
-    ...core,
-    ...files,
-    ...network,
-    ...automation,
-    ...device,
-    ...shell,
-    ...overlay,
-    ...vision,
-    ...script,
-    ...media,
-  });
-  const triggers = createTriggersStandIns(environment, {
-    ...core,
-    ...files,
-    ...network,
-    ...automation,
-    ...device,
-    ...shell,
-    ...overlay,
-    ...vision,
-    ...script,
-    ...media,
-    ...library,
-  });
-  const ai = createAiStandIns(environment, {
-    ...core,
-    ...files,
-    ...network,
-    ...automation,
-    ...device,
-    ...shell,
-    ...overlay,
-    ...vision,
-    ...script,
-    ...media,
-    ...library,
-    ...triggers,
-  });
-  const integrations = createIntegrationsStandIns(environment, {
-    ...core,
-    ...files,
-    ...network,
-    ...automation,
-    ...device,
-    ...shell,
-    ...overlay,
-    ...vision,
-    ...script,
-    ...media,
-    ...library,
-    ...triggers,
-    ...ai,
-  });
-  const server = createServerStandIns(environment, {
-    ...core,
-    ...files,
-    ...network,
-    ...automation,
-    ...device,
-    ...shell,
-    ...overlay,
-    ...vision,
-    ...script,
-    ...media,
-    ...library,
-    ...triggers,
-    ...ai,
-    ...integrations,
-  });
+  const files = createFilesStandIns(environment);
+  const network = createNetworkStandIns(environment);
+  const automation = createAutomationStandIns(environment);
+  const device = createDeviceStandIns(environment);
+  const shell = createShellStandIns(environment, { ...automation, ...device });
+  const overlay = createOverlayStandIns(environment, { ...core, ...files });
+  const vision = createVisionStandIns(environment, automation);
+  const script = createScriptStandIns(environment);
+  const media = createMediaStandIns(environment, { ...files, ...device, ...shell, ...overlay });
+  const library = createLibraryStandIns();
+  const triggers = createTriggersStandIns(environment, { ...automation, ...device });
+  const ai = createAiStandIns(environment);
+  const integrations = createIntegrationsStandIns(environment, network);
+  const server = createServerStandIns(environment, { ...files, ...device });
   return {
     ...core,
     ...createBillingStandIns(environment),

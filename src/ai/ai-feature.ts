@@ -16,7 +16,7 @@ export interface AiFeature extends Feature<AiEffects> {
 
 export function createAiFeature(
   core: CoreServices,
-  { network }: Pick<Features, 'network'> & Partial<Features>,
+  { network }: Pick<Features, 'network'>,
 ): AiFeature {
   const providers = new AiProviders(core, network.httpClient);
   const consents = new ScreenConsents(core);

@@ -34,7 +34,7 @@ export interface AutomationFeature extends Feature<AutomationEffects> {
 
 export function createAutomationFeature(
   { platform, settings, runs }: CoreServices,
-  { shell, overlay }: Pick<Features, 'files' | 'network' | 'shell' | 'device' | 'overlay'>,
+  { shell, overlay }: Pick<Features, 'shell' | 'overlay'>,
 ): AutomationFeature {
   const backends = new BackendSelector(
     { accessibility: platform.accessibility, ...shell.screenBackends },

@@ -58,7 +58,7 @@ export interface DeviceFeature extends Feature<DeviceEffects> {
   events: DeviceEventHub;
 }
 
-export function createDeviceFeature(core: CoreServices, _features: object): DeviceFeature {
+export function createDeviceFeature(core: CoreServices): DeviceFeature {
   const { platform, globals, macroRepository } = core;
   const events = new DeviceEventHub(platform.deviceEventSources);
 

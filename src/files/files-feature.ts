@@ -31,7 +31,7 @@ export interface FilesFeature extends Feature<FilesEffects> {
   withFiles<Result>(accessFiles: (files: FileWriter) => Promise<Result>): Promise<Result>;
 }
 
-export function createFilesFeature({ platform }: CoreServices, _features: object): FilesFeature {
+export function createFilesFeature({ platform }: CoreServices): FilesFeature {
   const { fileSystem } = platform;
   const grants = new DirectoryGrants(platform.database, fileSystem);
   const sharedContext = { fileSystem, grants, editMutex: new Mutex() };

@@ -28,7 +28,7 @@ export interface LibraryFeature extends Feature<LibraryEffects> {
   applyImport(plan: ImportPlan): Promise<void>;
 }
 
-export function createLibraryFeature(core: CoreServices, _features: object): LibraryFeature {
+export function createLibraryFeature(core: CoreServices): LibraryFeature {
   return {
     effects: {
       macroBackup: provideService({ exportBackup: (hasGlobals) => exportBackup(core, hasGlobals) }),

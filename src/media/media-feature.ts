@@ -51,14 +51,7 @@ export type MediaFeature = Feature<MediaEffects>;
 
 export function createMediaFeature(
   core: CoreServices,
-  {
-    files,
-    shell,
-    overlay,
-  }: Pick<
-    Features,
-    'files' | 'network' | 'shell' | 'device' | 'overlay' | 'automation' | 'vision' | 'script'
-  >,
+  { files, shell, overlay }: Pick<Features, 'files' | 'shell' | 'overlay'>,
 ): MediaFeature {
   const { platform } = core;
   const sounds = new Sounds(core);

@@ -20,10 +20,7 @@ export interface NetworkFeature extends Feature<NetworkEffects> {
   httpClient: HttpClient;
 }
 
-export function createNetworkFeature(
-  { platform }: CoreServices,
-  _features: object,
-): NetworkFeature {
+export function createNetworkFeature({ platform }: CoreServices): NetworkFeature {
   const cookieJars = new CookieJars();
   const httpClient = new HttpClient(platform.http, platform.clock, cookieJars);
   return {

@@ -26,7 +26,7 @@ export interface OverlayFeature extends Feature<OverlayEffects> {
   hideButton(id: string): Promise<void>;
 }
 
-export function createOverlayFeature(core: CoreServices, _features: object): OverlayFeature {
+export function createOverlayFeature(core: CoreServices): OverlayFeature {
   const { platform, settings } = core;
   const windows = new WindowManager(core);
   const overlays = new MacroOverlays(windows, platform.clock);

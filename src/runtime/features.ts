@@ -99,97 +99,20 @@ export type EffectServices = MacroControlEffects &
 /** Each feature receives the earlier features that it depends on. */
 export function createFeatures(core: CoreServices): Features {
   const macroControl = createMacroControlFeature(core);
-  const files = createFilesFeature(core, {});
-  const network = createNetworkFeature(core, { files });
-  const shell = createShellFeature(core, { files, network });
-  const device = createDeviceFeature(core, { files, network, shell });
-  const overlay = createOverlayFeature(core, { files, network, shell, device });
-  const automation = createAutomationFeature(core, { files, network, shell, device, overlay });
-  const vision = createVisionFeature(core, { files, network, shell, device, overlay, automation });
-  const script = createScriptFeature(core, {
-    files,
-    network,
-    shell,
-    device,
-    overlay,
-    automation,
-    vision,
-  });
-  const media = createMediaFeature(core, {
-    files,
-    network,
-    shell,
-    device,
-    overlay,
-    automation,
-    vision,
-    script,
-  });
-  const library = createLibraryFeature(core, {
-    files,
-    network,
-    shell,
-    device,
-    overlay,
-    automation,
-    vision,
-    script,
-    media,
-  });
-  const triggers = createTriggersFeature(core, {
-    files,
-    network,
-    shell,
-    device,
-    overlay,
-    automation,
-    vision,
-    script,
-    media,
-    library,
-  });
-  const ai = createAiFeature(core, {
-    files,
-    network,
-    shell,
-    device,
-    overlay,
-    automation,
-    vision,
-    script,
-    media,
-    library,
-    triggers,
-  });
-  const integrations = createIntegrationsFeature(core, {
-    files,
-    network,
-    shell,
-    device,
-    overlay,
-    automation,
-    vision,
-    script,
-    media,
-    library,
-    triggers,
-    ai,
-  });
-  const server = createServerFeature(core, {
-    files,
-    network,
-    shell,
-    device,
-    overlay,
-    automation,
-    vision,
-    script,
-    media,
-    library,
-    triggers,
-    ai,
-    integrations,
-  });
+  const files = createFilesFeature(core);
+  const network = createNetworkFeature(core);
+  const shell = createShellFeature(core);
+  const device = createDeviceFeature(core);
+  const overlay = createOverlayFeature(core);
+  const automation = createAutomationFeature(core, { shell, overlay });
+  const vision = createVisionFeature(core, { files });
+  const script = createScriptFeature(core);
+  const media = createMediaFeature(core, { files, shell, overlay });
+  const library = createLibraryFeature(core);
+  const triggers = createTriggersFeature(core, { device, overlay, automation });
+  const ai = createAiFeature(core, { network });
+  const integrations = createIntegrationsFeature(core, { network });
+  const server = createServerFeature(core, { files, triggers });
   return {
     // First, so that its guard is set before another feature starts a run.
     billing: createBillingFeature(core),

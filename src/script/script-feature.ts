@@ -19,7 +19,7 @@ export interface ScriptEffects {
 
 export type ScriptFeature = Feature<ScriptEffects>;
 
-export function createScriptFeature({ platform }: CoreServices, _features: object): ScriptFeature {
+export function createScriptFeature({ platform }: CoreServices): ScriptFeature {
   function openDatabase(databaseName: string | null, { signal }: StepContext): ExecuteStatements {
     return async (statements, timeoutSeconds) => {
       const request = { databaseName, statements, timeoutMs: timeoutSeconds * 1000 };

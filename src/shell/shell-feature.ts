@@ -36,7 +36,7 @@ export interface ShellFeature extends Feature<ShellEffects> {
   createRunner(name: keyof CommandRunners, signal?: AbortSignal): CommandRunner;
 }
 
-export function createShellFeature(core: CoreServices, _features: object): ShellFeature {
+export function createShellFeature(core: CoreServices): ShellFeature {
   const { platform, settings } = core;
   const status = createShellStatusStore();
   const adb = new AdbConnection(platform, status);

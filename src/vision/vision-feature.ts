@@ -24,7 +24,7 @@ export interface VisionFeature extends Feature<VisionEffects> {
 
 export function createVisionFeature(
   { platform, createId }: CoreServices,
-  { files }: Pick<Features, 'files' | 'network' | 'shell' | 'device' | 'overlay' | 'automation'>,
+  { files }: Pick<Features, 'files'>,
 ): VisionFeature {
   const { fileReader, fileWriter } = files.effects;
   return {

@@ -5,7 +5,6 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import type { ValueObject } from '../../../src/macro/values/value';
 import type { CloudProviderId } from '../../../src/platform/ai';
-import type { HostOptions } from '../create-host-stand-ins';
 import { PROVIDER_FORMATS } from './provider-formats';
 import { getReplyText, type ModelReply } from './stand-in-replies';
 import { TEST_API_KEY } from './test-api-key';
@@ -30,7 +29,7 @@ export interface AiHost {
   aiServer: AiServer;
 }
 
-export function createAiHost(_options: HostOptions): AiHost {
+export function createAiHost(): AiHost {
   let replies: ModelReply[] = [];
   let requests: RecordedRequest[] = [];
   let url: Promise<string> | undefined;

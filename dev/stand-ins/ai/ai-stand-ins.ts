@@ -40,10 +40,7 @@ function loadStandInModel(simulated: SimulatedLocalModel): LoadedModel {
   };
 }
 
-export function createAiStandIns(
-  { host, clock }: StandInEnvironment,
-  _standIns: object,
-): AiStandIns {
+export function createAiStandIns({ host, clock }: StandInEnvironment): AiStandIns {
   const simulated: SimulatedLocalModel = {
     pickedFile: { name: 'stand-in-1b-q4.gguf', sizeBytes: 0.8 * GIGABYTE, header: 'GGUF' },
     freeBytes: 40 * GIGABYTE,

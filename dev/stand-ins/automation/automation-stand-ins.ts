@@ -165,10 +165,7 @@ function createApps(phone: SimulatedPhone, { conditions }: StandInEnvironment): 
   };
 }
 
-export function createAutomationStandIns(
-  environment: StandInEnvironment,
-  _standIns: object,
-): AutomationStandIns {
+export function createAutomationStandIns(environment: StandInEnvironment): AutomationStandIns {
   const phone = new SimulatedPhone();
   const simulatedAccessibility = createAccessibilityStore(environment);
   const stopListeners = new Set<() => void>();

@@ -10,10 +10,7 @@ export interface DeviceStandIns extends DevicePlatform {
   simulatedDevice: DeviceSimulator;
 }
 
-export function createDeviceStandIns(
-  environment: StandInEnvironment,
-  _standIns: object,
-): DeviceStandIns {
+export function createDeviceStandIns(environment: StandInEnvironment): DeviceStandIns {
   const device = new DeviceSimulator(environment);
   return {
     simulatedDevice: device,

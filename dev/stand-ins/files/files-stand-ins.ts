@@ -10,10 +10,7 @@ export interface SimulatedPickerChoices {
 
 export type FilesStandIns = FilesPlatform & { simulatedPickerChoices: SimulatedPickerChoices };
 
-export function createFilesStandIns(
-  { host }: StandInEnvironment,
-  _standIns: object,
-): FilesStandIns {
+export function createFilesStandIns({ host }: StandInEnvironment): FilesStandIns {
   const choices: SimulatedPickerChoices = {
     directoryName: 'Documents',
     file: { name: 'picked.txt', bytes: new TextEncoder().encode('A picked file') },

@@ -1,4 +1,3 @@
-import type { HostOptions } from '../create-host-stand-ins';
 import type { ServiceBehavior, ServiceServer } from './service-server';
 
 export interface IntegrationsHost {
@@ -8,7 +7,7 @@ export interface IntegrationsHost {
   };
 }
 
-export function createIntegrationsHost(_options: HostOptions): IntegrationsHost {
+export function createIntegrationsHost(): IntegrationsHost {
   const servers: Partial<Record<ServiceBehavior, Promise<ServiceServer>>> = {};
   return {
     connectorServices: {

@@ -1,6 +1,5 @@
 import type { LibraryPlatform, SharedFile, TextFile } from '../../../src/platform/library';
 import { PlatformError } from '../../../src/platform/platform-error';
-import type { StandInEnvironment } from '../environment';
 
 /** The user's side of the share sheet, the file picker and the clipboard. */
 export interface SimulatedSharing {
@@ -17,10 +16,7 @@ export interface LibraryStandIns extends LibraryPlatform {
   simulatedSharing: SimulatedSharing;
 }
 
-export function createLibraryStandIns(
-  _environment: StandInEnvironment,
-  _standIns: object,
-): LibraryStandIns {
+export function createLibraryStandIns(): LibraryStandIns {
   const listeners = new Set<(uri: string) => void>();
   const createUri = (text: string): string => URL.createObjectURL(new Blob([text]));
   const simulatedSharing: SimulatedSharing = {

@@ -5,10 +5,7 @@ import type { StandInEnvironment } from '../environment';
 export type NetworkStandIns = NetworkPlatform;
 
 /** Forwards to the host's real network while the simulated device is online. */
-export function createNetworkStandIns(
-  { host, conditions }: StandInEnvironment,
-  _standIns: object,
-): NetworkStandIns {
+export function createNetworkStandIns({ host, conditions }: StandInEnvironment): NetworkStandIns {
   async function callOnline<Result>(call: () => Promise<Result>): Promise<Result> {
     if (!conditions.getState().isOnline) {
       throw new PlatformError('HOST_NOT_FOUND', 'The simulated device is offline.');

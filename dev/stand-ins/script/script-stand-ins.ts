@@ -3,10 +3,7 @@ import type { StandInEnvironment } from '../environment';
 
 export type ScriptStandIns = ScriptPlatform;
 
-export function createScriptStandIns(
-  { host }: StandInEnvironment,
-  _standIns: object,
-): ScriptStandIns {
+export function createScriptStandIns({ host }: StandInEnvironment): ScriptStandIns {
   return {
     scriptEngine: { runScript: (request, signal) => host.scriptEngine.runScript(request, signal) },
     userDatabases: {

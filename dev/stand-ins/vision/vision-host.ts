@@ -2,7 +2,6 @@ import { readFile, writeFile } from 'node:fs/promises';
 import type { Screenshot } from '../../../src/platform/automation';
 import type { ImageArea, Images, VisionPlatform } from '../../../src/platform/vision';
 import { scaleSize } from '../../../src/vision/drawings';
-import type { HostOptions } from '../create-host-stand-ins';
 import { comparePixels, findColor, getAverageColor } from './pixel-analysis';
 import {
   offsetBounds,
@@ -78,7 +77,7 @@ const images: Images = {
   },
 };
 
-export function createVisionHost(_options: HostOptions): VisionHost {
+export function createVisionHost(): VisionHost {
   return {
     images: { ...images },
     textRecognizer: { recognizeWords },

@@ -1,12 +1,9 @@
 import type { ComponentType } from 'react';
 import { aiControls } from './ai-controls';
 import { automationControls } from './automation-controls';
-import { dataControls } from './data-controls';
 import { deviceControls } from './device-controls';
 import { filesControls } from './files-controls';
 import { genericControls } from './generic-controls';
-import { integrationsControls } from './integrations-controls';
-import { mediaControls } from './media-controls';
 import { networkControls } from './network-controls';
 import { overlayControls, overlayPreviews } from './overlay-controls';
 import { scriptControls } from './script-controls';
@@ -19,11 +16,8 @@ const CONTROLS: ParamControls = {
   ...genericControls,
   ...aiControls,
   ...automationControls,
-  ...dataControls,
   ...deviceControls,
   ...filesControls,
-  ...integrationsControls,
-  ...mediaControls,
   ...networkControls,
   ...overlayControls,
   ...scriptControls,

@@ -1,3 +1,0 @@
-import type { ParamControls } from './param-control';
-
-export const integrationsControls: ParamControls = {};
