@@ -1,4 +1,4 @@
-import { appFiles, coreFiles, declaredNames } from './kotlin-source';
+import { appFiles, coreFiles, declaredNames, findProblems } from './kotlin-source';
 import { findCaptures, listProjectFiles } from './project-files';
 
 const generatedNames = new Set([
@@ -17,12 +17,6 @@ function isResolvable(importedName) {
 
 function getSimpleName(qualifiedName) {
   return qualifiedName.match(/\w+$/)[0];
-}
-
-function findProblems(files, findFileProblems) {
-  return files.flatMap((file) =>
-    findFileProblems(file).map((problem) => `${file.path}: ${problem}`),
-  );
 }
 
 test('every com.tapwren import names a declaration', () => {

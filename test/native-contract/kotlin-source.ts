@@ -10,6 +10,8 @@ export interface KotlinFile {
   code: string;
   /** Top-level names that another file can import. */
   exportedNames: string[];
+  /** The exported names that only the same Gradle module can import. */
+  internalNames: string[];
 }
 
 export interface MethodSignature {
@@ -36,6 +38,10 @@ export function parseKotlinFile({ path, text }: ProjectFile): KotlinFile {
     imports: findCaptures(source, /^import (.+)$/gm),
     code,
     exportedNames: findCaptures(code, EXPORTED_DECLARATION),
+    internalNames: findCaptures(
+      (code.match(/^internal .*/gm) ?? []).join('\n'),
+      EXPORTED_DECLARATION,
+    ),
   };
 }
 
@@ -47,6 +53,16 @@ export function findOverrides(code: string): MethodSignature[] {
       returnType: returnType?.trim() ?? (expression === undefined ? 'Unit' : undefined),
       expression,
     }),
+  );
+}
+
+/** Lists the problems of each file, prefixed with its path. */
+export function findProblems(
+  files: KotlinFile[],
+  findFileProblems: (file: KotlinFile) => string[],
+): string[] {
+  return files.flatMap((file) =>
+    findFileProblems(file).map((problem) => `${file.path}: ${problem}`),
   );
 }
 

@@ -27,9 +27,9 @@ test('every component of the manifest is a Kotlin class', () => {
   expect(ownNames.filter((name) => !declaredNames.has(name))).toEqual([]);
 });
 
-test('every activity and service is in the manifest', () => {
+test('every activity, service and named receiver is in the manifest', () => {
   const classNames = appFiles.flatMap(({ code, packageName }) =>
-    findCaptures(code, /^class (\w+) :\s+\w*(?:Activity|Service)\(\)/gm).map(
+    findCaptures(code, /^class (\w+) :\s+\w*(?:Activity|Service|Receiver)\(/gm).map(
       (className) => `${packageName}.${className}`,
     ),
   );
@@ -44,6 +44,14 @@ test('every component with an intent filter states whether it is exported', () =
     .filter((element) => !element.hasAttribute('android:exported'));
 
   expect(undecidedComponents.map(getAndroidName)).toEqual([]);
+});
+
+test('every exported service requires a permission', () => {
+  const openServices = findElements(MANIFEST_PATH, 'service')
+    .filter((element) => element.getAttribute('android:exported') === 'true')
+    .filter((element) => !element.hasAttribute('android:permission'));
+
+  expect(openServices.map(getAndroidName)).toEqual([]);
 });
 
 test('every foreground service type has its permission', () => {

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { appFiles } from './kotlin-source';
 import { findOverrideProblems, findUndeclaredOverrides, generateModuleSpecs } from './module-specs';
-import { findCaptures, listProjectFiles, readProjectFile } from './project-files';
+import { findCaptures, listProjectFiles, readProjectFile, readProjectFiles } from './project-files';
 
 const specs = generateModuleSpecs();
 const appCode = appFiles.map((file) => file.code).join('\n');
@@ -21,6 +21,18 @@ test('codegen generates a class for every spec file', () => {
   );
 
   expect(specs.map((spec) => spec.className).sort()).toEqual(expectedNames.sort());
+});
+
+test('no spec names a method or a parameter with a Java keyword', () => {
+  const javaKeyword =
+    /\b(abstract|assert|boolean|byte|char|default|double|final|float|goto|int|interface|long|native|package|private|protected|public|short|static|synchronized|transient|volatile)\??[:(]/g;
+  const problems = readProjectFiles('src/native/specs', '.ts').flatMap((file) =>
+    findCaptures(file.text.replace(/\/\*[\s\S]*?\*\//g, ''), javaKeyword).map(
+      (name) => `${file.path}: ${name}`,
+    ),
+  );
+
+  expect(problems).toEqual([]);
 });
 
 test('module names are unique', () => {
