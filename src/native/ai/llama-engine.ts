@@ -1,11 +1,26 @@
-import type { NativeCompletionResult } from 'llama.rn';
+import type { CompletionParams, LlamaContext } from 'llama.rn';
 import type { LocalCompletion, LocalModelEngine } from '../../platform/ai';
 
-function readStopReason(result: NativeCompletionResult): LocalCompletion['stopReason'] {
-  if (result.context_full && result.tokens_predicted === 0) {
-    return 'inputTooLong';
+/** llama.rn rejects with this message, and no code, when the prompt alone exceeds n_ctx. */
+const CONTEXT_FULL_MESSAGE = 'Context is full';
+
+async function runCompletion(
+  context: LlamaContext,
+  params: CompletionParams,
+): Promise<LocalCompletion> {
+  try {
+    const result = await context.completion(params);
+    const isTruncated = result.context_full || result.truncated || result.stopped_limit;
+    return {
+      text: result.content || result.text,
+      stopReason: isTruncated ? 'truncated' : 'complete',
+    };
+  } catch (error) {
+    if (error instanceof Error && error.message === CONTEXT_FULL_MESSAGE) {
+      return { text: '', stopReason: 'inputTooLong' };
+    }
+    throw error;
   }
-  return result.context_full || result.truncated || result.stopped_limit ? 'truncated' : 'complete';
 }
 
 /** llama.rn works on threads of its own and uses no JavaScript timer, so it runs in the background. */
@@ -20,8 +35,8 @@ export const llamaEngine: LocalModelEngine = {
       ctx_shift: false,
     });
     return {
-      async generateText({ instructions, prompt, schema, maxOutputTokens }) {
-        const result = await context.completion({
+      generateText: ({ instructions, prompt, schema, maxOutputTokens }) =>
+        runCompletion(context, {
           messages: [
             { role: 'system', content: instructions },
             { role: 'user', content: prompt },
@@ -30,9 +45,7 @@ export const llamaEngine: LocalModelEngine = {
           temperature: 0.2,
           enable_thinking: false,
           response_format: schema && { type: 'json_schema', json_schema: { strict: true, schema } },
-        });
-        return { text: result.content || result.text, stopReason: readStopReason(result) };
-      },
+        }),
       stopGeneration: async () => context.stopCompletion(),
       release: () => context.release(),
     };
