@@ -141,6 +141,25 @@ describe('screens that limit picking', () => {
   });
 });
 
+test('a floating button is hidden during a capture', async () => {
+  const { overlay } = app.runtime;
+  const { state } = app.platform.simulatedOverlays;
+  const { takeScreenshot } = phone;
+  let exclusion;
+  jest.spyOn(phone, 'takeScreenshot').mockImplementation(() => {
+    exclusion = state.getState().exclusion;
+    return takeScreenshot.call(phone);
+  });
+  await overlay.showButton(
+    'run',
+    { label: 'Run', icon: 'play', color: '#000000', onTap() {} },
+    'top',
+  );
+  await capture('point');
+  await overlay.hideButton('run');
+  expect(exclusion.isWholeScreen).toBe(true);
+});
+
 describe('the overlay', () => {
   test('a drag in any direction selects an area', async () => {
     const touch = { type: 'touch', start: { x: 500, y: 600 }, end: { x: 100, y: 200 } };

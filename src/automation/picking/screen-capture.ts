@@ -16,7 +16,7 @@ export type PickerServices = Pick<
   CoreServices,
   'platform' | 'backgroundService' | 'macroRepository' | 'createId'
 > &
-  Pick<Features, 'automation' | 'vision'>;
+  Pick<Features, 'automation' | 'overlay' | 'vision'>;
 
 /** One moment of another app's screen. Pass it to deleteCapture when it is no longer shown. */
 export interface ScreenCapture extends SelectableScreen {
@@ -91,10 +91,9 @@ export async function captureScreen(
   if (isLocked || !isOn) {
     throw new UserError('picker.error.locked');
   }
-  const [tree, screenshot] = await Promise.all([
-    backend.readTree(),
-    findScreenshot(services, backend),
-  ]);
+  const [tree, screenshot] = await services.overlay.windows.runWithoutOverlays(() =>
+    Promise.all([backend.readTree(), findScreenshot(services, backend)]),
+  );
   if (tree?.packageName === OWN_PACKAGE_NAME) {
     throw new UserError('picker.error.ownApp');
   }
