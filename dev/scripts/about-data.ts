@@ -1,5 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { sortBy } from 'es-toolkit';
+import { ANDROID_LIBRARIES } from './android-libraries';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 export const ABOUT_DATA_PATH = path.join(PROJECT_DIRECTORY, 'src/screens/settings/about.json');
@@ -70,7 +72,7 @@ export function buildAboutData(): AboutData {
     ]),
   );
   const paragraphIndexes = new Map<string, number>();
-  const packages = [...directoriesByName.keys()].sort().map((name) => {
+  const npmPackages = [...directoriesByName.keys()].sort().map((name) => {
     const directory = directoriesByName.get(name)!;
     return {
       name,
@@ -81,5 +83,11 @@ export function buildAboutData(): AboutData {
       }),
     };
   });
+  const androidPackages = ANDROID_LIBRARIES.map(({ name, license }) => ({
+    name,
+    license,
+    paragraphIndexes: [],
+  }));
+  const packages = sortBy([...npmPackages, ...androidPackages], [({ name }) => name.toLowerCase()]);
   return { appVersion: entries['']!.version, packages, paragraphs: [...paragraphIndexes.keys()] };
 }

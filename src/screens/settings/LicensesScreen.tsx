@@ -17,7 +17,9 @@ export function LicensesScreen(): JSX.Element {
   const translate = useTranslate();
   const [query, setQuery] = useState('');
   const [openNotice, setOpenNotice] = useState<PackageNotice | null>(null);
-  const notices = about.packages.filter(({ name }) => name.includes(query.trim().toLowerCase()));
+  const notices = about.packages.filter(({ name }) =>
+    name.toLowerCase().includes(query.trim().toLowerCase()),
+  );
   return (
     <Screen body="fixed" header={<Header title={translate('settings.licenses')} />}>
       <SearchField

@@ -1,0 +1,78 @@
+export interface AndroidLibrary {
+  name: string;
+  license: string;
+  /** The `group:artifact` coordinates in the Gradle files. Empty for a plugin, an asset or a transitive dependency. */
+  modules: string[];
+}
+
+/** What the Android build adds to the npm packages. Run `npm run generate-about-data` after a change. */
+export const ANDROID_LIBRARIES: AndroidLibrary[] = [
+  {
+    name: 'AndroidX',
+    license: 'Apache-2.0',
+    modules: [
+      'androidx.activity:activity',
+      'androidx.browser:browser',
+      'androidx.core:core-ktx',
+      'androidx.core:core-splashscreen',
+      'androidx.documentfile:documentfile',
+      'androidx.exifinterface:exifinterface',
+    ],
+  },
+  { name: 'Bouncy Castle', license: 'MIT', modules: [] },
+  {
+    name: 'CameraX',
+    license: 'Apache-2.0',
+    modules: ['androidx.camera:camera-camera2', 'androidx.camera:camera-lifecycle'],
+  },
+  { name: 'Chaquopy', license: 'MIT', modules: [] },
+  { name: 'Conscrypt', license: 'Apache-2.0', modules: ['org.conscrypt:conscrypt-android'] },
+  {
+    name: 'Google Play Billing',
+    license: 'Android SDK License',
+    modules: ['com.android.billingclient:billing'],
+  },
+  { name: 'Hermes', license: 'MIT', modules: ['com.facebook.react:hermes-android'] },
+  {
+    name: 'Kotlin',
+    license: 'Apache-2.0',
+    modules: [
+      'org.jetbrains.kotlinx:kotlinx-coroutines-android',
+      'org.jetbrains.kotlinx:kotlinx-coroutines-core',
+      'org.jetbrains.kotlinx:kotlinx-serialization-json',
+    ],
+  },
+  { name: 'Ktor', license: 'Apache-2.0', modules: ['io.ktor:ktor-server-cio'] },
+  { name: 'Leptonica', license: 'BSD-2-Clause', modules: [] },
+  {
+    name: 'libadb-android',
+    license: 'Apache-2.0',
+    modules: ['com.github.MuntashirAkon:libadb-android'],
+  },
+  {
+    name: 'ML Kit',
+    license: 'ML Kit Terms of Service',
+    modules: ['com.google.mlkit:text-recognition'],
+  },
+  {
+    name: 'OkHttp',
+    license: 'Apache-2.0',
+    modules: ['com.squareup.okhttp3:okhttp', 'com.squareup.okhttp3:okhttp-tls'],
+  },
+  { name: 'Python', license: 'PSF-2.0', modules: [] },
+  { name: 'react-android', license: 'MIT', modules: ['com.facebook.react:react-android'] },
+  { name: 'Rhino', license: 'MPL-2.0', modules: ['org.mozilla:rhino'] },
+  { name: 'spake2-java', license: 'LGPL-3.0', modules: [] },
+  {
+    name: 'sun-security-android',
+    license: 'GPL-2.0 + Classpath',
+    modules: ['com.github.MuntashirAkon:sun-security-android'],
+  },
+  { name: 'Tesseract tessdata', license: 'Apache-2.0', modules: [] },
+  {
+    name: 'Tesseract4Android',
+    license: 'Apache-2.0',
+    modules: ['cz.adaptech.tesseract4android:tesseract4android'],
+  },
+  { name: 'ZXing', license: 'Apache-2.0', modules: ['com.google.zxing:core'] },
+];
