@@ -3,7 +3,7 @@ import { UserError } from '../i18n/user-error';
 import type { VariableChange } from '../macro/run';
 import { formatSentence } from '../macro/sentence';
 import type { Value } from '../macro/values/value';
-import type { ActionDefinition, OutputDefinition } from './action-definition';
+import type { OutputDefinition } from './action-definition';
 import type { Scope } from './expressions/scope';
 import { compileStoredValue } from './expressions/template';
 import type { CompiledStep } from './step-plan';

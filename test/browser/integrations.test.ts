@@ -62,7 +62,9 @@ test('Telegram is connected from a step, sends its message, and takes the else b
 test('an OAuth service is signed in to, and disconnecting it names its macros', async () => {
   const page = await openApp();
   await page.evaluate(() =>
-    window.tapwren.saveMacro('Chat check', [{ actionType: 'microsoftTeams.listChats', params: {} }]),
+    window.tapwren.saveMacro('Chat check', [
+      { actionType: 'microsoftTeams.listChats', params: {} },
+    ]),
   );
   await openConnector(page, 'Microsoft Teams');
   await page.getByRole('textbox', { name: 'Client ID' }).fill('test-client');
