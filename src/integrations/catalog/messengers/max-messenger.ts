@@ -10,7 +10,8 @@ export const maxMessenger: Connector = {
   baseUrl: 'https://{host}',
   fields: {
     token: { type: 'secret', label: 'botToken' },
-    host: { type: 'host', options: ['platform-api.max.ru', 'platform-api2.max.ru'] },
+    // The official client deprecates platform-api.max.ru. The first option is the default.
+    host: { type: 'host', options: ['platform-api2.max.ru', 'platform-api.max.ru'] },
   },
   auth: { type: 'header', headers: { Authorization: '{token}' } },
   test: { request: 'GET /me', account: 'username' },

@@ -23,7 +23,7 @@ export const nextcloudTalk: Connector = {
     listMessages: {
       request: 'GET /v1/chat/{roomId}',
       params: { roomId: 'id' },
-      query: { lookIntoFuture: 0, setReadMarker: 0 },
+      query: { lookIntoFuture: 0, setReadMarker: 0, markNotificationsAsRead: 0 },
       items: 'ocs.data',
       output: { id: ['id', 412], sender: ['actorDisplayName', 'Ada'], text: ['message', 'Hello'] },
     },

@@ -70,3 +70,50 @@ test('VK fails on an error inside status 200', async () => {
   const responses = [{ body: { error: { error_code: 901, error_msg: 'No permission' } } }];
   await expect(callOperation('vk.sendMessage', { responses })).rejects.toThrow('No permission');
 });
+
+test('LINE pushes a list of message objects', async () => {
+  const { request, output } = await callOperation('line.sendMessage', {
+    credentials: { token: 'abc' },
+    params: { userId: 'U1', text: 'Hi' },
+    responses: [{ body: { sentMessages: [{ id: '461' }] } }],
+  });
+  expect(request).toMatchObject({
+    method: 'POST',
+    url: 'https://api.line.me/v2/bot/message/push',
+    headers: { authorization: 'Bearer abc' },
+    body: { to: 'U1', messages: [{ type: 'text', text: 'Hi' }] },
+  });
+  expect(output).toEqual({ messageId: '461' });
+});
+
+test('Mastodon posts a status without an empty media list', async () => {
+  const { request } = await callOperation('mastodon.createPost', {
+    credentials: { serverUrl: 'https://social.example' },
+    params: { text: 'Hi', visibility: 'unlisted' },
+  });
+  expect(request).toMatchObject({ method: 'POST', url: 'https://social.example/api/v1/statuses' });
+  expect(request.body).toEqual({ status: 'Hi', visibility: 'unlisted' });
+});
+
+test('MAX sends to the current API host by default', async () => {
+  const { request } = await callOperation('maxMessenger.sendMessage', {
+    credentials: { token: 'abc' },
+    params: { chatId: '42', text: 'Hi' },
+  });
+  expect(request).toMatchObject({
+    method: 'POST',
+    url: 'https://platform-api2.max.ru/messages',
+    query: { chat_id: '42' },
+    headers: { authorization: 'abc' },
+    body: { text: 'Hi' },
+  });
+});
+
+test('Nextcloud Talk lists messages without marking them or their notifications as read', async () => {
+  const { request } = await callOperation('nextcloudTalk.listMessages');
+  expect(request.query).toEqual({
+    lookIntoFuture: '0',
+    setReadMarker: '0',
+    markNotificationsAsRead: '0',
+  });
+});

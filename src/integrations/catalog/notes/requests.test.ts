@@ -13,3 +13,14 @@ test('Notion creates a page under its parent and names the API version', async (
     properties: { title: { title: [{ text: { content: 'Ideas' } }] } },
   });
 });
+
+test('Raindrop.io sends the empty pleaseParse object that requests page metadata', async () => {
+  const { request } = await callOperation('raindrop.createBookmark', {
+    params: { url: 'https://example.com/' },
+  });
+  expect(request).toMatchObject({
+    method: 'POST',
+    url: 'https://api.raindrop.io/rest/v1/raindrop',
+  });
+  expect(request.body).toEqual({ link: 'https://example.com/', pleaseParse: {} });
+});

@@ -27,8 +27,10 @@ export const gotify: Connector = {
     listMessages: {
       request: 'GET /message',
       headers: { 'X-Gotify-Key': '{clientToken}' },
+      query: { since: '{$page}' },
       items: 'messages',
-      paging: { type: 'url', next: 'paging.next' },
+      // Behind a reverse proxy, paging.next can have the wrong origin or lack the path prefix.
+      paging: { type: 'cursor', next: 'paging.since' },
       output: { id: ['id', 25], title: ['title', 'Backup'], text: ['message', 'Done'] },
     },
     deleteMessage: {

@@ -25,3 +25,19 @@ test('Pushover sends the token and the user key as form fields', async () => {
     body: { token: 'app', user: 'user', message: 'Hi' },
   });
 });
+
+test('Gotify requests the next page from serverUrl when paging.next has another origin', async () => {
+  const firstPaging = { since: 8, next: 'http://gotify:80/message?limit=100&since=8' };
+  const { request, output } = await callOperation('gotify.listMessages', {
+    credentials: { serverUrl: 'https://home.example/gotify' },
+    responses: [
+      { body: { messages: [{ id: 8 }], paging: firstPaging } },
+      { body: { messages: [{ id: 7 }], paging: { since: 0 } } },
+    ],
+  });
+  expect(request).toMatchObject({
+    url: 'https://home.example/gotify/message',
+    query: { since: '8' },
+  });
+  expect(output).toMatchObject([{ id: 8 }, { id: 7 }]);
+});

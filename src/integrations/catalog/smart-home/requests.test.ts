@@ -38,3 +38,16 @@ test('Nuki does not repeat a lock action after a server error', async () => {
     }),
   ).rejects.toThrow('503');
 });
+
+test('SmartThings sends a list of commands to the main component', async () => {
+  const { request } = await callOperation('smartThings.sendCommand', {
+    params: { deviceId: 'd1', command: 'on' },
+  });
+  expect(request).toMatchObject({
+    method: 'POST',
+    url: 'https://api.smartthings.com/v1/devices/d1/commands',
+  });
+  expect(request.body).toEqual({
+    commands: [{ component: 'main', capability: 'switch', command: 'on' }],
+  });
+});

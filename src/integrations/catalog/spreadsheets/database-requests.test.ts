@@ -1,4 +1,6 @@
-import { callOperation } from '../../../../test/support/connector-harness';
+import { callOperation, createConnectorRuntime } from '../../../../test/support/connector-harness';
+import { testConnection } from '../../connect-service';
+import { findConnector } from '..';
 
 test('Airtable creates a record from fields', async () => {
   const { request } = await callOperation('airtable.createRecord', {
@@ -28,4 +30,17 @@ test('Supabase deletes by one equality filter, whatever the value holds', async 
     params: { table: 'notes', column: 'id', value: '1&or=(id.gt.0)' },
   });
   expect(request.query).toEqual({ id: 'eq.1&or=(id.gt.0)' });
+});
+
+test('Supabase tests a connection on a path that accepts a publishable key', async () => {
+  const { runtime, service, saveConnection } = await createConnectorRuntime();
+  await saveConnection('supabase', { serverUrl: 'https://abc.supabase.co', apiKey: 'publishable' });
+  await testConnection(await runtime.integrations.openSession(findConnector('supabase')));
+  expect(service.requests).toMatchObject([
+    {
+      method: 'GET',
+      url: 'https://abc.supabase.co/auth/v1/settings',
+      headers: { apikey: 'publishable' },
+    },
+  ]);
 });

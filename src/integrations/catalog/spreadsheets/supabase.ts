@@ -12,7 +12,8 @@ export const supabase: Connector = {
   fields: { serverUrl: { type: 'url', example: 'https://abc.supabase.co' }, apiKey: 'secret' },
   auth: { type: 'header', headers: { apikey: '{apiKey}', Authorization: 'Bearer {apiKey}' } },
   headers: { Prefer: 'return=representation' },
-  test: { request: 'GET /' },
+  // The gateway validates every key type on this path. /rest/v1/ accepts secret keys only.
+  test: { request: 'GET {serverUrl}/auth/v1/settings' },
   operations: {
     addRow: {
       request: 'POST /{table}',

@@ -13,3 +13,14 @@ test('DeepL takes a list of texts and its own authorization scheme', async () =>
   });
   expect(output.text).toBe('Hallo');
 });
+
+test('Open-Meteo requests air quality from its separate host', async () => {
+  const { request } = await callOperation('openMeteo.getAirQuality', {
+    params: { latitude: 52.52, longitude: 13.41 },
+  });
+  expect(request).toMatchObject({
+    method: 'GET',
+    url: 'https://air-quality-api.open-meteo.com/v1/air-quality',
+    query: { latitude: '52.52', longitude: '13.41', current: 'european_aqi,us_aqi,pm2_5' },
+  });
+});
