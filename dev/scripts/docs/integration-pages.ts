@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { countBy, sumBy } from 'es-toolkit';
 import { CONNECTORS } from '../../../src/integrations/catalog';
 import {
   CONNECTOR_CATEGORIES,
@@ -8,6 +8,7 @@ import {
 import type { Auth, Connector } from '../../../src/integrations/connector-schema';
 import { getCategoryTitle, getOperationTitle } from '../../../src/integrations/connector-texts';
 import { formatTable } from './action-pages';
+import { CHECKED_CONNECTOR_IDS, PARTLY_CHECKED_CONNECTOR_IDS } from './checked-connectors';
 
 const AUTH_TITLES: Partial<Record<Auth['type'], string>> = {
   none: 'Server address',
@@ -17,7 +18,15 @@ const AUTH_TITLES: Partial<Record<Auth['type'], string>> = {
   awsSigV4: 'Access key',
 };
 
+function getCheckStatus({ id }: Connector): 'Yes' | 'Partly' | 'No' {
+  if (CHECKED_CONNECTOR_IDS.includes(id)) {
+    return 'Yes';
+  }
+  return PARTLY_CHECKED_CONNECTOR_IDS.includes(id) ? 'Partly' : 'No';
+}
+
 function buildGuide(): string {
+  const statusCounts = countBy(CONNECTORS, getCheckStatus);
   const operationCount = sumBy(CONNECTORS, ({ operations }) => Object.keys(operations).length);
   return `# Integrations
 
@@ -25,7 +34,15 @@ function buildGuide(): string {
 
 Tapwren has ${CONNECTORS.length} connectors with ${operationCount} operations. Each operation is a step: tap **Add Step** and search for the service. Requests go from the phone straight to the service.
 
-**No live service was called.** The connectors were written from each service's documentation, API description or clients, and tested only against a loopback stand-in. The sign-in WebView and the hand-over to the system browser have not run on a device.
+**No live service was called.** The connectors were tested only against a loopback stand-in. The sign-in WebView and the hand-over to the system browser have not run on a device.
+
+The **Checked** column below says whether a connector was compared with an official source: the service's own documentation, API description, client library or server code. A source may be older than the live service.
+
+| Checked | Connectors | Meaning |
+| --- | --- | --- |
+| Yes | ${statusCounts.Yes} | Every operation's request was compared with it. Response fields were compared for some services only, and often by name alone. |
+| Partly | ${statusCounts.Partly ?? 0} | The source confirmed only a part, such as some operations or the sign-in. |
+| No | ${statusCounts.No ?? 0} | It rests on third-party clients and general knowledge of the API. Try a step before you rely on it. |
 
 ## Connect a service
 
@@ -62,6 +79,7 @@ function describeConnector(connector: Connector): string[] {
     `[${connector.name}](${connector.docsUrl})`,
     needsConnection(connector) ? (AUTH_TITLES[connector.auth.type] ?? 'Key or token') : 'Nothing',
     Object.keys(connector.operations).map(getOperationTitle).join(', '),
+    getCheckStatus(connector),
   ];
 }
 
@@ -69,7 +87,7 @@ function buildCategorySection(category: ConnectorCategory): string {
   const rows = CONNECTORS.filter((connector) => connector.category === category).map(
     describeConnector,
   );
-  return `## ${getCategoryTitle(category)}\n\n${formatTable(['API documentation', 'Needs', 'Operations'], rows)}`;
+  return `## ${getCategoryTitle(category)}\n\n${formatTable(['API documentation', 'Needs', 'Operations', 'Checked'], rows)}`;
 }
 
 export function buildIntegrationPages(): Map<string, string> {
