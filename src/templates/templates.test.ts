@@ -161,6 +161,12 @@ describe('screen templates', () => {
     });
   });
 
+  test('dailyCheckIn gets past a swipe lock', async () => {
+    app.platform.simulatedPhone.performGlobalAction('lockScreen');
+    await runTemplate('dailyCheckIn', { app: 'Clock', buttonText: 'Start' });
+    expect(getPhoneState().values).toEqual({ isTimerRunning: true });
+  });
+
   test('tapImage taps the centre of the image', async () => {
     const { simulatedDisplay, simulatedPhone } = app.platform;
     const showIcon = (x, y) => {

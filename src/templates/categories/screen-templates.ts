@@ -116,6 +116,8 @@ const dailyCheckIn = defineTemplate({
   color: 'pink',
   inputs: { app, buttonText: text },
   buildSteps: (inputs) => [
+    // A schedule usually finds the phone locked.
+    buildStep('unlockScreen'),
     buildStep('openApp', { appIdentifier: inputs.app }),
     buildStep('tapText', { text: inputs.buttonText, timeoutSeconds: 30 }),
     buildStep('waitForDuration', { durationSeconds: 2 }),
@@ -139,6 +141,27 @@ const tapImage = defineTemplate({
     buildStep('openApp', { appIdentifier: inputs.app }),
     buildStep('tapImage', { template: image, timeoutSeconds }),
   ],
+});
+
+const tapRecurringImage = defineTemplate({
+  id: 'tapRecurringImage',
+  icon: 'scan-eye',
+  color: 'violet',
+  inputs: {
+    app,
+    image: defineInput('watchImage', 'template'),
+    durationSeconds: defineInput('watchImage', 'durationSeconds', {
+      isOptional: false,
+      defaultValue: 1800,
+    }),
+  },
+  buildSteps({ image, durationSeconds, ...inputs }) {
+    const loop = [buildStep('tapPoint', { point: '{{imageMatch}}' })];
+    return [
+      buildStep('openApp', { appIdentifier: inputs.app }),
+      buildStep('watchImage', { template: image, durationSeconds }, { loop }),
+    ];
+  },
 });
 
 const autoScroll = defineTemplate({
@@ -193,6 +216,7 @@ export const screenTemplates = [
   signIn,
   dailyCheckIn,
   tapImage,
+  tapRecurringImage,
   autoScroll,
   logScreenValue,
 ];

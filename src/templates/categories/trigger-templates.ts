@@ -80,6 +80,33 @@ const carBluetooth = defineTemplate({
   buildTriggers: ({ device }) => [buildTrigger('bluetooth', { device, deferUntil: 'unlocked' })],
 });
 
+const carMode = defineTemplate({
+  id: 'carMode',
+  icon: 'car-front',
+  color: 'orange',
+  inputs: {
+    device: defineTriggerInput('bluetooth', 'device', REQUIRED),
+    volumePercent: defineInput('setVolume', 'percent', { defaultValue: 80 }),
+  },
+  buildSteps({ volumePercent }) {
+    const snapshotName = translate('template.carMode.snapshotName');
+    const parts = ['volumes', 'doNotDisturb'];
+    return [
+      buildCondition(['{{trigger.isConnected}}', 'isTrue'], {
+        then: [
+          buildStep('saveDeviceSettings', { snapshotName }),
+          buildStep('setVolume', { stream: 'media', percent: volumePercent }),
+          buildStep('setDoNotDisturb', { mode: 'priority' }),
+        ],
+        else: [buildStep('restoreDeviceSettings', { snapshotName, parts })],
+      }),
+    ];
+  },
+  // Two runs instead of one that waits, so the restore also follows a restart of the process.
+  buildTriggers: ({ device }) =>
+    ['connected', 'disconnected'].map((change) => buildTrigger('bluetooth', { device, change })),
+});
+
 const lowBattery = defineTemplate({
   id: 'lowBattery',
   icon: 'battery-low',
@@ -191,6 +218,7 @@ export const triggerTemplates = [
   quietAtNight,
   dailyReminder,
   carBluetooth,
+  carMode,
   lowBattery,
   chargeLimitAlert,
   autoReply,

@@ -26,6 +26,9 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'templates-meeting-mode', prepare: (page) => openTemplate(page, 'meetingMode') },
+  { name: 'templates-sign-in', prepare: (page) => openTemplate(page, 'signIn') },
+  { name: 'templates-car-mode', prepare: (page) => openTemplate(page, 'carMode') },
+  { name: 'templates-recurring-image', prepare: (page) => openTemplate(page, 'tapRecurringImage') },
   { name: 'templates-fill-form', prepare: (page) => openTemplate(page, 'fillFormFromCsv') },
   {
     name: 'templates-errors',
