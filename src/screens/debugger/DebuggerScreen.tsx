@@ -3,6 +3,7 @@ import { useCallback, type JSX } from 'react';
 import { View } from 'react-native';
 import { AsyncContent } from '../../components/AsyncContent';
 import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
@@ -15,8 +16,9 @@ import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import type { Macro } from '../../macro/macro';
-import type { RunStatus } from '../../macro/run';
+import type { Run, RunStatus } from '../../macro/run';
 import type { RouteProps } from '../../navigation/route-types';
+import { useOpenEditor } from '../logs/useOpenEditor';
 import { DebugControls } from './DebugControls';
 import { DebugStepList } from './DebugStepList';
 import { FloatingControlOffer } from './FloatingControlOffer';
@@ -128,24 +130,13 @@ function StatusBadge({ snapshot: { run, pause } }: { snapshot: DebugSnapshot }):
 
 function DebugNotice({ snapshot }: { snapshot: DebugSnapshot | null }): JSX.Element | null {
   const translate = useTranslate();
-  const navigation = useAppNavigation();
   const className = 'mx-4 my-2';
   if (!snapshot) {
     return <Notice message={translate('debugger.hint')} className={className} />;
   }
   const { run, pause, session, isActive } = snapshot;
   if (!isActive) {
-    return (
-      <Notice
-        tone={STATUS_TONES[run.status]}
-        message={run.message || translate(`debugger.status.${run.status}`)}
-        action={{
-          label: translate('debugger.openLog'),
-          onPress: () => navigation.navigate('RunDetail', { runId: run.id }),
-        }}
-        className={className}
-      />
-    );
+    return <EndedRunNotice run={run} />;
   }
   if (pause?.step.actionType !== 'runMacro') {
     return null;
@@ -157,5 +148,32 @@ function DebugNotice({ snapshot }: { snapshot: DebugSnapshot | null }): JSX.Elem
       action={{ label: translate('debugger.stepInto'), onPress: () => session.stepInto() }}
       className={className}
     />
+  );
+}
+
+function EndedRunNotice({ run }: { run: Run }): JSX.Element {
+  const translate = useTranslate();
+  const navigation = useAppNavigation();
+  const openEditor = useOpenEditor();
+  const failedStep = run.failure?.step;
+  return (
+    <View className="mx-4 my-2 gap-2">
+      <Notice
+        tone={STATUS_TONES[run.status]}
+        message={run.message || translate(`debugger.status.${run.status}`)}
+        action={{
+          label: translate('debugger.openLog'),
+          onPress: () => navigation.navigate('RunDetail', { runId: run.id }),
+        }}
+      />
+      {failedStep && (
+        <Button
+          variant="soft"
+          icon="pencil"
+          label={translate('logs.editStep')}
+          onPress={() => openEditor({ macroId: failedStep.macroId, stepId: failedStep.stepId })}
+        />
+      )}
+    </View>
   );
 }

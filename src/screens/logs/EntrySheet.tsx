@@ -7,11 +7,11 @@ import { StepSentence } from '../../components/StepSentence';
 import { StepTile } from '../../components/StepTile';
 import { Text } from '../../components/Text';
 import { buildVariableSnapshot } from '../../engine/run-log-writer';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTranslate } from '../../hooks/useTranslate';
 import { formatDuration, formatTime } from '../../i18n/format';
 import type { RunLog, RunStepLog } from '../../macro/run';
 import { NamedValue } from './NamedValue';
+import { useOpenEditor } from './useOpenEditor';
 
 export interface EntrySheetProps {
   log: RunLog;
@@ -23,7 +23,7 @@ export interface EntrySheetProps {
 /** One executed step, with its whole message and the variables as it left them. */
 export function EntrySheet({ log, entry, timeZone, onClose }: EntrySheetProps): JSX.Element {
   const translate = useTranslate();
-  const navigation = useAppNavigation();
+  const openEditor = useOpenEditor();
   const { macroId, stepId, stepNumber, actionType, sentence } = entry.step;
   const variables = buildVariableSnapshot(log, entry.entryIndex);
   const changedNames = entry.changes.map(({ name }) => name);
@@ -35,7 +35,7 @@ export function EntrySheet({ log, entry, timeZone, onClose }: EntrySheetProps): 
 
   function editStep(): void {
     onClose();
-    navigation.navigate('Editor', { macroId, stepId });
+    openEditor({ macroId, stepId });
   }
 
   return (

@@ -13,10 +13,12 @@ import { describeOutcome } from '../../library/run-description';
 import { repeatRun } from '../../library/run-detail';
 import type { LoopPosition, Run } from '../../macro/run';
 import { StatusIcon } from './StatusIcon';
+import { useOpenEditor } from './useOpenEditor';
 
 function EndedRunButtons({ run }: { run: Run }): JSX.Element {
   const translate = useTranslate();
   const navigation = useAppNavigation();
+  const openEditor = useOpenEditor();
   const runtime = useRuntime();
   const confirm = useConfirm();
   const runCommand = useCommandRunner();
@@ -49,7 +51,7 @@ function EndedRunButtons({ run }: { run: Run }): JSX.Element {
         variant="soft"
         icon="pencil"
         label={translate(stepId ? 'logs.editStep' : 'logs.editMacro')}
-        onPress={() => navigation.navigate('Editor', { macroId, stepId })}
+        onPress={() => openEditor({ macroId, stepId })}
         className="grow"
       />
       <Button

@@ -22,6 +22,7 @@ export function ParamFields({
   errors = {},
   onChange,
   isNested,
+  isInDeclaredOrder = isNested,
   trailingRows = [],
 }: ParamFieldsProps): JSX.Element {
   const translate = useTranslate();
@@ -36,7 +37,7 @@ export function ParamFields({
   // An element is the subject of its step, so it gets a section of its own.
   const [elementParams, optionParams] = partition(
     basicParams,
-    ([, param]) => param.kind === 'element' && !isNested,
+    ([, param]) => param.kind === 'element' && !isInDeclaredOrder,
   );
   const [isAdvancedOpen, setIsAdvancedOpen] = useState(() =>
     advancedParams.some(

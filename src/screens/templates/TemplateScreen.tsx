@@ -90,6 +90,7 @@ export function TemplateScreen({ route }: RouteProps<'Template'>): JSX.Element {
           <SectionHeading title={translate('templates.inputs')} />
           <ParamFields
             definitions={template.inputs}
+            isInDeclaredOrder
             texts={texts}
             values={values}
             errors={areErrorsShown ? errors : {}}

@@ -19,6 +19,8 @@ export interface ParamFieldsProps {
   onChange(changes: StepParams): void;
   /** The form is one row of another form's control. */
   isNested?: boolean;
+  /** Keeps element parameters among the others. Defaults to isNested. */
+  isInDeclaredOrder?: boolean;
   /** Keyed rows that follow the parameters in their card. */
   trailingRows?: ReactNode[];
 }
