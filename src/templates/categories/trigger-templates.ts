@@ -1,5 +1,5 @@
 import { omitBy } from 'es-toolkit';
-import { defineTextParam, defineTimeOfDayParam } from '../../actions/params';
+import { defineNumberParam, defineTextParam, defineTimeOfDayParam } from '../../actions/params';
 import type { ParamDefinition, ParamOptions } from '../../engine/param-definition';
 import { translate } from '../../i18n/i18n';
 import type { ValueObject } from '../../macro/values/value';
@@ -86,7 +86,12 @@ const carMode = defineTemplate({
   color: 'orange',
   inputs: {
     device: defineTriggerInput('bluetooth', 'device', REQUIRED),
-    volumePercent: defineInput('setVolume', 'percent', { defaultValue: 80 }),
+    volumePercent: defineNumberParam({
+      min: 0,
+      max: 100,
+      defaultValue: 80,
+      unitKey: 'unit.percent',
+    }),
   },
   buildSteps({ volumePercent }) {
     const snapshotName = translate('template.carMode.snapshotName');
