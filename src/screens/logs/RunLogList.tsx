@@ -36,11 +36,16 @@ export function RunLogList({
     [log, run.failure, toggledKeys],
   );
   const failedRowIndex = findFailedRowIndex(rows, run.failure);
-  const jumpAction = {
-    label: translate('logs.jumpToFailure'),
-    onPress: () =>
-      void listRef.current?.scrollToIndex({ index: failedRowIndex, viewPosition: 0.5 }),
-  };
+  const jumpAction = { label: translate('logs.jumpToFailure'), onPress: scrollToFailedRow };
+
+  function scrollToFailedRow(): void {
+    // scrollToIndex ignores the bottom padding, which leaves the last row on the screen's edge.
+    if (failedRowIndex === rows.length - 1) {
+      void listRef.current?.scrollToEnd({ animated: false });
+    } else {
+      void listRef.current?.scrollToIndex({ index: failedRowIndex, viewPosition: 0.5 });
+    }
+  }
 
   return (
     <>
