@@ -12,11 +12,8 @@ export const ANDROID_LIBRARIES: AndroidLibrary[] = [
     license: 'Apache-2.0',
     modules: [
       'androidx.activity:activity',
-      'androidx.browser:browser',
       'androidx.core:core-ktx',
       'androidx.core:core-splashscreen',
-      'androidx.documentfile:documentfile',
-      'androidx.exifinterface:exifinterface',
     ],
   },
   { name: 'Bouncy Castle', license: 'MIT', modules: [] },
