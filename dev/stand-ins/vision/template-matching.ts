@@ -1,6 +1,7 @@
 import { hasArea, intersectBounds } from '../../../src/automation/geometry';
 import type { Point } from '../../../src/platform/automation';
 import type { TemplateMatch, TemplateQuery } from '../../../src/platform/vision';
+import { getDetailSimilarity } from './detail-similarity';
 import type { PixelImage } from './pixel-image';
 
 // A plain matcher with the similarity of android/core's TemplateMatcher.kt, and none of its speed.
@@ -115,7 +116,7 @@ function scorePositions(
   return matches;
 }
 
-export function findTemplate(
+function findCorrelations(
   image: PixelImage,
   template: PixelImage,
   query: TemplateQuery,
@@ -129,7 +130,7 @@ export function findTemplate(
       maxCount,
     );
   }
-  const candidates = findTemplate(downsample(image, 2), downsample(template, 2), {
+  const candidates = findCorrelations(downsample(image, 2), downsample(template, 2), {
     ...query,
     threshold: threshold - 0.12,
     maxCount: Math.max(maxCount, CANDIDATE_COUNT),
@@ -148,5 +149,20 @@ export function findTemplate(
   return removeOverlaps(
     matches.filter(({ similarity }) => similarity >= threshold),
     maxCount,
+  );
+}
+
+export function findTemplate(
+  image: PixelImage,
+  template: PixelImage,
+  query: TemplateQuery,
+): TemplateMatch[] {
+  const matches = findCorrelations(image, template, query).map(({ bounds, similarity }) => ({
+    bounds,
+    similarity: Math.min(similarity, getDetailSimilarity(image, bounds, template)),
+  }));
+  return removeOverlaps(
+    matches.filter(({ similarity }) => similarity >= query.threshold),
+    query.maxCount,
   );
 }
