@@ -1,9 +1,11 @@
-import type { Connector, SavingRequest } from '../../connector-schema';
+import type { Connector, Operation, SavingRequest } from '../../connector-schema';
 
 const FIND_USER: SavingRequest = {
   request: 'GET /users/me',
   save: { userUri: ['resource.uri', 'https://api.calendly.com/users/AA01'] },
 };
+
+const PAGING: Operation['paging'] = { type: 'url', next: 'pagination.next_page' };
 
 export const calendly: Connector = {
   id: 'calendly',
@@ -26,7 +28,7 @@ export const calendly: Connector = {
         sort: 'start_time:asc',
       },
       items: 'collection',
-      paging: { type: 'url', next: 'pagination.next_page' },
+      paging: PAGING,
       output: {
         id: ['uri', 'https://api.calendly.com/scheduled_events/GB01'],
         title: ['name', 'Intro call'],
@@ -37,6 +39,7 @@ export const calendly: Connector = {
       request: 'GET /scheduled_events/{eventId|after:/}/invitees',
       params: { eventId: 'id' },
       items: 'collection',
+      paging: PAGING,
       output: { name: ['name', 'Ada'], email: ['email', 'ada@example.com'] },
     },
     cancelEvent: {
@@ -49,6 +52,7 @@ export const calendly: Connector = {
       request: 'GET /event_types',
       query: { user: '{userUri}' },
       items: 'collection',
+      paging: PAGING,
       output: {
         id: ['uri', 'https://api.calendly.com/event_types/AA01'],
         name: ['name', 'Intro call'],

@@ -24,3 +24,18 @@ test('Outlook Calendar names the time zone beside a time without an offset', asy
     timeZone: 'UTC',
   });
 });
+
+test.each([
+  ['listContacts', []],
+  ['listEventTypes', [{ body: { resource: { uri: 'https://api.calendly.com/users/AA01' } } }]],
+])('Calendly %s follows the next page', async (operationName, userResponses) => {
+  const nextPageUrl = 'https://api.calendly.com/collection?page_token=2';
+  const { output } = await callOperation(`calendly.${operationName}`, {
+    responses: [
+      ...userResponses,
+      { body: { collection: [{ name: 'First' }], pagination: { next_page: nextPageUrl } } },
+      { body: { collection: [{ name: 'Second' }], pagination: { next_page: null } } },
+    ],
+  });
+  expect(output).toMatchObject([{ name: 'First' }, { name: 'Second' }]);
+});

@@ -36,7 +36,9 @@ export const getResponse: Connector = {
     },
     listLists: {
       request: 'GET /campaigns',
+      query: { perPage: 100, page: '{$page}' },
       items: '',
+      paging: { type: 'page', pageSize: 100 },
       output: { id: ['campaignId', 'V3J'], name: ['name', 'newsletter'] },
     },
   },

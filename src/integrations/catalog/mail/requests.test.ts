@@ -57,3 +57,13 @@ test('Mailchimp adds a member as pending by default', async () => {
     body: { email_address: 'ada@example.com', status: 'pending' },
   });
 });
+
+test('Unisender removes a subscriber from a list without marking it as unsubscribed', async () => {
+  const { request } = await callOperation('unisender.deleteSubscriber', {
+    params: { email: 'ada@example.com', listId: '134' },
+  });
+  expect(request).toMatchObject({
+    url: 'https://api.unisender.com/en/api/exclude',
+    body: { contact_type: 'email', contact: 'ada@example.com', list_ids: '134' },
+  });
+});

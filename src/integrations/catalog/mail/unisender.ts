@@ -31,8 +31,9 @@ export const unisender: Connector = {
       form: { list_ids: '{listId}', 'fields[email]': '{email}' },
       output: { id: ['result.person_id', '2500767342'] },
     },
+    // Unlike unsubscribe, exclude lets a later subscribe call add the contact again.
     deleteSubscriber: {
-      request: 'POST /unsubscribe',
+      request: 'POST /exclude',
       params: { email: EMAIL_ADDRESS, listId: 'id' },
       sentence: '{email}',
       form: { contact_type: 'email', contact: '{email}', list_ids: '{listId}' },

@@ -51,3 +51,16 @@ test('SmartThings sends a list of commands to the main component', async () => {
     commands: [{ component: 'main', capability: 'switch', command: 'on' }],
   });
 });
+
+test('Sensibo receives the current state with a new temperature', async () => {
+  const acState = { on: true, mode: 'cool', fanLevel: 'auto', targetTemperature: 25 };
+  const { request } = await callOperation('sensibo.setTemperature', {
+    params: { deviceId: 'aB3dE', temperature: 22 },
+    responses: [{ body: { result: { acState } } }],
+  });
+  expect(request).toMatchObject({
+    method: 'PATCH',
+    url: 'https://home.sensibo.com/api/v2/pods/aB3dE/acStates/targetTemperature',
+    body: { newValue: 22, currentAcState: acState },
+  });
+});

@@ -40,10 +40,17 @@ export const sensibo: Connector = {
       json: { acState: { on: '{isOn}' } },
     },
     setTemperature: {
+      before: [
+        {
+          request: 'GET /pods/{deviceId}',
+          query: { fields: 'acState' },
+          save: { acState: ['result.acState', { on: true, targetTemperature: 24 }] },
+        },
+      ],
       request: 'PATCH /pods/{deviceId}/acStates/targetTemperature',
       params: { deviceId: 'id', temperature: { type: 'integer', example: 22 } },
       sentence: 'to {temperature}',
-      json: { newValue: '{temperature}' },
+      json: { newValue: '{temperature}', currentAcState: '{acState}' },
     },
   },
 };

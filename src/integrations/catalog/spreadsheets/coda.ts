@@ -38,6 +38,7 @@ export const coda: Connector = {
       request: 'GET /docs/{documentId}/tables',
       params: { documentId: 'id' },
       items: 'items',
+      paging: { type: 'url', next: 'nextPageLink' },
       output: { id: ['id', 'grid-pqRst'], name: ['name', 'Expenses'] },
     },
     listDocuments: {

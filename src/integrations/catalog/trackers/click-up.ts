@@ -28,6 +28,7 @@ export const clickUp: Connector = {
         description: '{description}',
         priority: '{priority}',
         due_date: '{dueDate|unixMs}',
+        due_date_time: { $if: 'dueDate', then: true },
       },
       output: { id: ['id', '86b0x4k2m'], url: ['url', 'https://app.clickup.com/t/86b0x4k2m'] },
     },
@@ -62,6 +63,7 @@ export const clickUp: Connector = {
         description: '{description}',
         priority: '{priority}',
         due_date: '{dueDate|unixMs}',
+        due_date_time: { $if: 'dueDate', then: true },
       },
     },
     addComment: {

@@ -268,3 +268,13 @@ describe('YNAB', () => {
     expect(output.map(({ name }) => name)).toEqual(['Rent', 'Water', 'Games']);
   });
 });
+
+test('ClickUp keeps the time of a due date', async () => {
+  const { request } = await callOperation('clickUp.createTask', {
+    params: { dueDate: '2027-03-01T09:30:00Z' },
+  });
+  expect(request.body).toMatchObject({
+    due_date: Date.parse('2027-03-01T09:30:00Z'),
+    due_date_time: true,
+  });
+});
