@@ -67,6 +67,8 @@ const responseRule = z.strictObject({
 const errorRules = z.strictObject({
   /** A response with a 2xx status has failed when any rule matches. */
   when: z.array(responseRule).optional(),
+  /** A response of any status has succeeded when any rule matches. */
+  unless: z.array(responseRule).optional(),
   /** The credentials were refused, as with status 401. */
   unauthorized: z.array(responseRule).optional(),
   /** Paths of the service's explanation, tried before the usual ones. */

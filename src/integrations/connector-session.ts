@@ -265,6 +265,9 @@ export class ConnectorSession {
 
   private assertSuccess(response: ServiceResponse, rules: ErrorRules, isOwnHost: boolean): void {
     const { statusCode, headers, body } = response;
+    if (matchesAnyRule(body, rules.unless)) {
+      return;
+    }
     const isUnauthorized = statusCode === 401 || matchesAnyRule(body, rules.unauthorized);
     if (statusCode < 300 && !isUnauthorized && !matchesAnyRule(body, rules.when)) {
       return;

@@ -10,7 +10,11 @@ export const resend: Connector = {
   baseUrl: 'https://api.resend.com',
   fields: { apiKey: 'secret', from: SENDER },
   auth: { type: 'bearer', token: '{apiKey}' },
-  test: { request: 'GET /domains' },
+  // A sending-only key is valid, but gets 401 with this name from every endpoint that reads.
+  test: {
+    request: 'GET /domains',
+    errors: { unless: [{ path: 'name', equals: 'restricted_api_key' }] },
+  },
   operations: {
     sendEmail: {
       ...SEND_EMAIL,
