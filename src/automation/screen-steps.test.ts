@@ -211,6 +211,18 @@ describe('waits', () => {
     });
   });
 
+  test.each([
+    ['waitForText', { text: 'Done' }],
+    ['waitForElement', { element: 'Done' }],
+  ])('%s runs its else block after the default timeout of 10 s', async (actionType, params) => {
+    const elseStep = buildStep('setVariable', { variableName: 'branch', value: 'else' });
+    const { variables, log } = await app.runSteps([
+      buildStep(actionType, params, { else: [elseStep] }),
+    ]);
+    expect(log.entries[0].durationMs).toBe(10_000);
+    expect(variables.branch).toBe('else');
+  });
+
   test('a change event ends a wait before the next poll', async () => {
     const result = app.runSteps([buildStep('waitForText', { text: 'Timer ready' })]);
     const unsubscribe = phone.state.subscribe(() => {

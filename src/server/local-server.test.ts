@@ -27,13 +27,18 @@ describe('with the server on', () => {
   test.each([
     ['no', null],
     ['a wrong', '000000'],
-  ])('a run request with %s PIN returns 401 and nothing runs', async (_kind, pin) => {
-    const { status } = await runMacro(await server.exposeMacro(returnValue(1)), '?wait=5', { pin });
-    expect(status).toBe(401);
-    expect(await listRuns()).toEqual([]);
-  });
+  ])(
+    'acceptance check 10: a run request with %s PIN returns 401 and nothing runs',
+    async (_kind, pin) => {
+      const { status } = await runMacro(await server.exposeMacro(returnValue(1)), '?wait=5', {
+        pin,
+      });
+      expect(status).toBe(401);
+      expect(await listRuns()).toEqual([]);
+    },
+  );
 
-  test('a run request with the PIN runs the macro', async () => {
+  test('acceptance check 10: a run request with the PIN runs the macro', async () => {
     const { status } = await runMacro(await server.exposeMacro(returnValue(1)), '?wait=5');
     expect(status).toBe(200);
     expect(await listRuns()).toMatchObject([{ status: 'ok', cause: 'localServer' }]);

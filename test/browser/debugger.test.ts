@@ -17,7 +17,7 @@ async function pauseAtSecondStep(startLabel = 'Start') {
   return page;
 }
 
-test('a run pauses at a breakpoint, shows its variables and steps to the next step', async () => {
+test('acceptance check 6: a run pauses at a breakpoint, shows its variables and steps to the next step', async () => {
   const page = await pauseAtSecondStep();
   await findButton(page, /^count.*41$/).waitFor();
   await findButton(page, 'Step').tap();

@@ -41,7 +41,7 @@ async function openCanvas(outlines) {
 }
 
 describe('step list', () => {
-  test('a reorder shows in the same order and with the same edges on the canvas', async () => {
+  test('acceptance check 3: a reorder shows in the same order and with the same edges on the canvas', async () => {
     const { page } = await openSteps();
     const { x, y } = await getCenter(findButton(page, 'Options for step 1'));
     await dragByTouch(page, findButton(page, 'Options for step 3'), { x, y: y - 25 });
