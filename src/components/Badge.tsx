@@ -28,7 +28,13 @@ export function Badge({
         {hasDot && (
           <View className="h-1.5 w-1.5 rounded-full" style={{ backgroundColor: colors[color] }} />
         )}
-        <Text variant="label" color={color} numberOfLines={1} className="shrink">
+        <Text
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="shrink"
+        >
           {label}
         </Text>
       </View>

@@ -49,14 +49,19 @@ export function Button({
       disabled={isDisabled || isBusy}
       onPress={onPress}
       hitSlop={size === 'compact' ? 4 : 0}
-      className={`flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70 ${size === 'compact' ? 'min-h-10' : 'min-h-12'} ${variant === 'plain' ? 'px-3' : 'px-4'} ${variantClassName} ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70 ${size === 'compact' ? 'min-h-10' : 'min-h-12'} ${variant === 'plain' ? 'px-3' : 'px-4'} ${variantClassName} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       {isBusy ? (
         <ActivityIndicator color={colors[color]} />
       ) : (
         icon && <Icon name={icon} color={color} />
       )}
-      <Text weight="semibold" color={color} className="shrink text-center">
+      <Text
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={1.4}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>

@@ -1,28 +1,31 @@
 import type { Page } from 'playwright-core';
 
 const MAX_SCALED_SIZE = 48;
-const MAX_HEADING_SCALE = 1.4;
-const MAX_TAB_SCALE = 1.1;
 
-function createScaleRules(selector: string, scale: number): string[] {
-  return ['font-size', 'line-height'].flatMap((property) =>
+/** React Native for Web drops maxFontSizeMultiplier, so the limit is read from React's fiber. */
+const LIMIT_SCRIPT = `
+  function applyLimits() {
+    for (const element of document.querySelectorAll('[style*="font-size"]')) {
+      let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))]?.return;
+      for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
+        const limit = fiber.memoizedProps?.maxFontSizeMultiplier;
+        if (limit) element.style.setProperty('--max-font-scale', limit);
+      }
+    }
+  }
+  applyLimits();
+  new MutationObserver(applyLimits).observe(document.body, { childList: true, subtree: true });`;
+
+/** Imitates Android's font size setting, including each text's maxFontSizeMultiplier. */
+export async function applyFontScale(page: Page, fontScale: number): Promise<void> {
+  const scale = `min(${fontScale}, var(--max-font-scale, ${fontScale}))`;
+  const rules = ['font-size', 'line-height'].flatMap((property) =>
     Array.from(
       { length: MAX_SCALED_SIZE },
       (_, size) =>
-        `${selector}[style*="${property}: ${size}px"] { ${property}: ${size * scale}px !important }`,
+        `[style*="${property}: ${size}px"] { ${property}: calc(${size}px * ${scale}) !important }`,
     ),
   );
-}
-
-/**
- * Imitates Android's font size setting. The browser ignores maxFontSizeMultiplier, so the limits
- * of Header and TabBar are repeated here and all other text scales fully.
- */
-export async function applyFontScale(page: Page, fontScale: number): Promise<void> {
-  const rules = [
-    ...createScaleRules('', fontScale),
-    ...createScaleRules('[role="heading"]', Math.min(fontScale, MAX_HEADING_SCALE)),
-    ...createScaleRules('[role="tab"] ', Math.min(fontScale, MAX_TAB_SCALE)),
-  ];
   await page.addStyleTag({ content: rules.join('\n') });
+  await page.addScriptTag({ content: LIMIT_SCRIPT });
 }

@@ -65,7 +65,9 @@ export function WatchPanel({ snapshot }: { snapshot: DebugSnapshot }): JSX.Eleme
           onPress={() => setIsExpanded(!isExpanded)}
           className="min-h-14 flex-1 justify-center pl-4 pt-2 active:opacity-70"
         >
-          <Text variant="title">{translate('debugger.variables')}</Text>
+          <Text variant="title" maxFontSizeMultiplier={1.4}>
+            {translate('debugger.variables')}
+          </Text>
         </Pressable>
         <Button
           label={translate('debugger.watch.add')}

@@ -43,7 +43,7 @@ export function AddressField({ url }: { url: string }): JSX.Element {
   return (
     <Field label={translate('server.address')}>
       <FieldBox>
-        <Text weight="mono" variant="caption" selectable className="flex-1 py-2 pl-3">
+        <Text weight="mono" variant="caption" selectable className="min-w-0 flex-1 py-2 pl-3">
           {url}
         </Text>
         <IconButton
