@@ -40,7 +40,13 @@ export function Notice({
           onPress={action.onPress}
           className="min-h-12 min-w-12 max-w-[40%] justify-center pl-1 pr-3 active:opacity-70"
         >
-          <Text variant="caption" weight="semibold" color="link" className="text-right">
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="link"
+            className="text-right"
+            maxFontSizeMultiplier={1.4}
+          >
             {action.label}
           </Text>
         </Pressable>

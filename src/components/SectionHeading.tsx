@@ -27,7 +27,7 @@ export function SectionHeading({
           onPress={action.onPress}
           className="-mx-2 -my-3.5 min-h-12 min-w-12 items-end justify-center px-2 active:opacity-70"
         >
-          <Text variant="caption" weight="semibold" color="link">
+          <Text variant="caption" weight="semibold" color="link" maxFontSizeMultiplier={1.4}>
             {action.label}
           </Text>
         </Pressable>

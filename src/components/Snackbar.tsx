@@ -106,7 +106,7 @@ export function SnackbarOutlet({ className = '' }: { className?: string }): JSX.
             }}
             className="min-h-12 justify-center px-4 active:opacity-70"
           >
-            <Text weight="bold" color="primary-soft">
+            <Text weight="bold" color="primary-soft" maxFontSizeMultiplier={1.4}>
               {action.label}
             </Text>
           </Pressable>
