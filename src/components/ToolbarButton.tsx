@@ -24,7 +24,7 @@ export function ToolbarButton({
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      className={`min-h-12 min-w-12 shrink items-center justify-center gap-0.5 rounded-control px-1.5 active:bg-muted/20 ${isDisabled ? 'opacity-40' : ''}`}
+      className={`min-h-12 min-w-12 shrink items-center justify-center gap-0.5 rounded-control px-0.5 active:bg-muted/20 ${isDisabled ? 'opacity-40' : ''}`}
     >
       <Icon name={icon} size={22} />
       <Text variant="label" weight="medium" numberOfLines={1} maxFontSizeMultiplier={1.1}>
