@@ -50,7 +50,7 @@ export const StepSentence = memo(function StepSentence({
         variant={variant}
         weight={weight}
         color={type === 'value' ? 'link' : 'text'}
-        className="shrink"
+        className="max-w-full shrink"
       >
         {text}
       </Text>
@@ -69,7 +69,7 @@ export const StepSentence = memo(function StepSentence({
       style={{ columnGap: WORD_SPACING * PixelRatio.getFontScale() }}
     >
       {splitIntoWords(parts).map((word, index) => (
-        <View key={index} className="max-w-full flex-row items-center">
+        <View key={index} className="max-w-full flex-row flex-wrap items-center">
           {word.map(renderPart)}
         </View>
       ))}
