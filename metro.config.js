@@ -1,7 +1,12 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  // All checkouts share Metro's cache, and a cached import() holds an absolute path.
+  cacheVersion: __dirname,
+});
+
+module.exports = withNativeWind(config, {
   input: './src/theme/global.css',
   inlineRem: 16,
 });
