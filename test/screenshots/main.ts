@@ -99,7 +99,7 @@ async function captureScreenshots(): Promise<void> {
     console.log(sheetPaths.join('\n'));
   } finally {
     await browser?.close();
-    server.stop();
+    await server.stop();
   }
 }
 

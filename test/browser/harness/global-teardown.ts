@@ -1,3 +1,3 @@
-export default function tearDownPreview() {
-  globalThis.previewServer.stop();
+export default async function tearDownPreview() {
+  await globalThis.previewServer.stop();
 }

@@ -1,5 +1,6 @@
 import { execFileSync, spawn } from 'node:child_process';
-import { rmSync } from 'node:fs';
+import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
@@ -8,13 +9,13 @@ const VITE_PATH = join(PROJECT_DIRECTORY, 'node_modules/vite/bin/vite.js');
 
 export interface PreviewServer {
   url: string;
-  stop(): void;
+  stop(): Promise<void>;
 }
 
 /** Builds the preview and serves it on a free loopback port, unless PREVIEW_URL names a server. */
 export async function startPreviewServer(): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL) {
-    return { url: process.env.PREVIEW_URL, stop() {} };
+    return { url: process.env.PREVIEW_URL, async stop() {} };
   }
   const workDirectory = join(PROJECT_DIRECTORY, `.cache/preview-${process.pid}`);
   const viteArguments = [
@@ -44,6 +45,7 @@ export async function startPreviewServer(): Promise<PreviewServer> {
       stdio: ['pipe', 'pipe', 'inherit'],
     },
   );
+  const serverExit = once(serverProcess, 'exit');
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(serverProcess.stdout).on('line', (line) => {
       const match = /http:\/\/127\.0\.0\.1:\d+/.exec(line);
@@ -57,9 +59,11 @@ export async function startPreviewServer(): Promise<PreviewServer> {
   });
   return {
     url,
-    stop() {
-      serverProcess.kill();
-      rmSync(workDirectory, { recursive: true, force: true });
+    async stop() {
+      // The server writes to workDirectory until it has exited.
+      serverProcess.kill('SIGKILL');
+      await serverExit;
+      await rm(workDirectory, { recursive: true, force: true });
     },
   };
 }
