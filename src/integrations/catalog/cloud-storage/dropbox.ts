@@ -3,9 +3,9 @@ import {
   SAMPLE_NAME,
   SAMPLE_SIZE_BYTES,
   SAMPLE_TIME,
-  FOLDER,
+  DIRECTORY_OR_ROOT,
   FILE_PATH,
-  FOLDER_PATH,
+  DIRECTORY_PATH,
   SHOULD_REPLACE,
 } from './shared';
 
@@ -56,7 +56,7 @@ export const dropbox: Connector = {
     },
     uploadFile: {
       request: 'POST https://content.dropboxapi.com/2/files/upload',
-      params: { file: 'file', folder: FOLDER, shouldReplace: SHOULD_REPLACE },
+      params: { file: 'file', folder: DIRECTORY_OR_ROOT, shouldReplace: SHOULD_REPLACE },
       sentence: '{file} to {folder}',
       headers: {
         'Dropbox-API-Arg': {
@@ -82,7 +82,7 @@ export const dropbox: Connector = {
     },
     createFolder: {
       request: 'POST /files/create_folder_v2',
-      params: { path: FOLDER_PATH },
+      params: { path: DIRECTORY_PATH },
       sentence: '{path}',
       json: { path: '/{path|path}' },
       output: { path: ['metadata.path_display', '/Photos'] },

@@ -1,5 +1,5 @@
 import type { Connector } from '../../connector-schema';
-import { SAMPLE_NAME, SAMPLE_SIZE_BYTES, FOLDER, FILE_PATH } from './shared';
+import { SAMPLE_NAME, SAMPLE_SIZE_BYTES, DIRECTORY_OR_ROOT, FILE_PATH } from './shared';
 
 export const koofr: Connector = {
   id: 'koofr',
@@ -14,7 +14,10 @@ export const koofr: Connector = {
   operations: {
     listFiles: {
       request: 'GET /api/v2/mounts/{libraryId}/files/list',
-      params: { folder: FOLDER, libraryId: { type: 'id', default: 'primary', isAdvanced: true } },
+      params: {
+        folder: DIRECTORY_OR_ROOT,
+        libraryId: { type: 'id', default: 'primary', isAdvanced: true },
+      },
       sentence: 'in {folder}',
       query: { path: '/{folder|path}' },
       items: 'files',
@@ -28,7 +31,7 @@ export const koofr: Connector = {
       request: 'POST /content/api/v2/mounts/{libraryId}/files/put',
       params: {
         file: 'file',
-        folder: FOLDER,
+        folder: DIRECTORY_OR_ROOT,
         libraryId: { type: 'id', default: 'primary', isAdvanced: true },
       },
       sentence: '{file} to {folder}',

@@ -1,6 +1,12 @@
 import type { Connector } from '../../connector-schema';
 import { MICROSOFT_CREDENTIALS_URL, defineMicrosoftAuth } from '../oauth-providers';
-import { SAMPLE_NAME, SAMPLE_SIZE_BYTES, SAMPLE_TIME, FOLDER, SHOULD_REPLACE } from './shared';
+import {
+  SAMPLE_NAME,
+  SAMPLE_SIZE_BYTES,
+  SAMPLE_TIME,
+  DIRECTORY_OR_ROOT,
+  SHOULD_REPLACE,
+} from './shared';
 
 export const oneDrive: Connector = {
   id: 'oneDrive',
@@ -28,7 +34,7 @@ export const oneDrive: Connector = {
     },
     uploadFile: {
       request: 'PUT /root:/{folder|directory|path}{file|name}:/content',
-      params: { file: 'file', folder: FOLDER, shouldReplace: SHOULD_REPLACE },
+      params: { file: 'file', folder: DIRECTORY_OR_ROOT, shouldReplace: SHOULD_REPLACE },
       sentence: '{file} to {folder}',
       query: {
         '@microsoft.graph.conflictBehavior': {

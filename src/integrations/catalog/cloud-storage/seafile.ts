@@ -1,5 +1,11 @@
 import type { Connector } from '../../connector-schema';
-import { SAMPLE_NAME, SAMPLE_SIZE_BYTES, FOLDER, FILE_PATH, SHOULD_REPLACE } from './shared';
+import {
+  SAMPLE_NAME,
+  SAMPLE_SIZE_BYTES,
+  DIRECTORY_OR_ROOT,
+  FILE_PATH,
+  SHOULD_REPLACE,
+} from './shared';
 
 export const seafile: Connector = {
   id: 'seafile',
@@ -14,7 +20,7 @@ export const seafile: Connector = {
   operations: {
     listFiles: {
       request: 'GET /repos/{libraryId}/dir/',
-      params: { libraryId: 'id', folder: FOLDER },
+      params: { libraryId: 'id', folder: DIRECTORY_OR_ROOT },
       sentence: 'in {folder}',
       query: { p: '/{folder|path}' },
       items: '',
@@ -25,7 +31,12 @@ export const seafile: Connector = {
       },
     },
     uploadFile: {
-      params: { file: 'file', libraryId: 'id', folder: FOLDER, shouldReplace: SHOULD_REPLACE },
+      params: {
+        file: 'file',
+        libraryId: 'id',
+        folder: DIRECTORY_OR_ROOT,
+        shouldReplace: SHOULD_REPLACE,
+      },
       sentence: '{file} to {folder}',
       before: [
         {

@@ -4,9 +4,9 @@ export const SAMPLE_NAME = 'meter.jpg';
 export const SAMPLE_SIZE_BYTES = 482_113;
 export const SAMPLE_TIME = '2027-03-01T09:00:00Z';
 
-export const FOLDER: ParamOptions = { type: 'text', default: '/', example: '/Photos' };
+export const DIRECTORY_OR_ROOT: ParamOptions = { type: 'text', default: '/', example: '/Photos' };
 export const FILE_PATH: ParamOptions = { type: 'text', example: '/Photos/meter.jpg' };
-export const FOLDER_PATH: ParamOptions = { type: 'text', example: '/Photos' };
+export const DIRECTORY_PATH: ParamOptions = { type: 'text', example: '/Photos' };
 export const SHOULD_REPLACE: ParamOptions = { type: 'boolean', default: false };
 
 /** The server answers 412 instead of replacing an existing file. */
@@ -17,7 +17,7 @@ export function defineWebDavOperations(root: string): Record<string, Operation> 
   return {
     listFiles: {
       request: `PROPFIND ${root}{folder|directory|path}`,
-      params: { folder: FOLDER },
+      params: { folder: DIRECTORY_OR_ROOT },
       sentence: 'in {folder}',
       headers: { Depth: '1' },
       response: 'webDav',
@@ -31,7 +31,7 @@ export function defineWebDavOperations(root: string): Record<string, Operation> 
     },
     uploadFile: {
       request: `PUT ${root}{folder|directory|path}{file|name}`,
-      params: { file: 'file', folder: FOLDER, shouldReplace: SHOULD_REPLACE },
+      params: { file: 'file', folder: DIRECTORY_OR_ROOT, shouldReplace: SHOULD_REPLACE },
       sentence: '{file} to {folder}',
       headers: OVERWRITE_GUARD,
       file: '{file}',
@@ -45,7 +45,7 @@ export function defineWebDavOperations(root: string): Record<string, Operation> 
     },
     createFolder: {
       request: `MKCOL ${root}{path|directory|path}`,
-      params: { path: FOLDER_PATH },
+      params: { path: DIRECTORY_PATH },
       sentence: '{path}',
     },
     deleteFile: {
@@ -70,7 +70,7 @@ export const S3_ERRORS = {
 /** An upload that replaces an object with the same key. */
 export const S3_UNCONDITIONAL_UPLOAD: Operation = {
   request: 'PUT /{bucket}/{folder|directory|path}{file|name}',
-  params: { file: 'file', folder: FOLDER, bucket: 'id' },
+  params: { file: 'file', folder: DIRECTORY_OR_ROOT, bucket: 'id' },
   sentence: '{file} to {folder}',
   file: '{file}',
 };
@@ -78,7 +78,7 @@ export const S3_UNCONDITIONAL_UPLOAD: Operation = {
 export const S3_OPERATIONS: Record<string, Operation> = {
   listFiles: {
     request: 'GET /{bucket}',
-    params: { folder: FOLDER, bucket: 'id' },
+    params: { folder: DIRECTORY_OR_ROOT, bucket: 'id' },
     sentence: 'in {folder}',
     query: { 'list-type': 2, prefix: '{folder|directory}', 'continuation-token': '{$page}' },
     response: 'xml',

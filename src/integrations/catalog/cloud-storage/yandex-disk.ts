@@ -3,9 +3,9 @@ import {
   SAMPLE_NAME,
   SAMPLE_SIZE_BYTES,
   SAMPLE_TIME,
-  FOLDER,
+  DIRECTORY_OR_ROOT,
   FILE_PATH,
-  FOLDER_PATH,
+  DIRECTORY_PATH,
   SHOULD_REPLACE,
 } from './shared';
 
@@ -22,7 +22,7 @@ export const yandexDisk: Connector = {
   operations: {
     listFiles: {
       request: 'GET /resources',
-      params: { folder: FOLDER },
+      params: { folder: DIRECTORY_OR_ROOT },
       sentence: 'in {folder}',
       query: { path: '{folder}', limit: 100, offset: '{$page}' },
       items: '_embedded.items',
@@ -36,7 +36,7 @@ export const yandexDisk: Connector = {
       },
     },
     uploadFile: {
-      params: { file: 'file', folder: FOLDER, shouldReplace: SHOULD_REPLACE },
+      params: { file: 'file', folder: DIRECTORY_OR_ROOT, shouldReplace: SHOULD_REPLACE },
       sentence: '{file} to {folder}',
       before: [
         {
@@ -67,7 +67,7 @@ export const yandexDisk: Connector = {
     },
     createFolder: {
       request: 'PUT /resources',
-      params: { path: FOLDER_PATH },
+      params: { path: DIRECTORY_PATH },
       sentence: '{path}',
       query: { path: '{path}' },
     },
