@@ -29,7 +29,7 @@ export function listWebDavEntries(document: Value): ValueObject[] {
     .filter((response) => readSegments(response).length > directoryDepth)
     .map((response) => ({
       name: decodeURIComponent(readSegments(response).at(-1)!),
-      isFolder: readProperty(response, 'resourcetype.collection') !== undefined,
+      isDirectory: readProperty(response, 'resourcetype.collection') !== undefined,
       sizeBytes: readProperty(response, 'getcontentlength.$text') ?? null,
       modifiedAt: readProperty(response, 'getlastmodified.$text') ?? null,
     }));

@@ -17,8 +17,8 @@ export const box: Connector = {
   test: { request: 'GET /users/me', account: 'login' },
   operations: {
     listFiles: {
-      request: 'GET /folders/{folderId}/items',
-      params: { folderId: { type: 'id', default: '0' } },
+      request: 'GET /folders/{directoryId}/items',
+      params: { directoryId: { type: 'id', default: '0' } },
       query: { fields: 'name,size,modified_at', limit: 100, offset: '{$page}' },
       items: 'entries',
       paging: { type: 'offset', pageSize: 100 },
@@ -33,12 +33,12 @@ export const box: Connector = {
     // Box requires the attributes part to precede the file part.
     uploadFile: {
       request: 'POST https://upload.box.com/api/2.0/files/content',
-      params: { file: 'file', folderId: { type: 'id', default: '0' }, name: 'text?' },
+      params: { file: 'file', directoryId: { type: 'id', default: '0' }, name: 'text?' },
       sentence: '{file}',
       multipart: {
         attributes: {
           name: { $if: 'name', then: '{name}', else: '{file|name}' },
-          parent: { id: '{folderId}' },
+          parent: { id: '{directoryId}' },
         },
         file: '{file}',
       },
@@ -50,11 +50,14 @@ export const box: Connector = {
       sentence: '{fileId}',
       response: 'file',
     },
-    createFolder: {
+    createDirectory: {
       request: 'POST /folders',
-      params: { name: 'text', folderId: { type: 'id', default: '0', label: 'parentFolderId' } },
+      params: {
+        name: 'text',
+        directoryId: { type: 'id', default: '0', label: 'parentDirectoryId' },
+      },
       sentence: '{name}',
-      json: { name: '{name}', parent: { id: '{folderId}' } },
+      json: { name: '{name}', parent: { id: '{directoryId}' } },
       output: { id: ['id', '253907114'] },
     },
     deleteFile: {

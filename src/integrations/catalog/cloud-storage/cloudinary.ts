@@ -14,9 +14,9 @@ export const cloudinary: Connector = {
   operations: {
     uploadFile: {
       request: 'POST /auto/upload',
-      params: { file: 'file', folder: 'text?', tags: 'list?' },
+      params: { file: 'file', directory: 'text?', tags: 'list?' },
       sentence: '{file}',
-      multipart: { folder: '{folder}', tags: '{tags|join}', file: '{file}' },
+      multipart: { folder: '{directory}', tags: '{tags|join}', file: '{file}' },
       output: {
         id: ['asset_id', '3515c6000a548515f1134043f9785c2f'],
         url: ['secure_url', 'https://res.cloudinary.com/demo/image/upload/meter.jpg'],

@@ -33,8 +33,8 @@ export const dropbox: Connector = {
     listFiles: {
       request: 'POST /files/list_folder',
       isReadOnly: true,
-      params: { folder: { type: 'text', isOptional: true, example: '/Photos' } },
-      json: { path: { $if: 'folder', then: '/{folder|path}', else: '' } },
+      params: { directory: { type: 'text', isOptional: true, example: '/Photos' } },
+      json: { path: { $if: 'directory', then: '/{directory|path}', else: '' } },
       items: 'entries',
       paging: {
         type: 'cursor',
@@ -56,12 +56,12 @@ export const dropbox: Connector = {
     },
     uploadFile: {
       request: 'POST https://content.dropboxapi.com/2/files/upload',
-      params: { file: 'file', folder: DIRECTORY_OR_ROOT, shouldReplace: SHOULD_REPLACE },
-      sentence: '{file} to {folder}',
+      params: { file: 'file', directory: DIRECTORY_OR_ROOT, shouldReplace: SHOULD_REPLACE },
+      sentence: '{file} to {directory}',
       headers: {
         'Dropbox-API-Arg': {
           $json: {
-            path: '/{folder|directory}{file|name}',
+            path: '/{directory|directory}{file|name}',
             mode: { $if: 'shouldReplace', then: 'overwrite', else: 'add' },
             autorename: true,
           },
@@ -80,7 +80,7 @@ export const dropbox: Connector = {
       response: 'file',
       downloadName: '{path}',
     },
-    createFolder: {
+    createDirectory: {
       request: 'POST /files/create_folder_v2',
       params: { path: DIRECTORY_PATH },
       sentence: '{path}',

@@ -14,9 +14,9 @@ export const googleDrive: Connector = {
   operations: {
     listFiles: {
       request: 'GET /drive/v3/files',
-      params: { folderId: { type: 'id', default: 'root' } },
+      params: { directoryId: { type: 'id', default: 'root' } },
       query: {
-        q: "'{folderId|backslash}' in parents and trashed = false",
+        q: "'{directoryId|backslash}' in parents and trashed = false",
         fields: 'nextPageToken,files(id,name,mimeType,size,modifiedTime)',
         supportsAllDrives: true,
         includeItemsFromAllDrives: true,
@@ -34,7 +34,7 @@ export const googleDrive: Connector = {
       },
     },
     uploadFile: {
-      params: { file: 'file', folderId: { type: 'id', default: 'root' }, name: 'text?' },
+      params: { file: 'file', directoryId: { type: 'id', default: 'root' }, name: 'text?' },
       sentence: '{file}',
       before: [
         {
@@ -42,7 +42,7 @@ export const googleDrive: Connector = {
           query: { uploadType: 'resumable', supportsAllDrives: true, fields: 'id,webViewLink' },
           json: {
             name: { $if: 'name', then: '{name}', else: '{file|name}' },
-            parents: ['{folderId}'],
+            parents: ['{directoryId}'],
           },
           save: {
             uploadUrl: [
@@ -74,15 +74,18 @@ export const googleDrive: Connector = {
       response: 'file',
       downloadName: '{remoteName}',
     },
-    createFolder: {
+    createDirectory: {
       request: 'POST /drive/v3/files',
-      params: { name: 'text', folderId: { type: 'id', default: 'root', label: 'parentFolderId' } },
+      params: {
+        name: 'text',
+        directoryId: { type: 'id', default: 'root', label: 'parentDirectoryId' },
+      },
       sentence: '{name}',
       query: { supportsAllDrives: true },
       json: {
         name: '{name}',
         mimeType: 'application/vnd.google-apps.folder',
-        parents: ['{folderId}'],
+        parents: ['{directoryId}'],
       },
       output: { id: ['id', '1Fq8nWc5hL0rY4'] },
     },

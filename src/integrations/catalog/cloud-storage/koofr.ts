@@ -15,11 +15,11 @@ export const koofr: Connector = {
     listFiles: {
       request: 'GET /api/v2/mounts/{libraryId}/files/list',
       params: {
-        folder: DIRECTORY_OR_ROOT,
+        directory: DIRECTORY_OR_ROOT,
         libraryId: { type: 'id', default: 'primary', isAdvanced: true },
       },
-      sentence: 'in {folder}',
-      query: { path: '/{folder|path}' },
+      sentence: 'in {directory}',
+      query: { path: '/{directory|path}' },
       items: 'files',
       output: {
         name: ['name', SAMPLE_NAME],
@@ -31,11 +31,11 @@ export const koofr: Connector = {
       request: 'POST /content/api/v2/mounts/{libraryId}/files/put',
       params: {
         file: 'file',
-        folder: DIRECTORY_OR_ROOT,
+        directory: DIRECTORY_OR_ROOT,
         libraryId: { type: 'id', default: 'primary', isAdvanced: true },
       },
-      sentence: '{file} to {folder}',
-      query: { path: '/{folder|path}' },
+      sentence: '{file} to {directory}',
+      query: { path: '/{directory|path}' },
       multipart: { file: '{file}' },
       output: { name: ['0.name', SAMPLE_NAME] },
     },

@@ -20,8 +20,8 @@ export const oneDrive: Connector = {
   test: { request: 'GET .', account: 'owner.user.displayName' },
   operations: {
     listFiles: {
-      request: 'GET /items/{folderId}/children',
-      params: { folderId: { type: 'id', default: 'root' } },
+      request: 'GET /items/{directoryId}/children',
+      params: { directoryId: { type: 'id', default: 'root' } },
       items: 'value',
       paging: { type: 'url', next: '["@odata.nextLink"]' },
       output: {
@@ -33,9 +33,9 @@ export const oneDrive: Connector = {
       },
     },
     uploadFile: {
-      request: 'PUT /root:/{folder|directory|path}{file|name}:/content',
-      params: { file: 'file', folder: DIRECTORY_OR_ROOT, shouldReplace: SHOULD_REPLACE },
-      sentence: '{file} to {folder}',
+      request: 'PUT /root:/{directory|directory|path}{file|name}:/content',
+      params: { file: 'file', directory: DIRECTORY_OR_ROOT, shouldReplace: SHOULD_REPLACE },
+      sentence: '{file} to {directory}',
       query: {
         '@microsoft.graph.conflictBehavior': {
           $if: 'shouldReplace',

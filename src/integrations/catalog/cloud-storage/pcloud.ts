@@ -23,14 +23,14 @@ export const pcloud: Connector = {
   operations: {
     listFiles: {
       request: 'GET /listfolder',
-      params: { folderId: { type: 'id', default: '0' } },
-      query: { folderid: '{folderId}' },
+      params: { directoryId: { type: 'id', default: '0' } },
+      query: { folderid: '{directoryId}' },
       items: 'metadata.contents',
       output: {
         fileId: ['fileid', '1729212'],
-        folderId: ['folderid', '230807'],
+        directoryId: ['folderid', '230807'],
         name: ['name', SAMPLE_NAME],
-        isFolder: ['isfolder', false],
+        isDirectory: ['isfolder', false],
         sizeBytes: ['size', SAMPLE_SIZE_BYTES],
       },
     },
@@ -38,12 +38,12 @@ export const pcloud: Connector = {
       request: 'POST /uploadfile',
       params: {
         file: 'file',
-        folderId: { type: 'id', default: '0' },
+        directoryId: { type: 'id', default: '0' },
         shouldReplace: SHOULD_REPLACE,
       },
       sentence: '{file}',
       query: {
-        folderid: '{folderId}',
+        folderid: '{directoryId}',
         nopartial: 1,
         renameifexists: { $if: 'shouldReplace', else: 1 },
       },
@@ -66,11 +66,14 @@ export const pcloud: Connector = {
       request: 'GET https://{contentHost}/{contentPath|urlDecode|path}',
       response: 'file',
     },
-    createFolder: {
+    createDirectory: {
       request: 'POST /createfolder',
-      params: { name: 'text', folderId: { type: 'id', default: '0', label: 'parentFolderId' } },
+      params: {
+        name: 'text',
+        directoryId: { type: 'id', default: '0', label: 'parentDirectoryId' },
+      },
       sentence: '{name}',
-      form: { folderid: '{folderId}', name: '{name}' },
+      form: { folderid: '{directoryId}', name: '{name}' },
       output: { id: ['metadata.folderid', '230807'] },
     },
     deleteFile: {

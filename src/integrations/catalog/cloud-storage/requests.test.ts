@@ -7,7 +7,7 @@ describe('Google Drive', () => {
     const sessionUrl =
       'https://www.googleapis.com/upload/drive/v3/files?uploadType=resumable&upload_id=xa298';
     const { requests, output } = await callOperation('googleDrive.uploadFile', {
-      params: { file: 'sample.txt', folderId: 'folder-1' },
+      params: { file: 'sample.txt', directoryId: 'directory-1' },
       responses: [{ headers: { location: sessionUrl }, body: '' }, { body: { id: 'file-1' } }],
     });
     expect(requests).toMatchObject([
@@ -16,7 +16,7 @@ describe('Google Drive', () => {
         url: 'https://www.googleapis.com/upload/drive/v3/files',
         query: { uploadType: 'resumable' },
         headers: { authorization: 'Bearer access-token' },
-        body: { name: 'sample.txt', parents: ['folder-1'] },
+        body: { name: 'sample.txt', parents: ['directory-1'] },
       },
       { method: 'PUT', query: { upload_id: 'xa298' }, body: 'Sample' },
     ]);
@@ -50,7 +50,7 @@ describe('Google Drive', () => {
 describe('Dropbox', () => {
   test('uploads with its arguments in an ASCII header', async () => {
     const { request } = await callOperation('dropbox.uploadFile', {
-      params: { file: 'sample.txt', folder: 'Café' },
+      params: { file: 'sample.txt', directory: 'Café' },
     });
     expect(request).toMatchObject({
       method: 'POST',
@@ -83,9 +83,9 @@ describe('OneDrive', () => {
   test.each([
     ['/', 'root:/sample.txt:'],
     ['/Docs/2027/', 'root:/Docs/2027/sample.txt:'],
-  ])('uploads to %s without replacing a file', async (folder, expectedItem) => {
+  ])('uploads to %s without replacing a file', async (directory, expectedItem) => {
     const { request } = await callOperation('oneDrive.uploadFile', {
-      params: { file: 'sample.txt', folder },
+      params: { file: 'sample.txt', directory },
     });
     expect(request).toMatchObject({
       method: 'PUT',
@@ -120,7 +120,7 @@ describe('Amazon S3', () => {
   test('puts a signed object only where none exists', async () => {
     const { request } = await callOperation('amazonS3.uploadFile', {
       credentials,
-      params: { file: 'sample.txt', folder: '/My notes', bucket: 'backups' },
+      params: { file: 'sample.txt', directory: '/My notes', bucket: 'backups' },
     });
     expect(request).toMatchObject({
       method: 'PUT',
@@ -149,7 +149,7 @@ describe('Amazon S3', () => {
 </ListBucketResult>`;
     const { request, output } = await callOperation('amazonS3.listFiles', {
       credentials,
-      params: { folder: 'photos', bucket: 'backups' },
+      params: { directory: 'photos', bucket: 'backups' },
       responses: [{ body }],
     });
     expect(request).toMatchObject({
@@ -179,7 +179,7 @@ test('WebDAV lists decoded names without the directory itself', async () => {
       username: 'olena',
       password: 'secret-1',
     },
-    params: { folder: '/Docs' },
+    params: { directory: '/Docs' },
     responses: [{ status: 207, body }],
   });
   expect(request).toMatchObject({
@@ -188,8 +188,8 @@ test('WebDAV lists decoded names without the directory itself', async () => {
     headers: { depth: '1' },
   });
   expect(output).toEqual([
-    { name: 'Old', isFolder: true, sizeBytes: null, modifiedAt: null },
-    { name: 'My notes.txt', isFolder: false, sizeBytes: 4525, modifiedAt: null },
+    { name: 'Old', isDirectory: true, sizeBytes: null, modifiedAt: null },
+    { name: 'My notes.txt', isDirectory: false, sizeBytes: 4525, modifiedAt: null },
   ]);
 });
 

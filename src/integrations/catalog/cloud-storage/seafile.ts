@@ -20,9 +20,9 @@ export const seafile: Connector = {
   operations: {
     listFiles: {
       request: 'GET /repos/{libraryId}/dir/',
-      params: { libraryId: 'id', folder: DIRECTORY_OR_ROOT },
-      sentence: 'in {folder}',
-      query: { p: '/{folder|path}' },
+      params: { libraryId: 'id', directory: DIRECTORY_OR_ROOT },
+      sentence: 'in {directory}',
+      query: { p: '/{directory|path}' },
       items: '',
       output: {
         name: ['name', SAMPLE_NAME],
@@ -34,21 +34,21 @@ export const seafile: Connector = {
       params: {
         file: 'file',
         libraryId: 'id',
-        folder: DIRECTORY_OR_ROOT,
+        directory: DIRECTORY_OR_ROOT,
         shouldReplace: SHOULD_REPLACE,
       },
-      sentence: '{file} to {folder}',
+      sentence: '{file} to {directory}',
       before: [
         {
           request: 'GET /repos/{libraryId}/upload-link/',
-          query: { p: '/{folder|path}' },
+          query: { p: '/{directory|path}' },
           save: { uploadUrl: ['', 'https://files.example.com/seafhttp/upload-api/73c5d117'] },
         },
       ],
       request: 'POST {uploadUrl}',
       query: { 'ret-json': 1 },
       multipart: {
-        parent_dir: '/{folder|path}',
+        parent_dir: '/{directory|path}',
         replace: { $if: 'shouldReplace', then: 1, else: 0 },
         file: '{file}',
       },

@@ -16,23 +16,23 @@ const OVERWRITE_GUARD = { 'If-None-Match': { $if: 'shouldReplace', else: '*' } }
 export function defineWebDavOperations(root: string): Record<string, Operation> {
   return {
     listFiles: {
-      request: `PROPFIND ${root}{folder|directory|path}`,
-      params: { folder: DIRECTORY_OR_ROOT },
-      sentence: 'in {folder}',
+      request: `PROPFIND ${root}{directory|directory|path}`,
+      params: { directory: DIRECTORY_OR_ROOT },
+      sentence: 'in {directory}',
       headers: { Depth: '1' },
       response: 'webDav',
       items: '',
       output: {
         name: ['name', SAMPLE_NAME],
-        isFolder: ['isFolder', false],
+        isDirectory: ['isDirectory', false],
         sizeBytes: ['sizeBytes', SAMPLE_SIZE_BYTES],
         modifiedAt: ['modifiedAt', 'Mon, 01 Mar 2027 09:00:00 GMT'],
       },
     },
     uploadFile: {
-      request: `PUT ${root}{folder|directory|path}{file|name}`,
-      params: { file: 'file', folder: DIRECTORY_OR_ROOT, shouldReplace: SHOULD_REPLACE },
-      sentence: '{file} to {folder}',
+      request: `PUT ${root}{directory|directory|path}{file|name}`,
+      params: { file: 'file', directory: DIRECTORY_OR_ROOT, shouldReplace: SHOULD_REPLACE },
+      sentence: '{file} to {directory}',
       headers: OVERWRITE_GUARD,
       file: '{file}',
     },
@@ -43,7 +43,7 @@ export function defineWebDavOperations(root: string): Record<string, Operation> 
       response: 'file',
       downloadName: '{path}',
     },
-    createFolder: {
+    createDirectory: {
       request: `MKCOL ${root}{path|directory|path}`,
       params: { path: DIRECTORY_PATH },
       sentence: '{path}',
@@ -69,18 +69,18 @@ export const S3_ERRORS = {
 
 /** An upload that replaces an object with the same key. */
 export const S3_UNCONDITIONAL_UPLOAD: Operation = {
-  request: 'PUT /{bucket}/{folder|directory|path}{file|name}',
-  params: { file: 'file', folder: DIRECTORY_OR_ROOT, bucket: 'id' },
-  sentence: '{file} to {folder}',
+  request: 'PUT /{bucket}/{directory|directory|path}{file|name}',
+  params: { file: 'file', directory: DIRECTORY_OR_ROOT, bucket: 'id' },
+  sentence: '{file} to {directory}',
   file: '{file}',
 };
 
 export const S3_OPERATIONS: Record<string, Operation> = {
   listFiles: {
     request: 'GET /{bucket}',
-    params: { folder: DIRECTORY_OR_ROOT, bucket: 'id' },
-    sentence: 'in {folder}',
-    query: { 'list-type': 2, prefix: '{folder|directory}', 'continuation-token': '{$page}' },
+    params: { directory: DIRECTORY_OR_ROOT, bucket: 'id' },
+    sentence: 'in {directory}',
+    query: { 'list-type': 2, prefix: '{directory|directory}', 'continuation-token': '{$page}' },
     response: 'xml',
     items: 'ListBucketResult.Contents',
     paging: { type: 'cursor', next: 'ListBucketResult.NextContinuationToken' },

@@ -22,9 +22,9 @@ export const yandexDisk: Connector = {
   operations: {
     listFiles: {
       request: 'GET /resources',
-      params: { folder: DIRECTORY_OR_ROOT },
-      sentence: 'in {folder}',
-      query: { path: '{folder}', limit: 100, offset: '{$page}' },
+      params: { directory: DIRECTORY_OR_ROOT },
+      sentence: 'in {directory}',
+      query: { path: '{directory}', limit: 100, offset: '{$page}' },
       items: '_embedded.items',
       paging: { type: 'offset', pageSize: 100 },
       output: {
@@ -36,13 +36,13 @@ export const yandexDisk: Connector = {
       },
     },
     uploadFile: {
-      params: { file: 'file', folder: DIRECTORY_OR_ROOT, shouldReplace: SHOULD_REPLACE },
-      sentence: '{file} to {folder}',
+      params: { file: 'file', directory: DIRECTORY_OR_ROOT, shouldReplace: SHOULD_REPLACE },
+      sentence: '{file} to {directory}',
       before: [
         {
           request: 'GET /resources/upload',
           query: {
-            path: 'disk:/{folder|after:disk:/|directory}{file|name}',
+            path: 'disk:/{directory|after:disk:/|directory}{file|name}',
             overwrite: '{shouldReplace}',
           },
           save: { uploadUrl: ['href', 'https://uploader1.disk.yandex.net/upload-target/1'] },
@@ -65,7 +65,7 @@ export const yandexDisk: Connector = {
       response: 'file',
       downloadName: '{path}',
     },
-    createFolder: {
+    createDirectory: {
       request: 'PUT /resources',
       params: { path: DIRECTORY_PATH },
       sentence: '{path}',
