@@ -1,5 +1,6 @@
 import type { JSX, ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { ColorToken, IconName, TileColor } from '../theme/tokens';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -13,12 +14,14 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   icon?: IconName;
   tileColor?: TileColor;
   leading?: ReactNode;
-  /** Muted text at the end of the row. */
-  value?: string;
-  /** Part of the row's touch target: a badge or an icon. */
+  /** Text or a Badge at the end of the row. With large text it moves below the title. */
+  value?: ReactNode;
+  /** An icon that is part of the row's touch target. */
   trailing?: ReactNode;
-  /** A control with its own touch target and TalkBack focus, beside the row. */
+  /** An IconButton or a Switch with its own touch target and TalkBack focus, beside the row. */
   action?: ReactNode;
+  /** A compact Button beside the row. With large text it moves below the row. */
+  button?: ReactNode;
   hasChevron?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
@@ -38,6 +41,7 @@ export function ListRow({
   value,
   trailing,
   action,
+  button,
   hasChevron = false,
   onPress,
   onLongPress,
@@ -47,6 +51,15 @@ export function ListRow({
   'aria-checked': isChecked,
   children,
 }: ListRowProps): JSX.Element {
+  const isStacked = useIsLargeText();
+  const valueElement =
+    typeof value === 'string' ? (
+      <Text color="muted" numberOfLines={2} className={isStacked ? '' : 'text-right'}>
+        {value}
+      </Text>
+    ) : (
+      value
+    );
   const className = `min-h-[52px] flex-1 flex-row items-center gap-3 px-3.5 py-2.5 ${isDisabled ? 'opacity-40' : ''}`;
   const content = (
     <>
@@ -59,6 +72,7 @@ export function ListRow({
         <Text weight="medium" color={titleColor}>
           {title}
         </Text>
+        {value && isStacked ? <View className="py-0.5">{valueElement}</View> : null}
         {subtitle ? (
           <Text variant="caption" color="muted">
             {subtitle}
@@ -66,35 +80,37 @@ export function ListRow({
         ) : null}
         {children}
       </View>
-      {value ? (
-        <Text color="muted" numberOfLines={2} className="max-w-[50%] text-right">
-          {value}
-        </Text>
-      ) : null}
+      {value && !isStacked ? <View className="max-w-[50%]">{valueElement}</View> : null}
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="faint" size={18} />}
     </>
   );
   return (
-    <View className="flex-row items-center">
-      {onPress || onLongPress ? (
-        <Pressable
-          role={role}
-          aria-label={accessibilityLabel}
-          aria-checked={isChecked}
-          disabled={isDisabled}
-          onPress={onPress}
-          onLongPress={onLongPress}
-          className={`active:bg-muted/10 ${className}`}
-        >
-          {content}
-        </Pressable>
-      ) : (
-        <View className={className}>{content}</View>
-      )}
-      {action ? (
-        <View className="max-w-[50%] flex-row items-center py-1 pr-3.5">{action}</View>
-      ) : null}
+    <View>
+      <View className="flex-row items-center">
+        {onPress || onLongPress ? (
+          <Pressable
+            role={role}
+            aria-label={accessibilityLabel}
+            aria-checked={isChecked}
+            disabled={isDisabled}
+            onPress={onPress}
+            onLongPress={onLongPress}
+            className={`active:bg-muted/10 ${className}`}
+          >
+            {content}
+          </Pressable>
+        ) : (
+          <View className={className}>{content}</View>
+        )}
+        {action || (button && !isStacked) ? (
+          <View className="max-w-[50%] flex-row items-center py-1 pr-3.5">
+            {!isStacked && button}
+            {action}
+          </View>
+        ) : null}
+      </View>
+      {button && isStacked ? <View className="px-3.5 pb-3">{button}</View> : null}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { JSX } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { IconName } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -23,22 +24,25 @@ export function Notice({
   className = '',
 }: NoticeProps): JSX.Element {
   const { color, tintClassName, icon: toneIcon } = TONES[tone];
+  const isStacked = useIsLargeText();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
-      className={`min-h-12 flex-row items-center rounded-control pl-3 ${tintClassName} ${className}`}
+      className={`rounded-control ${isStacked ? '' : 'flex-row items-center'} ${tintClassName} ${className}`}
     >
-      <Icon name={icon ?? toneIcon} color={color} size={18} />
-      <View className="flex-1 px-2.5 py-2.5">
-        {title ? <Text weight="semibold">{title}</Text> : null}
-        <Text variant="caption">{message}</Text>
+      <View className={`min-h-12 flex-row items-center pl-3 ${isStacked ? '' : 'flex-1'}`}>
+        <Icon name={icon ?? toneIcon} color={color} size={18} />
+        <View className="flex-1 px-2.5 py-2.5">
+          {title ? <Text weight="semibold">{title}</Text> : null}
+          <Text variant="caption">{message}</Text>
+        </View>
       </View>
       {action && (
         <Pressable
           role="button"
           onPress={action.onPress}
-          className="min-h-12 min-w-12 max-w-[40%] justify-center pl-1 pr-3 active:opacity-70"
+          className={`min-h-12 min-w-12 justify-center pl-1 pr-3 active:opacity-70 ${isStacked ? '-mt-2.5' : 'max-w-[40%]'}`}
         >
           <Text
             variant="caption"

@@ -5,6 +5,7 @@ import type { Browser } from 'playwright-core';
 import { createAppPage, PHONE_VIEWPORT } from '../browser/harness/app-page';
 import { launchChromium } from '../../dev/chromium';
 import { startPreviewServer } from '../browser/harness/preview-server';
+import { findBrokenWords } from './broken-words';
 import { writeContactSheets } from './contact-sheets';
 import { applyFontScale } from './font-scale';
 import type { Scene } from './scene';
@@ -37,17 +38,19 @@ async function loadScenes(): Promise<Scene[]> {
 /** Prepares scene once and captures it in both colour schemes, also when preparing it fails. */
 async function captureScene(browser: Browser, previewUrl: string, scene: Scene): Promise<string[]> {
   const errors: Error[] = [];
+  const fontScale = Number(options['font-scale'] ?? 1);
   const page = await createAppPage(browser, previewUrl, errors, {
     ...scene,
     isAppOnly: !scene.viewport,
     deviceScaleFactor: 2,
+    fontScale,
     viewport: scene.viewport ?? {
       width: Number(options.width ?? PHONE_VIEWPORT.width),
       height: Number(options.height ?? PHONE_VIEWPORT.height),
     },
   });
-  if (options['font-scale']) {
-    await applyFontScale(page, Number(options['font-scale']));
+  if (fontScale !== 1) {
+    await applyFontScale(page, fontScale);
   }
   await scene.prepare?.(page).catch((error: Error) => errors.push(error));
   if (options.language) {
@@ -69,6 +72,10 @@ async function captureScene(browser: Browser, previewUrl: string, scene: Scene):
     const path = join(OUTPUT_DIRECTORY, `${scene.name}${optionSuffix}-${colorScheme}.png`);
     await page.screenshot({ path });
     imagePaths.push(path);
+  }
+  const brokenWords = await findBrokenWords(page);
+  if (brokenWords.length > 0) {
+    console.warn(`Scene ${scene.name} wraps inside words: ${brokenWords.join(', ')}`);
   }
   for (const error of errors) {
     console.error(`Scene ${scene.name} failed: ${error.stack || error.message}`);

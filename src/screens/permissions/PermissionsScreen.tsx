@@ -41,10 +41,11 @@ function PermissionRow({ name, status, macroNames }: PermissionRowProps): JSX.El
           ? translate('permissions.usedBy', { names: truncateText(macroNames.join(', '), 100) })
           : translate(`permissions.reason.${name}`)
       }
-      action={
-        status === 'granted' ? (
-          <Badge tone="success" label={translate('permissions.allowed')} />
-        ) : (
+      value={
+        status === 'granted' && <Badge tone="success" label={translate('permissions.allowed')} />
+      }
+      button={
+        status !== 'granted' && (
           <Button
             variant={macroNames ? 'primary' : 'soft'}
             size="compact"

@@ -36,7 +36,7 @@ function DeviceRow({
         tileColor="slate"
         title={name}
         subtitle={translate('lan.notPaired')}
-        action={
+        button={
           <Button
             size="compact"
             variant="neutral"
@@ -57,7 +57,7 @@ function DeviceRow({
       subtitle={translate(isNearby ? 'lan.paired' : 'lan.pairedAway')}
       hasChevron={!isNearby}
       onPress={onOpenMenu}
-      action={
+      button={
         isNearby && (
           <Button
             size="compact"

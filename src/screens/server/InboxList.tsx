@@ -118,24 +118,24 @@ export function InboxList(): JSX.Element | null {
             tileColor={entry.kind === 'macro' ? 'blue' : 'orange'}
             title={entry.name}
             subtitle={translate(`lan.inbox.${entry.kind}`, { name: entry.deviceName })}
+            button={
+              <Button
+                size="compact"
+                variant="soft"
+                label={translate('lan.inbox.review')}
+                accessibilityLabel={translate('lan.inbox.reviewItem', { name: entry.name })}
+                onPress={() => runCommand(() => reviewEntry(entry))}
+              />
+            }
             action={
-              <>
-                <Button
-                  size="compact"
-                  variant="soft"
-                  label={translate('lan.inbox.review')}
-                  accessibilityLabel={translate('lan.inbox.reviewItem', { name: entry.name })}
-                  onPress={() => runCommand(() => reviewEntry(entry))}
-                />
-                <IconButton
-                  icon="x"
-                  color="muted"
-                  iconSize={18}
-                  label={translate('lan.inbox.discardItem', { name: entry.name })}
-                  onPress={() => runCommand(() => discardEntry(entry))}
-                  className="-mr-3"
-                />
-              </>
+              <IconButton
+                icon="x"
+                color="muted"
+                iconSize={18}
+                label={translate('lan.inbox.discardItem', { name: entry.name })}
+                onPress={() => runCommand(() => discardEntry(entry))}
+                className="-mr-3"
+              />
             }
           />
         ))}

@@ -43,7 +43,7 @@ export function RequestList(): JSX.Element | null {
               subtitle={
                 count > 1 ? translate('server.request.repeated', { address, count }) : address
               }
-              trailing={
+              value={
                 <Text variant="caption" color="muted">
                   {nowMs - epochMs < DAY_MS
                     ? formatTime(epochMs, { timeZone })

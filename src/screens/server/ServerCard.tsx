@@ -84,14 +84,14 @@ export function ServerCard(): JSX.Element {
         )}
         <ListRow
           title={translate('server.port')}
-          trailing={<Text weight="mono">{config.port}</Text>}
+          value={<Text weight="mono">{config.port}</Text>}
           hasChevron
           onPress={() => setOpenSheet('port')}
         />
         <ListRow
           title={pinLabel}
           subtitle={pin.error && getErrorMessage(pin.error)}
-          trailing={
+          value={
             <Text weight="mono">
               {isPinVisible && pin.data
                 ? `${pin.data.slice(0, 3)} ${pin.data.slice(3)}`

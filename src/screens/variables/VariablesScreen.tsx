@@ -47,13 +47,12 @@ function VariableRow({ name, value }: NamedValue): JSX.Element {
       title={name}
       subtitle={translate(`valueType.${type}`)}
       onPress={() => navigation.navigate('Variable', { name })}
-      trailing={
+      value={
         <Text
           variant="caption"
           weight={typeof value === 'object' ? 'regular' : 'mono'}
           color={typeof value === 'object' ? 'muted' : 'link'}
           numberOfLines={2}
-          className="max-w-[45%] text-right"
         >
           {summarizeValue(value)}
         </Text>

@@ -14,6 +14,8 @@ export interface AppOptions {
   /** The path of a `tapwren://` link, such as `macro/ID`. */
   path?: string;
   deviceScaleFactor?: number;
+  /** The font scale that the app reads. It does not enlarge the text. */
+  fontScale?: number;
 }
 
 /** Waits until the preview has started the app, for example after `page.reload()`. */
@@ -33,6 +35,7 @@ export async function createAppPage(
     isAppOnly = false,
     path = '',
     deviceScaleFactor = 1,
+    fontScale = 1,
   }: AppOptions,
 ): Promise<Page> {
   const page = await browser.newPage({
@@ -51,6 +54,7 @@ export async function createAppPage(
   const url = new URL(path, previewUrl);
   url.searchParams.set('skipSetup', String(skipSetup));
   url.searchParams.set('appOnly', String(isAppOnly));
+  url.searchParams.set('fontScale', String(fontScale));
   const startupFailure = new Promise((_resolve, reject) => page.once('pageerror', reject));
   await Promise.race([
     page.goto(url.href, { timeout: 45_000 }).then(() => waitForApp(page)),
