@@ -1,13 +1,10 @@
 import { mapValues } from 'es-toolkit';
-import { getRequiredPermissions, type ActionRegistry } from '../engine/action-definition';
 import { applyDefaults } from '../engine/param-definition';
 import { copyMacros } from '../library/copy-macros';
 import type { MacroWithTriggers } from '../macro/file-format/macro-file';
 import { createEmptyMacro, type Macro, type StepParams } from '../macro/macro';
 import { buildGraphFromOutline } from '../macro/step-outline';
-import type { PermissionName } from '../platform/permissions';
 import type { CoreServices } from '../runtime/core-services';
-import { listTriggerPermissions, TRIGGER_REGISTRY } from '../triggers/trigger-registry';
 import { getTemplateTexts } from './template-catalog';
 import type { Template } from './template-definition';
 
@@ -31,20 +28,6 @@ export function buildTemplateDraft(template: Template, values: StepParams): Macr
       lastFiredAt: null,
     })),
   };
-}
-
-export function listDraftPermissions(
-  { graph, triggers }: MacroWithTriggers,
-  registry: ActionRegistry,
-): PermissionName[] {
-  const stepPermissions = graph.steps.flatMap(({ actionType, params }) => {
-    const action = registry.get(actionType)!;
-    return getRequiredPermissions(action, applyDefaults(action.params, params));
-  });
-  const triggerPermissions = triggers.flatMap(({ type, config }) =>
-    listTriggerPermissions(TRIGGER_REGISTRY.get(type)!, config),
-  );
-  return [...new Set([...triggerPermissions, ...stepPermissions])];
 }
 
 /** Saves draft under new ids and a free name. */

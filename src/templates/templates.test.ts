@@ -6,6 +6,7 @@ import { systemClock } from '../../dev/stand-ins/core/clocks';
 import { startLoopbackServer } from '../../test/support/loopback-server';
 import { createTestRuntime } from '../../test/support/test-runtime';
 import { validateParams } from '../engine/step-validation';
+import { listMacroPermissions } from '../library/macro-permissions';
 import {
   ALL_TEMPLATES,
   filterTemplates,
@@ -13,7 +14,7 @@ import {
   getTemplateTexts,
   listInputNames,
 } from './template-catalog';
-import { buildTemplateDraft, listDraftPermissions, saveTemplateDraft } from './template-macro';
+import { buildTemplateDraft, saveTemplateDraft } from './template-macro';
 
 jest.setTimeout(30_000);
 
@@ -81,7 +82,7 @@ describe('the catalog', () => {
 
   test('lists the permissions of a draft', () => {
     const draft = buildTemplateDraft(findTemplate('textMyLocation'), {});
-    expect(listDraftPermissions(draft, app.runtime.registry)).toContain('location');
+    expect(listMacroPermissions(draft, app.runtime.registry)).toContain('location');
   });
 
   test('numbers the name of a second copy', async () => {

@@ -16,7 +16,7 @@ import { getErrorMessage } from '../../i18n/user-error';
 import { truncateText } from '../../macro/values/value-preview';
 import type { PermissionName, PermissionStatus } from '../../platform/permissions';
 import { PERMISSION_NAMES, PERMISSION_TRAITS } from './permission-traits';
-import { groupMacroNamesByPermission } from './permission-usage';
+import { loadPermissionUsage } from './permission-usage';
 import { usePermissionStatuses, type PermissionStatuses } from './usePermissionStatuses';
 import { useRequestPermissions } from './useRequestPermissions';
 
@@ -62,13 +62,11 @@ function PermissionRow({ name, status, macroNames }: PermissionRowProps): JSX.El
 export function PermissionsScreen(): JSX.Element {
   const translate = useTranslate();
   const showSnackbar = useSnackbar();
-  const { macroRepository, registry, platform } = useRuntime();
+  const runtime = useRuntime();
+  const { macroRepository, platform } = runtime;
   const statusState = usePermissionStatuses();
   const { data: macroNames } = useAsyncData(
-    useCallback(
-      async () => groupMacroNamesByPermission(await macroRepository.listMacros(), registry),
-      [macroRepository, registry],
-    ),
+    useCallback(() => loadPermissionUsage(runtime), [runtime]),
     macroRepository.subscribeToChanges,
   );
 

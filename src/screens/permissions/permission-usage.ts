@@ -1,22 +1,18 @@
-import { getRequiredPermissions, type ActionRegistry } from '../../engine/action-definition';
-import { applyDefaults } from '../../engine/param-definition';
-import type { Macro } from '../../macro/macro';
+import { listMacroPermissions } from '../../library/macro-permissions';
 import type { PermissionName } from '../../platform/permissions';
+import type { CoreServices } from '../../runtime/core-services';
 
-/** Returns, for each permission, the names of the macros with an enabled step that needs it. */
-export function groupMacroNamesByPermission(
-  macros: Macro[],
-  registry: ActionRegistry,
-): Map<PermissionName, string[]> {
+/** Returns, for each permission, the names of the macros whose steps or triggers need it. */
+export async function loadPermissionUsage({
+  macroRepository,
+  triggerRepository,
+  registry,
+}: CoreServices): Promise<Map<PermissionName, string[]>> {
+  const allTriggers = await triggerRepository.listTriggers();
   const macroNames = new Map<PermissionName, string[]>();
-  for (const macro of macros) {
-    const permissionNames = macro.graph.steps.flatMap(({ actionType, params, disabled }) => {
-      const action = registry.get(actionType);
-      return action && !disabled
-        ? getRequiredPermissions(action, applyDefaults(action.params, params))
-        : [];
-    });
-    for (const name of new Set(permissionNames)) {
+  for (const macro of await macroRepository.listMacros()) {
+    const triggers = allTriggers.filter(({ macroId }) => macroId === macro.id);
+    for (const name of listMacroPermissions({ ...macro, triggers }, registry)) {
       macroNames.set(name, [...(macroNames.get(name) ?? []), macro.name]);
     }
   }

@@ -13,14 +13,11 @@ import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { listMacroPermissions } from '../../library/macro-permissions';
 import type { StepParams } from '../../macro/macro';
 import type { RouteProps } from '../../navigation/route-types';
 import { findTemplate, getTemplateTexts } from '../../templates/template-catalog';
-import {
-  buildTemplateDraft,
-  listDraftPermissions,
-  saveTemplateDraft,
-} from '../../templates/template-macro';
+import { buildTemplateDraft, saveTemplateDraft } from '../../templates/template-macro';
 import { PermissionNotices } from '../permissions/PermissionNotices';
 import { useRequestPermissions } from '../permissions/useRequestPermissions';
 import { ParamFields } from '../step-form/ParamFields';
@@ -42,7 +39,7 @@ export function TemplateScreen({ route }: RouteProps<'Template'>): JSX.Element {
   const texts = getTemplateTexts(template);
   const errors = validateParams(template.inputs, values);
   const draft = buildTemplateDraft(template, values);
-  const permissionNames = listDraftPermissions(draft, runtime.registry);
+  const permissionNames = listMacroPermissions(draft, runtime.registry);
 
   async function createMacro(): Promise<void> {
     // A refusal does not lose the macro: the editor flags its steps until permission is granted.
