@@ -1,4 +1,9 @@
-import { findNumbers, getDecimalSeparator, isIdentifierText } from '../../formats/number-text';
+import {
+  findNumbers,
+  getDecimalSeparator,
+  isIdentifierText,
+  type NumberMatch,
+} from '../../formats/number-text';
 import { createValueError } from '../../macro/values/conversion';
 import { defineAction, defineGroup } from '../define-action';
 import { defineBooleanParam, defineTextParam } from '../params';
@@ -42,6 +47,11 @@ function trimUrl(url: string): string {
     length--;
   }
   return url.slice(0, length);
+}
+
+/** True for one number with two decimals, such as 1 250,00. */
+function isAmount({ text, value }: NumberMatch): boolean {
+  return value !== undefined && /\d[.,]\d\d$/.test(text);
 }
 
 const extractTextBetween = defineAction({
@@ -146,13 +156,16 @@ const extractNumbers = defineAction({
   params: {
     text: TEXT_PARAM,
     locale: defineLocaleParam(),
+    isAmountsOnly: defineBooleanParam(),
     areKeptAsText: defineBooleanParam({ isAdvanced: true }),
   },
   output: { type: 'list', defaultName: 'numbers', mock: [3, 12.5] },
   suggestedNextTypes: ['getListItem', 'calculateStatistics'],
   example: { text: '3 items for 12.50' },
-  executeStep: ({ text, locale, areKeptAsText }) =>
+  getSentenceVariant: ({ isAmountsOnly }) => (isAmountsOnly === true ? 'amounts' : undefined),
+  executeStep: ({ text, locale, isAmountsOnly, areKeptAsText }) =>
     findNumbers(text, getDecimalSeparator(locale.tag))
+      .filter((match) => !isAmountsOnly || isAmount(match))
       .flatMap((match) =>
         match.value === undefined
           ? match.text.split(/[.,\s]/).map((digits) => ({ text: digits, value: Number(digits) }))

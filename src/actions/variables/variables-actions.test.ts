@@ -46,6 +46,7 @@ test.each([
   ['slugifyText', {}, 'weekly-report-marz'],
   ['extractTextBetween', {}, '482913'],
   ['extractNumbers', { text: '-3 of 1,200.5, code 007, 10-20' }, [-3, 1200.5, '007', 10, 20]],
+  ['extractNumbers', { text: '11.01.27 *1234 paid 1 250,50', isAmountsOnly: true }, [1250.5]],
   ['extractUrls', { text: '(see https://a.org/x_(y)).' }, ['https://a.org/x_(y)']],
   ['extractEmails', {}, ['anna@example.com']],
   ['extractPhoneNumbers', { text: 'On 2027-03-14 call +1 (202) 555-0143' }, ['+12025550143']],

@@ -2,11 +2,12 @@ import { defineNumberParam, defineTextParam, makeOptional } from '../../actions/
 import { defineAppParam } from '../../actions/ui/screen-params';
 import type { StepOutline } from '../../macro/step-outline';
 import type { Value } from '../../macro/values/value';
-import { buildStep, defineTemplate, type TemplateTrigger } from '../template-definition';
-
-/** A number with two decimals, such as 1 250,00. The characters around it rule out a date. */
-const AMOUNT_PATTERN =
-  '(?:^|[^\\d.,])((?:\\d{1,3}(?:[ .,\u00a0\u202f]\\d{3})+|\\d+)[.,]\\d\\d)(?:[^\\d.,]|[.,]\\D|[.,]?$)';
+import {
+  buildCondition,
+  buildStep,
+  defineTemplate,
+  type TemplateTrigger,
+} from '../template-definition';
 
 const notificationInputs = { app: defineAppParam(), bodyText: makeOptional(defineTextParam()) };
 const chatId = makeOptional(defineTextParam({ isIdentifier: true }));
@@ -40,19 +41,19 @@ const paymentsToSheet = defineTemplate({
   inputs: { ...notificationInputs, spreadsheetId },
   buildTriggers: buildNotificationTriggers,
   buildSteps(inputs) {
-    const search = { text: '{{trigger.title}}: {{trigger.text}}', pattern: AMOUNT_PATTERN };
     const buildRowStep = (amount: string): StepOutline =>
       buildStep('googleSheets.addRow', {
         values: ['{{trigger.time}}', amount, '{{trigger.title}}', '{{trigger.text}}'],
         spreadsheetId: inputs.spreadsheetId,
       });
     return [
-      buildStep('testRegex', search, {
-        then: [
-          buildStep('matchAllRegex', { ...search, result: 'firstGroup', outputName: 'amounts' }),
-          buildStep('parseNumber', { text: '{{amounts[1]}}', outputName: 'amount' }),
-          buildRowStep('{{amount}}'),
-        ],
+      buildStep('extractNumbers', {
+        text: '{{trigger.title}}: {{trigger.text}}',
+        isAmountsOnly: true,
+        outputName: 'amounts',
+      }),
+      buildCondition(['{{amounts}}', 'isNotEmpty'], {
+        then: [buildRowStep('{{amounts[1]}}')],
         else: [buildRowStep('')],
       }),
     ];
