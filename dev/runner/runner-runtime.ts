@@ -13,7 +13,8 @@ export function resolveArgumentPath(argument: string): string {
   return path.resolve(process.env.INIT_CWD ?? '.', argument);
 }
 
-function createTemporaryDirectory(): string {
+/** The directory is deleted on exit. */
+export function createTemporaryDirectory(): string {
   const directory = mkdtempSync(path.join(tmpdir(), 'tapwren-runner-'));
   process.on('exit', () => rmSync(directory, { recursive: true, force: true }));
   return directory;
@@ -21,10 +22,12 @@ function createTemporaryDirectory(): string {
 
 /** A fresh install. Without filesDirectory, the macro's files are deleted on exit. */
 export function createRunnerEnvironment(filesDirectory?: string): Promise<StandInEnvironment> {
+  const temporaryDirectory = createTemporaryDirectory();
   return createNodeEnvironment({
     filesDirectory: filesDirectory
       ? resolveArgumentPath(filesDirectory)
-      : createTemporaryDirectory(),
+      : path.join(temporaryDirectory, 'files'),
+    cacheDirectory: path.join(temporaryDirectory, 'cache'),
   });
 }
 

@@ -2,7 +2,7 @@ import { createEmptyMacro, type StepParams } from '../../src/macro/macro';
 import { buildGraphFromOutline } from '../../src/macro/step-outline';
 import type { Value, ValueObject } from '../../src/macro/values/value';
 import { createRuntime } from '../../src/runtime/create-runtime';
-import { createNodeEnvironment } from '../stand-ins/create-node-environment';
+import { createRunnerEnvironment } from '../runner/runner-runtime';
 import { createStandInPlatform } from '../stand-ins/create-stand-in-platform';
 
 /** Resolves to the step's output, and rejects with the user's message. */
@@ -13,8 +13,8 @@ export type ActionRunner = (
 ) => Promise<Value | undefined>;
 
 /** Runs single actions through the real runtime, on stand-ins. */
-export async function createActionRunner(filesDirectory: string): Promise<ActionRunner> {
-  const platform = createStandInPlatform(await createNodeEnvironment({ filesDirectory }));
+export async function createActionRunner(filesDirectory?: string): Promise<ActionRunner> {
+  const platform = createStandInPlatform(await createRunnerEnvironment(filesDirectory));
   const runtime = await createRuntime(platform);
   return async (actionType, params, inputs) => {
     const id = runtime.createId();

@@ -10,6 +10,8 @@ import { createVisionHost, type VisionHost } from './vision/vision-host';
 export interface HostOptions {
   /** The simulated app's files directory, and the root of relative paths. */
   filesDirectory: string;
+  /** Holds temporary files, as Android's cache directory does. A sibling of filesDirectory by default. */
+  cacheDirectory?: string;
 }
 
 /**

@@ -8,8 +8,9 @@ import { createEmptyMacro } from '../../src/macro/macro';
 import { buildGraphFromOutline } from '../../src/macro/step-outline';
 import { createRuntime } from '../../src/runtime/create-runtime';
 
-const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'tapwren-test-'));
-afterAll(() => rmSync(temporaryDirectory, { recursive: true, force: true }));
+// Created on first use, because Jest runs no hook of a file whose tests are all skipped.
+let temporaryDirectory;
+afterAll(() => temporaryDirectory && rmSync(temporaryDirectory, { recursive: true, force: true }));
 
 /** Builds a step outline. blocks is `{ then, else, loop }`. */
 export function buildStep(actionType, params = {}, blocks = {}) {
@@ -22,6 +23,7 @@ export function buildStep(actionType, params = {}, blocks = {}) {
  * a timeout, and `new VirtualClock(false)` to move time by hand.
  */
 export async function createTestRuntime({ platformOverrides = {}, ...overrides } = {}) {
+  temporaryDirectory ??= mkdtempSync(path.join(tmpdir(), 'tapwren-test-'));
   const filesDirectory = mkdtempSync(path.join(temporaryDirectory, 'files-'));
   const environment = await createNodeEnvironment(
     { filesDirectory },

@@ -81,6 +81,15 @@ export class VirtualClock implements Clock {
     await systemClock.sleep(0);
   }
 
+  /** Returns false when no timer is pending. */
+  jumpToNextDeadline(): boolean {
+    const hasTimer = this.timers.size > 0;
+    if (hasTimer) {
+      this.jumpTo(Math.min(...[...this.timers].map(({ dueMs }) => dueMs)));
+    }
+    return hasTimer;
+  }
+
   private jumpTo(elapsedMs: number): void {
     this.elapsedMs = elapsedMs;
     const expiredTimers = [...this.timers]
@@ -94,8 +103,7 @@ export class VirtualClock implements Clock {
       this.isJumpScheduled = true;
       scheduleTask(() => {
         this.isJumpScheduled = false;
-        if (this.timers.size > 0) {
-          this.jumpTo(Math.min(...[...this.timers].map(({ dueMs }) => dueMs)));
+        if (this.jumpToNextDeadline()) {
           this.scheduleJump();
         }
       });

@@ -19,9 +19,12 @@ export interface FilesHost {
   pdf: Omit<PdfPlatform, 'View'>;
 }
 
-export function createFilesHost({ filesDirectory }: HostOptions): FilesHost {
+export function createFilesHost({
+  filesDirectory,
+  cacheDirectory = `${path.resolve(filesDirectory)}-cache`,
+}: HostOptions): FilesHost {
   return {
-    fileSystem: createNodeFileSystem(filesDirectory),
+    fileSystem: createNodeFileSystem(filesDirectory, cacheDirectory),
     sharedStorage: {
       async createDirectory(name) {
         const root = path.resolve(`${path.resolve(filesDirectory)}-shared`, name);

@@ -1,7 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream, existsSync, mkdirSync, realpathSync, type Stats } from 'node:fs';
 import fs from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
@@ -62,7 +61,7 @@ function translateErrors(fileSystem: FileSystem): FileSystem {
 }
 
 /** The root of a granted directory is its absolute path. */
-export function createNodeFileSystem(filesDirectory: string): FileSystem {
+export function createNodeFileSystem(filesDirectory: string, cacheDirectory: string): FileSystem {
   function resolvePath({ root, path: relativePath }: FileLocation): string {
     if (root === APP_FILES_ROOT) {
       mkdirSync(filesDirectory, { recursive: true });
@@ -122,7 +121,10 @@ export function createNodeFileSystem(filesDirectory: string): FileSystem {
       await pipeline(createReadStream(resolvePath(location)), hash, { signal });
       return hash.digest('hex');
     },
-    createTemporaryPath: async (suffix) => path.join(tmpdir(), `tapwren-${randomUUID()}${suffix}`),
+    async createTemporaryPath(suffix) {
+      await fs.mkdir(cacheDirectory, { recursive: true });
+      return path.join(cacheDirectory, `${randomUUID()}${suffix}`);
+    },
     async readLocalFile(localPath, range) {
       const bounds = range && { start: range.offset, end: range.offset + range.length - 1 };
       return new Uint8Array(await buffer(createReadStream(localPath, bounds)));
