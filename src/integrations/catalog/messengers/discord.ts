@@ -25,8 +25,9 @@ export const discord: Connector = {
       request: 'GET /channels/{channelId}/messages',
       params: { channelId: 'id' },
       sentence: 'in {channelId}',
-      query: { limit: 100 },
+      query: { limit: 100, before: '{$page}' },
       items: '',
+      paging: { type: 'cursor', next: '-1.id' },
       output: {
         id: ['id', '1323456789012345678'],
         sender: ['author.username', 'ada'],

@@ -1,7 +1,6 @@
 import type { Connector } from '../../connector-schema';
 import { bluesky } from './bluesky';
 import { discord } from './discord';
-import { freeMobile } from './free-mobile';
 import { googleChat } from './google-chat';
 import { line } from './line';
 import { mastodon } from './mastodon';
@@ -18,6 +17,7 @@ import { threema } from './threema';
 import { twilio } from './twilio';
 import { viber } from './viber';
 import { vk } from './vk';
+import { vonage } from './vonage';
 import { webex } from './webex';
 import { whatsapp } from './whatsapp';
 import { zulip } from './zulip';
@@ -25,7 +25,6 @@ import { zulip } from './zulip';
 export const messengerConnectors: Connector[] = [
   bluesky,
   discord,
-  freeMobile,
   googleChat,
   line,
   mastodon,
@@ -42,6 +41,7 @@ export const messengerConnectors: Connector[] = [
   twilio,
   viber,
   vk,
+  vonage,
   webex,
   whatsapp,
   zulip,

@@ -117,3 +117,147 @@ test('Nextcloud Talk lists messages without marking them or their notifications 
     markNotificationsAsRead: '0',
   });
 });
+
+test('Telegram uploads a photo with its caption', async () => {
+  const { request, output } = await callOperation('telegram.sendPhoto', {
+    credentials: { token: '42:abc' },
+    params: { chatId: '-100', caption: 'Garden' },
+    responses: [{ body: { ok: true, result: { message_id: 8 } } }],
+  });
+  expect(request).toMatchObject({
+    method: 'POST',
+    url: 'https://api.telegram.org/bot42:abc/sendPhoto',
+    body: { chat_id: '-100', caption: 'Garden', photo: { fileName: 'sample.txt' } },
+  });
+  expect(output).toEqual({ messageId: 8 });
+});
+
+test('Telegram lists the messages of its updates', async () => {
+  const message = { message_id: 3, from: { first_name: 'Ada' }, chat: { id: -100 }, text: 'Hi' };
+  const { request, output } = await callOperation('telegram.listMessages', {
+    params: { firstUpdateId: 501 },
+    responses: [{ body: { ok: true, result: [{ update_id: 501, message }] } }],
+  });
+  expect(request.query).toEqual({ offset: '501', allowed_updates: '["message"]' });
+  expect(output).toEqual([{ updateId: 501, chatId: '-100', sender: 'Ada', text: 'Hi' }]);
+});
+
+test('Slack follows next_cursor until it is empty', async () => {
+  const createPage = (ts, nextCursor) => ({
+    body: {
+      ok: true,
+      messages: [{ type: 'message', ts, user: 'U1', text: 'Hi' }],
+      response_metadata: { next_cursor: nextCursor },
+    },
+  });
+  const { request, output } = await callOperation('slack.listMessages', {
+    params: { channelId: 'C1' },
+    responses: [createPage('2.1', 'cursor-2'), createPage('1.1', '')],
+  });
+  expect(request).toMatchObject({
+    url: 'https://slack.com/api/conversations.history',
+    query: { channel: 'C1', cursor: 'cursor-2' },
+  });
+  expect(output).toEqual([
+    { id: '2.1', userId: 'U1', text: 'Hi' },
+    { id: '1.1', userId: 'U1', text: 'Hi' },
+  ]);
+});
+
+test('Discord requests older messages before the last id of a page', async () => {
+  const timestamp = '2027-01-11T09:00:00+00:00';
+  const messages = ['9', '8'].map((id) => ({
+    id,
+    author: { username: 'ada' },
+    content: 'Hi',
+    timestamp,
+  }));
+  const { request, output } = await callOperation('discord.listMessages', {
+    params: { channelId: '42' },
+    responses: [{ body: messages }, { body: [] }],
+  });
+  expect(request).toMatchObject({
+    url: 'https://discord.com/api/v10/channels/42/messages',
+    query: { before: '8' },
+  });
+  expect(output[1]).toEqual({ id: '8', sender: 'ada', text: 'Hi', sentAt: timestamp });
+});
+
+test('WhatsApp uploads a document and sends its media id', async () => {
+  const { requests, output } = await callOperation('whatsapp.sendFile', {
+    credentials: { phoneNumberId: '106', apiVersion: 'v24.0' },
+    responses: [{ body: { id: '77' } }, { body: { messages: [{ id: 'wamid.1' }] } }],
+  });
+  expect(requests).toMatchObject([
+    {
+      url: 'https://graph.facebook.com/v24.0/106/media',
+      body: { messaging_product: 'whatsapp', type: 'text/plain', file: { text: 'Sample' } },
+    },
+    { body: { type: 'document', document: { id: '77', filename: 'sample.txt' } } },
+  ]);
+  expect(output).toEqual({ messageId: 'wamid.1' });
+});
+
+test('Microsoft Teams follows @odata.nextLink through the chats', async () => {
+  const nextLink = 'https://graph.microsoft.com/v1.0/me/chats?$skiptoken=abc';
+  const { request, output } = await callOperation('microsoftTeams.listChats', {
+    responses: [
+      { body: { value: [{ id: '19:a', topic: 'Planning' }], '@odata.nextLink': nextLink } },
+      { body: { value: [{ id: '19:b', topic: null }] } },
+    ],
+  });
+  expect(request.query).toEqual({ $skiptoken: 'abc' });
+  expect(output).toEqual([
+    { id: '19:a', topic: 'Planning' },
+    { id: '19:b', topic: null },
+  ]);
+});
+
+test('Twilio resolves the relative next_page_uri against its host', async () => {
+  const path = '/2010-04-01/Accounts/AC1/Messages.json';
+  const message = { sid: 'SM1', from: '+15555550101', to: '+15555550100', body: 'Hi' };
+  const { request, output } = await callOperation('twilio.listMessages', {
+    credentials: { accountId: 'AC1' },
+    responses: [
+      { body: { messages: [message], next_page_uri: `${path}?PageToken=PA1` } },
+      { body: { messages: [], next_page_uri: null } },
+    ],
+  });
+  expect(request).toMatchObject({
+    url: `https://api.twilio.com${path}`,
+    query: { PageToken: 'PA1' },
+  });
+  expect(output).toEqual([{ id: 'SM1', from: '+15555550101', to: '+15555550100', text: 'Hi' }]);
+});
+
+test('Viber keeps every digit of a 64-bit message token', async () => {
+  const body = '{"status":0,"status_message":"ok","message_token":5098034272017990493}';
+  const { output } = await callOperation('viber.sendMessage', { responses: [{ body }] });
+  expect(output).toEqual({ messageId: '5098034272017990493' });
+});
+
+test('Vonage sends a Unicode SMS to a number without its plus sign', async () => {
+  const { request, output } = await callOperation('vonage.sendSms', {
+    credentials: { apiKey: 'key', apiSecret: 'secret', sender: 'Home' },
+    params: { phoneNumber: '+15555550101', text: 'Привіт' },
+    responses: [{ body: { messages: [{ status: '0', 'message-id': '0A1' }] } }],
+  });
+  expect(request).toMatchObject({
+    method: 'POST',
+    url: 'https://rest.nexmo.com/sms/json',
+    headers: { authorization: `Basic ${btoa('key:secret')}` },
+    body: { from: 'Home', to: '15555550101', text: 'Привіт', type: 'unicode' },
+  });
+  expect(output).toEqual({ messageId: '0A1' });
+});
+
+test('Vonage fails on a message status other than 0', async () => {
+  const responses = [{ body: { messages: [{ status: '9', 'error-text': 'Quota exceeded' }] } }];
+  await expect(callOperation('vonage.sendSms', { responses })).rejects.toThrow('Quota exceeded');
+});
+
+test('Zulip reads the address of an upload from url', async () => {
+  const responses = [{ body: { result: 'success', url: '/user_uploads/1/sample.txt' } }];
+  const { output } = await callOperation('zulip.uploadFile', { responses });
+  expect(output).toEqual({ url: '/user_uploads/1/sample.txt' });
+});

@@ -3,6 +3,21 @@ import type { Connector, Operation } from '../../connector-schema';
 const SENT_MESSAGE: Operation['output'] = { messageId: ['result.message_id', 412] };
 const SILENT = { type: 'boolean', isAdvanced: true } as const;
 
+function defineUpload(methodName: string, filePartName: string): Operation {
+  return {
+    request: `POST /${methodName}`,
+    params: { file: 'file', caption: 'text?', chatId: 'id', isSilent: SILENT },
+    sentence: '{file}',
+    multipart: {
+      chat_id: '{chatId}',
+      caption: '{caption}',
+      disable_notification: '{isSilent}',
+      [filePartName]: '{file}',
+    },
+    output: SENT_MESSAGE,
+  };
+}
+
 export const telegram: Connector = {
   id: 'telegram',
   name: 'Telegram',
@@ -37,30 +52,8 @@ export const telegram: Connector = {
       },
       output: SENT_MESSAGE,
     },
-    sendPhoto: {
-      request: 'POST /sendPhoto',
-      params: { file: 'file', caption: 'text?', chatId: 'id', isSilent: SILENT },
-      sentence: '{file}',
-      multipart: {
-        chat_id: '{chatId}',
-        caption: '{caption}',
-        disable_notification: '{isSilent}',
-        photo: '{file}',
-      },
-      output: SENT_MESSAGE,
-    },
-    sendFile: {
-      request: 'POST /sendDocument',
-      params: { file: 'file', caption: 'text?', chatId: 'id', isSilent: SILENT },
-      sentence: '{file}',
-      multipart: {
-        chat_id: '{chatId}',
-        caption: '{caption}',
-        disable_notification: '{isSilent}',
-        document: '{file}',
-      },
-      output: SENT_MESSAGE,
-    },
+    sendPhoto: defineUpload('sendPhoto', 'photo'),
+    sendFile: defineUpload('sendDocument', 'document'),
     sendLocation: {
       request: 'POST /sendLocation',
       params: {

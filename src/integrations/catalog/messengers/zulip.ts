@@ -41,7 +41,7 @@ export const zulip: Connector = {
       params: { file: 'file' },
       sentence: '{file}',
       multipart: { filename: '{file}' },
-      output: { url: ['uri', '/user_uploads/1/report.pdf'] },
+      output: { url: ['url', '/user_uploads/1/report.pdf'] },
     },
   },
 };
