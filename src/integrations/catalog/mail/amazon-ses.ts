@@ -46,8 +46,11 @@ export const amazonSes: Connector = {
       output: { status: ['Status', 'SUCCESS'], messageId: ['MessageId', '0100018d'] },
     },
     listDomains: {
-      request: 'GET /identities',
+      request: 'POST /list-identities',
+      json: { PageSize: 100, NextToken: '{$page}' },
+      isReadOnly: true,
       items: 'EmailIdentities',
+      paging: { type: 'cursor', next: 'NextToken' },
       output: { name: ['IdentityName', 'example.com'], canSend: ['SendingEnabled', true] },
     },
   },

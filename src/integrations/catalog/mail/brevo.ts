@@ -40,7 +40,9 @@ export const brevo: Connector = {
     },
     listTemplates: {
       request: 'GET /smtp/templates',
+      query: { limit: 50, offset: '{$page}' },
       items: 'templates',
+      paging: { type: 'offset', pageSize: 50 },
       output: { id: ['id', '5'], name: ['name', 'Welcome'] },
     },
   },

@@ -38,8 +38,9 @@ export const mailchimp: Connector = {
     },
     listLists: {
       request: 'GET /lists',
-      query: { count: 100 },
+      query: { count: 100, offset: '{$page}' },
       items: 'lists',
+      paging: { type: 'offset', pageSize: 100 },
       output: { id: ['id', '57afe96172'], name: ['name', 'Newsletter'] },
     },
     listCampaigns: {

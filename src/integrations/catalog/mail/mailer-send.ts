@@ -41,7 +41,9 @@ export const mailerSend: Connector = {
     },
     listDomains: {
       request: 'GET /domains',
+      query: { limit: 100, page: '{$page}' },
       items: 'data',
+      paging: { type: 'page', pageSize: 100 },
       output: { id: ['id', '1jreeo'], name: ['name', 'example.com'] },
     },
   },

@@ -41,8 +41,9 @@ export const resend: Connector = {
     },
     listEmails: {
       request: 'GET /emails',
-      query: { limit: 100 },
+      query: { limit: 100, after: '{$page}' },
       items: 'data',
+      paging: { type: 'cursor', next: 'data.-1.id', hasMore: 'has_more' },
       output: {
         id: ['id', '49a3999c'],
         subject: ['subject', 'Invoice'],

@@ -32,12 +32,14 @@ export const sendGrid: Connector = {
     listLists: {
       request: 'GET /marketing/lists',
       items: 'result',
+      paging: { type: 'url', next: '_metadata.next' },
       output: { id: ['id', 'ca7a3796'], name: ['name', 'Newsletter'] },
     },
     listTemplates: {
       request: 'GET /templates',
       query: { generations: 'dynamic', page_size: 200 },
       items: 'result',
+      paging: { type: 'url', next: '_metadata.next' },
       output: { id: ['id', 'd-123'], name: ['name', 'Welcome'] },
     },
   },

@@ -54,7 +54,9 @@ export const sendPulse: Connector = {
     },
     listLists: {
       request: 'GET /addressbooks',
+      query: { limit: 100, offset: '{$page}' },
       items: '',
+      paging: { type: 'offset', pageSize: 100 },
       output: { id: ['id', '1042'], name: ['name', 'Newsletter'] },
     },
     addSubscriber: {
