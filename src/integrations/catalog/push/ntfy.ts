@@ -12,7 +12,8 @@ export const ntfy: Connector = {
     token: { type: 'secret', label: 'accessToken', isOptional: true },
   },
   auth: { type: 'bearer' },
-  test: { request: 'GET /v1/account', account: 'username' },
+  // Without a token, the role is anonymous and username is an asterisk.
+  test: { request: 'GET /v1/account', account: 'role=user.username' },
   operations: {
     sendNotification: {
       request: 'POST /',
@@ -47,7 +48,13 @@ export const ntfy: Connector = {
       query: { poll: 1, since: '{since|unix}' },
       response: 'jsonLines',
       items: '',
-      output: { id: ['id', 'sPs71M8A2T'], title: ['title', 'Backup'], text: ['message', 'Done'] },
+      // The poll also returns events without a text, such as message_delete.
+      output: {
+        id: ['id', 'sPs71M8A2T'],
+        type: ['event', 'message'],
+        title: ['title', 'Backup'],
+        text: ['message', 'Done'],
+      },
     },
     deleteMessage: {
       request: 'DELETE /{topic}/{messageId}',

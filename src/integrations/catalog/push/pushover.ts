@@ -9,7 +9,15 @@ export const pushover: Connector = {
   baseUrl: 'https://api.pushover.net/1',
   fields: { appToken: 'secret', userKey: 'secret' },
   auth: { type: 'body', values: { token: '{appToken}', user: '{userKey}' } },
-  errors: { when: [{ path: 'status', notEquals: 1 }], message: ['errors.0'] },
+  errors: {
+    when: [{ path: 'status', notEquals: 1 }],
+    // Wrong credentials get status 400, and the response names the invalid parameter.
+    unauthorized: [
+      { path: 'token', equals: 'invalid' },
+      { path: 'user', equals: 'invalid' },
+    ],
+    message: ['errors.0'],
+  },
   test: { request: 'POST /users/validate.json', form: {}, isReadOnly: true },
   operations: {
     sendNotification: {
