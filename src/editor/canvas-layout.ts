@@ -224,6 +224,17 @@ class LayoutBuilder {
   }
 }
 
+function measureBounds({ nodes, edges, loopReturns }: LayoutBuilder): Rect {
+  const points: Point[] = [
+    { x: -START_SIZE.width / 2, y: 0 },
+    { x: START_SIZE.width / 2, y: START_SIZE.height },
+    ...loopReturns,
+  ];
+  nodes.forEach(({ x, y }) => points.push({ x, y }, { x: x + NODE_WIDTH, y: y + NODE_HEIGHT }));
+  edges.forEach(({ waypoints }) => points.push(...waypoints));
+  return getBoundingRect(points);
+}
+
 /** A step without a stored position goes below its predecessor. The start is centred on x = 0. */
 export function layOutCanvas(tree: StepTree, registry: ActionRegistry): CanvasLayout {
   const builder = new LayoutBuilder(registry);
@@ -236,14 +247,7 @@ export function layOutCanvas(tree: StepTree, registry: ActionRegistry): CanvasLa
     right += DETACHED_GAP + width;
   }
   const { nodes, edges, joins, loopReturns } = builder;
-  const bounds = getBoundingRect([
-    { x: -START_SIZE.width / 2, y: 0 },
-    { x: START_SIZE.width / 2, y: START_SIZE.height },
-    ...nodes,
-    ...nodes.map(({ x, y }) => ({ x: x + NODE_WIDTH, y: y + NODE_HEIGHT })),
-    ...edges.flatMap(({ waypoints }) => waypoints),
-    ...loopReturns,
-  ]);
+  const bounds = measureBounds(builder);
   return { nodes, edges, joins, loopReturns, startPort: { ...start, point: START_POINT }, bounds };
 }
 

@@ -12,11 +12,14 @@ export function listRequiredPermissions(
   tree: StepTree,
   registry: ActionRegistry,
 ): PermissionName[] {
-  const permissions = [...getStepEntries(tree).values()].flatMap(({ step }) => {
+  const permissions = new Set<PermissionName>();
+  for (const { step } of getStepEntries(tree).values()) {
     const action = registry.get(step.actionType);
-    return action ? getStepFacts(action, step).permissions : [];
-  });
-  return [...new Set(permissions)].sort();
+    if (action) {
+      getStepFacts(action, step).permissions.forEach((permission) => permissions.add(permission));
+    }
+  }
+  return [...permissions].sort();
 }
 
 export async function loadCheckEnvironment(

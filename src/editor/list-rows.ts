@@ -26,7 +26,6 @@ export type StepListRow = { key: string; depth: number } & (
   | {
       type: 'step';
       step: Step;
-      stepNumber: number;
       isSkipped: boolean;
       hasBlocks: boolean;
       collapsedCount: number | null;
@@ -35,7 +34,6 @@ export type StepListRow = { key: string; depth: number } & (
   | {
       type: 'blockEnd';
       owner: Step;
-      ownerNumber: number;
       outlet: Outlet;
       point: InsertionPoint;
       isEmpty: boolean;
@@ -81,7 +79,6 @@ export function buildListModel(
       key: `end:${key}`,
       depth,
       owner,
-      ownerNumber: entries.get(owner.id)!.stepNumber,
       outlet,
       point,
       isEmpty,
@@ -91,7 +88,6 @@ export function buildListModel(
   function addSequence(sequence: StepNode[], depth: number): void {
     for (const node of sequence) {
       const { id } = node.step;
-      const { stepNumber, isSkipped } = entries.get(id)!;
       const outlets = listVisibleOutlets(node, registry);
       const isCollapsed = outlets.length > 0 && collapsedIds.has(id);
       rows.push({
@@ -99,8 +95,7 @@ export function buildListModel(
         key: `step:${id}`,
         depth,
         step: node.step,
-        stepNumber,
-        isSkipped,
+        isSkipped: entries.get(id)!.isSkipped,
         hasBlocks: outlets.length > 0,
         collapsedCount: isCollapsed ? countNestedSteps(node) : null,
       });

@@ -2,7 +2,7 @@ import { getRequiredPermissions, type ActionDefinition } from '../engine/action-
 import { applyDefaults } from '../engine/param-definition';
 import { getParamLabel } from '../engine/step-sentence';
 import { listStepVariables, validateParams, type StepVariables } from '../engine/step-validation';
-import { translate } from '../i18n/i18n';
+import { i18n, translate } from '../i18n/i18n';
 import type { Step, StepParams } from '../macro/macro';
 import type { PermissionName } from '../platform/permissions';
 
@@ -14,10 +14,16 @@ export interface StepFacts {
 }
 
 // Parsing templates is the slow part of a check, and an edit keeps the other steps' params objects.
-const factsByParams = new WeakMap<StepParams, StepFacts>();
+let factsByParams = new WeakMap<StepParams, StepFacts>();
+// paramErrors are translated.
+i18n.on('languageChanged', () => (factsByParams = new WeakMap()));
 
 export function getStepFacts(action: ActionDefinition, { params }: Step): StepFacts {
-  const facts = factsByParams.get(params) ?? {
+  const cachedFacts = factsByParams.get(params);
+  if (cachedFacts) {
+    return cachedFacts;
+  }
+  const facts = {
     paramErrors: Object.entries(validateParams(action.params, params)).map(([name, message]) =>
       translate('error.invalidParam', { label: getParamLabel(action, name), message }),
     ),

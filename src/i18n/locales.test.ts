@@ -6,6 +6,7 @@ import { activateLanguage, LANGUAGES, LOCALE_LOADERS, resolveLanguage } from './
 
 const RESOURCES_DIRECTORY = 'android/app/src/main/res';
 const PLURAL_SUFFIX_PATTERN = /_(one|few|many|other)$/;
+const OPENING_QUOTATION_MARKS = { de: '„', es: '“', fr: '«', it: '“', pl: '„', ru: '«', uk: '«' };
 
 async function loadTexts(language) {
   const { texts, actionTexts } = await LOCALE_LOADERS[language]();
@@ -57,6 +58,11 @@ describe.each(LANGUAGES.filter((language) => language !== 'en'))('%s', (language
       );
     });
     expect(changedKeys).toEqual([]);
+  });
+
+  test('opens every quotation with its own mark', async () => {
+    const openingMarks = JSON.stringify(await loadTexts(language)).match(/(?<=[\s"(])[«„“]/g);
+    expect([...new Set(openingMarks)]).toEqual([OPENING_QUOTATION_MARKS[language]]);
   });
 
   test('has every Android string resource', () => {

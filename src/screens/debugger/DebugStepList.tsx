@@ -4,6 +4,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { buildListModel, type StepListRow } from '../../editor/list-rows';
+import { getStepEntries } from '../../editor/step-entries';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { formatDuration } from '../../i18n/format';
@@ -35,13 +36,18 @@ export function DebugStepList({ macro, snapshot, breakpoints }: DebugStepListPro
   const translate = useTranslate();
   const { registry } = useRuntime();
   const listRef = useRef<FlashListRef<StepListRow>>(null);
-  const rows = useMemo(() => {
-    const tree = { ...buildStepTree(macro.graph), detachedSequences: [] };
-    return buildListModel(tree, registry).rows.filter(
-      (row, index, allRows) =>
-        row.type === 'step' || (row.type === 'heading' && allRows[index + 1]?.type === 'step'),
-    );
-  }, [macro.graph, registry]);
+  const tree = useMemo(
+    () => ({ ...buildStepTree(macro.graph), detachedSequences: [] }),
+    [macro.graph],
+  );
+  const rows = useMemo(
+    () =>
+      buildListModel(tree, registry).rows.filter(
+        (row, index, allRows) =>
+          row.type === 'step' || (row.type === 'heading' && allRows[index + 1]?.type === 'step'),
+      ),
+    [tree, registry],
+  );
   const failedStepId = snapshot?.run.failure?.step.stepId;
   const currentStepId = failedStepId ?? snapshot?.currentStep?.stepId;
   useRowReveal(
@@ -62,7 +68,8 @@ export function DebugStepList({ macro, snapshot, breakpoints }: DebugStepListPro
         </View>
       );
     }
-    const { step, stepNumber, isSkipped } = row;
+    const { step, isSkipped } = row;
+    const { stepNumber } = getStepEntries(tree).get(step.id)!;
     const isSet = breakpoints.hasBreakpoint(step);
     const isCurrent = step.id === currentStepId;
     // While the run waits before a step, that step's entry is from an earlier iteration.

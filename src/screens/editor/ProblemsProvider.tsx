@@ -8,6 +8,7 @@ import {
   type JSX,
   type ReactNode,
 } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import {
   listRequiredPermissions,
   loadCheckEnvironment,
@@ -18,14 +19,35 @@ import {
   type CheckEnvironment,
   type ProblemsByStepId,
 } from '../../editor/step-problems';
+import type { ActionRegistry } from '../../engine/action-definition';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useTranslate } from '../../hooks/useTranslate';
+import type { StepTree } from '../../macro/step-tree';
 import { logWarning } from '../../runtime/run-alerts';
 import { useEditorState, useViewState } from './editor-context';
 
-const ProblemsContext = createContext<ProblemsByStepId>(new Map());
+type ProblemFinder = (tree: StepTree) => ProblemsByStepId;
+
+const NO_PROBLEMS: ProblemsByStepId = new Map();
+
+// The context holds a function, because a new context value makes React visit the whole editor.
+const ProblemFinderContext = createContext<ProblemFinder>(() => NO_PROBLEMS);
 
 export function useProblems(): ProblemsByStepId {
-  return useContext(ProblemsContext);
+  const findTreeProblems = useContext(ProblemFinderContext);
+  return useEditorState((state) => findTreeProblems(state.document.tree));
+}
+
+function createProblemFinder(
+  registry: ActionRegistry,
+  environment: CheckEnvironment,
+): ProblemFinder {
+  const problemsByTree = new WeakMap<StepTree, ProblemsByStepId>();
+  return (tree) => {
+    const problems = problemsByTree.get(tree) ?? findProblems(tree, registry, environment);
+    problemsByTree.set(tree, problems);
+    return problems;
+  };
 }
 
 export interface ProblemsProviderProps {
@@ -40,14 +62,12 @@ export function ProblemsProvider({
 }: ProblemsProviderProps): JSX.Element {
   const runtime = useRuntime();
   const isFocused = useIsFocused();
-  const tree = useEditorState((state) => state.document.tree);
+  const translate = useTranslate();
   const recheckCount = useViewState((state) => state.recheckCount);
   const [environment, setEnvironment] = useState(initialEnvironment);
-  const permissions = useMemo(
-    () => listRequiredPermissions(tree, runtime.registry),
-    [tree, runtime],
+  const permissions = useEditorState(
+    useShallow((state) => listRequiredPermissions(state.document.tree, runtime.registry)),
   );
-  const permissionsKey = permissions.join();
 
   useEffect(() => {
     let isCurrent = true;
@@ -63,12 +83,12 @@ export function ProblemsProvider({
       isCurrent = false;
       unsubscribe();
     };
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- permissionsKey stands for permissions.
-  }, [runtime, permissionsKey, isFocused, recheckCount]);
+  }, [runtime, permissions, isFocused, recheckCount]);
 
-  const problems = useMemo(
-    () => findProblems(tree, runtime.registry, environment),
-    [tree, runtime, environment],
+  const findTreeProblems = useMemo(
+    () => createProblemFinder(runtime.registry, environment),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- The messages depend on the language.
+    [runtime, environment, translate],
   );
-  return <ProblemsContext value={problems}>{children}</ProblemsContext>;
+  return <ProblemFinderContext value={findTreeProblems}>{children}</ProblemFinderContext>;
 }

@@ -35,7 +35,6 @@ export async function startPreviewServer(): Promise<PreviewServer> {
     env,
     stdio: 'inherit',
   });
-  // Vite exits when its standard input closes, so the server cannot outlive this process.
   const serverProcess = spawn(
     process.execPath,
     [VITE_PATH, 'preview', ...viteArguments, '--port', '0'],
@@ -45,6 +44,8 @@ export async function startPreviewServer(): Promise<PreviewServer> {
       stdio: ['pipe', 'pipe', 'inherit'],
     },
   );
+  // Also stops the server after an uncaught error.
+  process.once('exit', () => serverProcess.kill('SIGKILL'));
   const serverExit = once(serverProcess, 'exit');
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(serverProcess.stdout).on('line', (line) => {

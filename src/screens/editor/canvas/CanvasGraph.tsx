@@ -56,10 +56,6 @@ export function CanvasGraph({
   const translate = useTranslate();
   const { colors } = useTheme();
   const edges = layout.edges.filter((edge) => !isEdgeAttached(edge, draggedId));
-  const getStepTitle = (stepId: string | null | undefined): string | undefined => {
-    const stepNumber = entries.get(stepId ?? '')?.stepNumber;
-    return stepNumber === undefined ? undefined : translate('editor.step.title', { stepNumber });
-  };
   return (
     <>
       {layout.loopReturns.map(({ ownerId, x, y, width, height }) => (
@@ -91,10 +87,8 @@ export function CanvasGraph({
           <EdgeButton
             key={edge.key}
             edge={edge}
-            label={translate('editor.canvas.edge', {
-              source: getStepTitle(edge.point?.anchorId) ?? translate('editor.canvas.start'),
-              target: getStepTitle(edge.targetId) ?? translate('editor.canvas.blockEnd'),
-            })}
+            sourceNumber={entries.get(edge.point?.anchorId ?? '')?.stepNumber}
+            targetNumber={entries.get(edge.targetId ?? '')?.stepNumber}
             onPress={onEdgePress}
           />
         ))}
@@ -170,16 +164,21 @@ const NodeButton = memo(function NodeButton({
 
 interface EdgeButtonProps {
   edge: CanvasEdge;
-  label: string;
+  /** Absent for the start of the macro. */
+  sourceNumber?: number;
+  /** Absent for the end of a block. */
+  targetNumber?: number;
   onPress?: (edge: CanvasEdge) => void;
 }
 
 /** The label of a block's edge, or the plus of any other, at the middle of the edge's first bend. */
 const EdgeButton = memo(function EdgeButton({
   edge,
-  label,
+  sourceNumber,
+  targetNumber,
   onPress,
 }: EdgeButtonProps): JSX.Element {
+  const translate = useTranslate();
   const { registry } = useRuntime();
   const { colors } = useTheme();
   const { block, waypoints, targetId } = edge;
@@ -189,6 +188,12 @@ const EdgeButton = memo(function EdgeButton({
   ];
   const width = block ? LABEL_WIDTH : EDGE_BUTTON_SIZE;
   const color = BRANCH_COLORS[block?.outlet ?? 'none'];
+  const getStepTitle = (stepNumber: number): string =>
+    translate('editor.step.title', { stepNumber });
+  const label = translate('editor.canvas.edge', {
+    source: sourceNumber ? getStepTitle(sourceNumber) : translate('editor.canvas.start'),
+    target: targetNumber ? getStepTitle(targetNumber) : translate('editor.canvas.blockEnd'),
+  });
   const blockLabel = block && getOutletLabel(block.owner, block.outlet, registry);
   return (
     <Pressable

@@ -1,4 +1,5 @@
-import type { JSX } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type JSX } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { StepTile } from '../../../components/StepTile';
@@ -22,7 +23,7 @@ export interface CanvasNodeCardProps {
   problems?: StepProblem[];
 }
 
-export function CanvasNodeCard({
+export const CanvasNodeCard = memo(function CanvasNodeCard({
   step,
   isSelected,
   isDimmed = false,
@@ -72,4 +73,4 @@ export function CanvasNodeCard({
       )}
     </View>
   );
-}
+}, isEqual);

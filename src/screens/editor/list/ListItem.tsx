@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { memo, type JSX } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -13,6 +13,7 @@ import { useTranslate } from '../../../hooks/useTranslate';
 import { useEditor } from '../editor-context';
 import { BlockHeading } from './BlockHeading';
 import { getIndentation, IndentedRow } from './IndentedRow';
+import { NumberedButton } from './NumberedButton';
 import { StepRow } from './StepRow';
 import type { DragControls } from './useStepDrag';
 
@@ -52,10 +53,8 @@ function RowContent({
   const { commands } = useEditor();
   switch (row.type) {
     case 'step': {
-      const { step, stepNumber, isSkipped, hasBlocks, collapsedCount } = row;
-      return (
-        <StepRow {...{ step, stepNumber, isSkipped, hasBlocks, collapsedCount }} {...stepProps} />
-      );
+      const { step, isSkipped, hasBlocks, collapsedCount } = row;
+      return <StepRow {...{ step, isSkipped, hasBlocks, collapsedCount }} {...stepProps} />;
     }
     case 'heading':
       return <BlockHeading owner={row.owner} outlet={row.outlet} />;
@@ -81,9 +80,9 @@ function BlockEndButton({ row }: { row: Extract<StepListRow, { type: 'blockEnd' 
   const { commands } = useEditor();
   const block = getOutletLabel(row.owner, row.outlet, registry);
   return (
-    <Pressable
-      role="button"
-      aria-label={translate('editor.addToBlockLabel', { block, stepNumber: row.ownerNumber })}
+    <NumberedButton
+      stepId={row.owner.id}
+      getLabel={(stepNumber) => translate('editor.addToBlockLabel', { block, stepNumber })}
       onPress={() => commands.addStep(row.point)}
       className={`flex-row items-center gap-1.5 rounded-card border border-dashed px-3 active:opacity-70 ${row.isEmpty ? 'min-h-12 border-faint' : '-my-[3px] min-h-10 border-transparent'}`}
     >
@@ -91,6 +90,6 @@ function BlockEndButton({ row }: { row: Extract<StepListRow, { type: 'blockEnd' 
       <Text variant="caption" weight="semibold" color="link">
         {translate('editor.addToBlock')}
       </Text>
-    </Pressable>
+    </NumberedButton>
   );
 }

@@ -1,5 +1,5 @@
 import { memo, useRef, type JSX } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -9,18 +9,17 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useTranslate } from '../../../hooks/useTranslate';
 import { formatSentence } from '../../../macro/sentence';
 import { useEditor, useViewState } from '../editor-context';
+import { NumberedButton } from './NumberedButton';
 import { StepSummary, type StepSummaryProps } from './StepSummary';
 import type { DragControls } from './useStepDrag';
 
 export interface StepRowProps extends StepSummaryProps {
-  stepNumber: number;
   hasBlocks: boolean;
   isDragged: boolean;
   dragControls: DragControls;
 }
 
 export function StepRow({
-  stepNumber,
   hasBlocks,
   isDragged,
   dragControls,
@@ -34,23 +33,23 @@ export function StepRow({
   const isSelected = useViewState((state) => state.selectedIds?.includes(step.id));
   const isSelecting = isSelected !== undefined;
   const isCollapsed = collapsedCount !== null;
-  const label = [
-    translate('editor.step.label', {
-      stepNumber,
-      sentence: formatSentence(describeStep(registry.get(step.actionType), step)),
-    }),
+  const sentence = formatSentence(describeStep(registry.get(step.actionType), step));
+  const notes = [
     ...problems.map(({ message }) => message),
     ...(step.disabled ? [translate('editor.step.disabled')] : []),
     ...(step.breakpoint ? [translate('editor.step.breakpoint')] : []),
-  ].join('. ');
+  ];
 
   return (
     <View
       className={`flex-row rounded-card ${isSelected ? 'bg-primary-soft' : 'bg-card'} ${isDragged ? 'opacity-30' : ''}`}
     >
-      <Pressable
+      <NumberedButton
         role={isSelecting ? 'checkbox' : 'button'}
-        aria-label={label}
+        stepId={step.id}
+        getLabel={(stepNumber) =>
+          [translate('editor.step.label', { stepNumber, sentence }), ...notes].join('. ')
+        }
         aria-checked={isSelected}
         onPress={() =>
           isSelecting ? commands.toggleSelected(step.id) : commands.editStep(step.id)
@@ -72,43 +71,38 @@ export function StepRow({
             />
           </View>
         )}
-      </Pressable>
+      </NumberedButton>
       {hasBlocks && !isSelecting && (
-        <Pressable
-          role="button"
-          aria-label={translate(isCollapsed ? 'editor.step.expand' : 'editor.step.collapse', {
-            stepNumber,
-          })}
+        <NumberedButton
+          stepId={step.id}
+          getLabel={(stepNumber) =>
+            translate(isCollapsed ? 'editor.step.expand' : 'editor.step.collapse', {
+              stepNumber,
+            })
+          }
           onPress={() => commands.toggleCollapsed(step.id)}
           hitSlop={{ left: 16 }}
           className="w-8 items-end justify-center active:opacity-70"
         >
           <Icon name={isCollapsed ? 'chevron-right' : 'chevron-down'} color="muted" size={18} />
-        </Pressable>
+        </NumberedButton>
       )}
-      {!isSelecting && (
-        <DragHandle
-          stepId={step.id}
-          label={translate('editor.step.options', { stepNumber })}
-          dragControls={dragControls}
-        />
-      )}
+      {!isSelecting && <DragHandle stepId={step.id} dragControls={dragControls} />}
     </View>
   );
 }
 
 interface DragHandleProps {
   stepId: string;
-  label: string;
   dragControls: DragControls;
 }
 
 /** Dragging moves the step; a tap opens its menu. */
 const DragHandle = memo(function DragHandle({
   stepId,
-  label,
   dragControls,
 }: DragHandleProps): JSX.Element {
+  const translate = useTranslate();
   const { commands } = useEditor();
   const { translationY, startDrag, endDrag } = dragControls;
   const startY = useSharedValue(0);
@@ -144,15 +138,15 @@ const DragHandle = memo(function DragHandle({
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} className="w-12">
-        <Pressable
-          role="button"
-          aria-label={label}
+        <NumberedButton
+          stepId={stepId}
+          getLabel={(stepNumber) => translate('editor.step.options', { stepNumber })}
           onPressIn={() => (hasDraggedRef.current = false)}
           onPress={() => !hasDraggedRef.current && commands.openSheet('menu', [stepId])}
           className="flex-1 items-center justify-center active:opacity-70"
         >
           <Icon name="grip-vertical" color="faint" size={18} />
-        </Pressable>
+        </NumberedButton>
       </View>
     </GestureDetector>
   );
