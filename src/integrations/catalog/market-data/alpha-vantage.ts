@@ -12,7 +12,13 @@ export const alphaVantage: Connector = {
   fields: { apiKey: 'secret' },
   auth: { type: 'query', query: { apikey: '{apiKey}' } },
   errors: {
-    when: [{ path: '["Error Message"]' }, { path: 'Information' }, { path: 'Note' }],
+    when: [
+      { path: '["Error Message"]' },
+      { path: 'Information' },
+      { path: 'Note' },
+      // The answer to an unknown symbol.
+      { path: '["Global Quote"]', equals: {} },
+    ],
     message: ['["Error Message"]', 'Information', 'Note'],
   },
   test: { request: 'GET .', query: { function: 'GLOBAL_QUOTE', symbol: 'IBM' } },

@@ -1,5 +1,7 @@
-import type { Connector } from '../../connector-schema';
+import type { Connector, ParamOptions } from '../../connector-schema';
 import { CRYPTO_PAIR, defineCandle, defineOrderBook } from './shared';
+
+const MARKET: ParamOptions = { type: 'choice', options: ['spot', 'linear', 'inverse'] };
 
 export const bybit: Connector = {
   id: 'bybit',
@@ -14,10 +16,7 @@ export const bybit: Connector = {
   operations: {
     getQuote: {
       request: 'GET /tickers',
-      params: {
-        symbol: CRYPTO_PAIR,
-        market: { type: 'choice', options: ['spot', 'linear', 'inverse'] },
-      },
+      params: { symbol: CRYPTO_PAIR, market: MARKET },
       sentence: 'for {symbol}',
       query: { category: '{market}', symbol: '{symbol|upper}' },
       output: {
@@ -30,7 +29,7 @@ export const bybit: Connector = {
       request: 'GET /kline',
       params: {
         symbol: CRYPTO_PAIR,
-        market: { type: 'choice', options: ['spot', 'linear', 'inverse'] },
+        market: MARKET,
         interval: { type: 'choice', options: { day: 'D', minute: '1', hour: '60', week: 'W' } },
       },
       sentence: 'for {symbol}',
@@ -40,10 +39,7 @@ export const bybit: Connector = {
     },
     getOrderBook: {
       request: 'GET /orderbook',
-      params: {
-        symbol: CRYPTO_PAIR,
-        market: { type: 'choice', options: ['spot', 'linear', 'inverse'] },
-      },
+      params: { symbol: CRYPTO_PAIR, market: MARKET },
       sentence: 'for {symbol}',
       query: { category: '{market}', symbol: '{symbol|upper}', limit: 20 },
       output: defineOrderBook('result.b', 'result.a'),

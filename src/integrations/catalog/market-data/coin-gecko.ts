@@ -1,5 +1,5 @@
 import type { Connector } from '../../connector-schema';
-import { CURRENCY } from './shared';
+import { COIN_ID, CURRENCY } from './shared';
 
 export const coinGecko: Connector = {
   id: 'coinGecko',
@@ -16,7 +16,7 @@ export const coinGecko: Connector = {
   operations: {
     getPrice: {
       request: 'GET /simple/price',
-      params: { coinId: { type: 'id', example: 'bitcoin' }, currency: CURRENCY },
+      params: { coinId: COIN_ID, currency: CURRENCY },
       sentence: 'for {coinId} in {currency}',
       query: { ids: '{coinId|lower}', vs_currencies: '{currency|lower}' },
       output: ['$first.$first', 67187.5],
@@ -35,9 +35,9 @@ export const coinGecko: Connector = {
       },
     },
     listPrices: {
-      request: 'GET /coins/{coinId}/market_chart',
+      request: 'GET /coins/{coinId|lower}/market_chart',
       params: {
-        coinId: { type: 'id', example: 'bitcoin' },
+        coinId: COIN_ID,
         currency: CURRENCY,
         dayCount: { type: 'integer', default: 7, min: 1 },
       },

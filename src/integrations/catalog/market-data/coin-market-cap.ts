@@ -1,49 +1,56 @@
 import type { Connector } from '../../connector-schema';
-import { CURRENCY } from './shared';
+import { COIN_ID, CURRENCY } from './shared';
 
 export const coinMarketCap: Connector = {
   id: 'coinMarketCap',
   name: 'CoinMarketCap',
   icon: 'coinmarketcap',
   keywords: 'crypto bitcoin',
-  docsUrl: 'https://coinmarketcap.com/api/documentation/v1/',
+  docsUrl: 'https://coinmarketcap.com/api/documentation/',
   credentialsUrl: 'https://pro.coinmarketcap.com/account',
   baseUrl: 'https://pro-api.coinmarketcap.com',
   fields: { apiKey: 'secret' },
   auth: { type: 'header', headers: { 'X-CMC_PRO_API_KEY': '{apiKey}' } },
-  errors: { when: [{ path: 'status.error_code' }], message: ['status.error_message'] },
+  errors: {
+    // Some endpoints send the code as a string.
+    unless: [{ path: 'status.error_code', equals: '0' }],
+    when: [{ path: 'status.error_code' }],
+    message: ['status.error_message'],
+  },
   test: { request: 'GET /v1/key/info' },
   operations: {
+    // Several coins can share a symbol, so a coin's id is its slug.
     getQuote: {
-      request: 'GET /v2/cryptocurrency/quotes/latest',
-      params: { symbol: { type: 'id', example: 'BTC' }, currency: CURRENCY },
-      sentence: 'for {symbol} in {currency}',
-      query: { symbol: '{symbol|upper}', convert: '{currency|upper}' },
+      request: 'GET /v3/cryptocurrency/quotes/latest',
+      params: { coinId: COIN_ID, currency: CURRENCY },
+      sentence: 'for {coinId} in {currency}',
+      query: { slug: '{coinId|lower}', convert: '{currency|upper}' },
       output: {
-        price: ['data.$first.0.quote.$first.price', 67187.5],
-        changePercent: ['data.$first.0.quote.$first.percent_change_24h', 1.2],
+        price: ['data.0.quote.0.price', 67187.5],
+        changePercent: ['data.0.quote.0.percent_change_24h', 1.2],
       },
     },
     listCoins: {
-      request: 'GET /v1/cryptocurrency/listings/latest',
+      request: 'GET /v3/cryptocurrency/listings/latest',
       params: { currency: CURRENCY },
       query: { convert: '{currency|upper}', limit: 100, start: '{$page}' },
       items: 'data',
       paging: { type: 'offset', pageSize: 100, start: 1 },
       output: {
+        id: ['slug', 'bitcoin'],
         symbol: ['symbol', 'BTC'],
         name: ['name', 'Bitcoin'],
-        price: ['quote.$first.price', 67187.5],
+        price: ['quote.0.price', 67187.5],
       },
     },
     getDetails: {
       request: 'GET /v2/cryptocurrency/info',
-      params: { symbol: { type: 'id', example: 'BTC' } },
-      sentence: 'for {symbol}',
-      query: { symbol: '{symbol|upper}' },
+      params: { coinId: COIN_ID },
+      sentence: 'for {coinId}',
+      query: { slug: '{coinId|lower}' },
       output: {
-        name: ['data.$first.0.name', 'Bitcoin'],
-        description: ['data.$first.0.description', 'A cryptocurrency'],
+        name: ['data.$first.name', 'Bitcoin'],
+        description: ['data.$first.description', 'A cryptocurrency'],
       },
     },
     searchCoins: {
@@ -52,7 +59,7 @@ export const coinMarketCap: Connector = {
       sentence: '{symbol}',
       query: { symbol: '{symbol|upper}' },
       items: 'data',
-      output: { id: ['id', 1], name: ['name', 'Bitcoin'] },
+      output: { id: ['slug', 'bitcoin'], name: ['name', 'Bitcoin'] },
     },
   },
 };

@@ -19,7 +19,7 @@ export const finnhub: Connector = {
       params: { symbol: STOCK },
       sentence: 'for {symbol}',
       query: { symbol: '{symbol|upper}' },
-      errors: { when: [{ path: 't', equals: 0 }] },
+      errors: { when: [{ path: 'c', equals: 0 }] },
       output: {
         price: ['c', 228.5],
         changePercent: ['dp', 1.2],
@@ -35,11 +35,13 @@ export const finnhub: Connector = {
       items: 'result',
       output: { symbol: ['symbol', 'IBM'], name: ['description', 'INTL BUSINESS MACHINES'] },
     },
+    // An unknown symbol gets an empty object with status 200.
     getDetails: {
       request: 'GET /stock/profile2',
       params: { symbol: STOCK },
       sentence: 'for {symbol}',
       query: { symbol: '{symbol|upper}' },
+      errors: { when: [{ path: '', equals: {} }] },
       output: {
         name: ['name', 'IBM'],
         currency: ['currency', 'USD'],

@@ -11,7 +11,7 @@ import { finnhub } from './finnhub';
 import { frankfurter } from './frankfurter';
 import { fred } from './fred';
 import { kraken } from './kraken';
-import { moex } from './moex';
+import { massive } from './massive';
 import { monobank } from './monobank';
 import { nbp } from './nbp';
 import { nbu } from './nbu';
@@ -32,7 +32,7 @@ export const marketDataConnectors: Connector[] = [
   frankfurter,
   fred,
   kraken,
-  moex,
+  massive,
   monobank,
   nbp,
   nbu,

@@ -1,12 +1,14 @@
-import type { Connector } from '../../connector-schema';
+import type { Connector, ParamOptions } from '../../connector-schema';
 import { defineCandle, defineOrderBook } from './shared';
+
+const PAIR: ParamOptions = { type: 'id', example: 'XBTUSD' };
 
 export const kraken: Connector = {
   id: 'kraken',
   name: 'Kraken',
   color: '#5741D9',
   keywords: 'crypto bitcoin',
-  docsUrl: 'https://docs.kraken.com/api/docs/rest-api/get-ticker-information',
+  docsUrl: 'https://docs.kraken.com/api-reference/market-data/get-ohlc-data',
   baseUrl: 'https://api.kraken.com/0/public',
   auth: { type: 'none' },
   errors: { when: [{ path: 'error' }], message: ['error.0'] },
@@ -14,7 +16,7 @@ export const kraken: Connector = {
   operations: {
     getQuote: {
       request: 'GET /Ticker',
-      params: { symbol: { type: 'id', example: 'XBTUSD' } },
+      params: { symbol: PAIR },
       sentence: 'for {symbol}',
       query: { pair: '{symbol|upper}' },
       output: {
@@ -26,7 +28,7 @@ export const kraken: Connector = {
     listCandles: {
       request: 'GET /OHLC',
       params: {
-        symbol: { type: 'id', example: 'XBTUSD' },
+        symbol: PAIR,
         interval: { type: 'choice', options: { day: 1440, minute: 1, hour: 60, week: 10080 } },
       },
       sentence: 'for {symbol}',
@@ -36,7 +38,7 @@ export const kraken: Connector = {
     },
     getOrderBook: {
       request: 'GET /Depth',
-      params: { symbol: { type: 'id', example: 'XBTUSD' } },
+      params: { symbol: PAIR },
       sentence: 'for {symbol}',
       query: { pair: '{symbol|upper}', count: 20 },
       output: defineOrderBook('result.$first.bids', 'result.$first.asks'),

@@ -1,5 +1,5 @@
 import type { Connector } from '../../connector-schema';
-import { CURRENCY, DATE_RANGE } from './shared';
+import { CURRENCY } from './shared';
 
 export const nbu: Connector = {
   id: 'nbu',
@@ -24,18 +24,6 @@ export const nbu: Connector = {
       query: { date: '{date|format:yyyyMMdd}' },
       items: '',
       output: { currency: ['cc', 'USD'], rate: ['rate', 41.5] },
-    },
-    getHistory: {
-      request: 'GET /NBU_Exchange/exchange_site?json',
-      params: { currency: CURRENCY, ...DATE_RANGE },
-      sentence: 'for {currency}',
-      query: {
-        valcode: '{currency|lower}',
-        start: '{start|format:yyyyMMdd}',
-        end: '{end|format:yyyyMMdd}',
-      },
-      items: '',
-      output: { date: ['exchangedate', '08.01.2027'], rate: ['rate_per_unit', 41.5] },
     },
   },
 };

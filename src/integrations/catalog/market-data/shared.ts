@@ -3,6 +3,7 @@ import type { Operation, ParamOptions } from '../../connector-schema';
 export const CURRENCY: ParamOptions = { type: 'id', example: 'USD' };
 export const STOCK: ParamOptions = { type: 'id', example: 'IBM' };
 export const CRYPTO_PAIR: ParamOptions = { type: 'id', example: 'BTCUSDT' };
+export const COIN_ID: ParamOptions = { type: 'id', example: 'bitcoin' };
 export const DATE_RANGE: Operation['params'] = { start: 'date', end: 'date' };
 
 /** The output of a candle whose open, high, low and close have the given paths. */

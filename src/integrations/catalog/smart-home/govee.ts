@@ -1,5 +1,10 @@
-import type { Connector } from '../../connector-schema';
+import type { Connector, Operation } from '../../connector-schema';
 import { PERCENT } from './shared';
+
+function defineControlBody(type: string, instance: string, value: string): Operation['json'] {
+  const capability = { type: `devices.capabilities.${type}`, instance, value };
+  return { requestId: '{$uuid}', payload: { sku: '{model}', device: '{deviceId}', capability } };
+}
 
 export const govee: Connector = {
   id: 'govee',
@@ -30,35 +35,13 @@ export const govee: Connector = {
         state: { type: 'choice', options: { on: 1, off: 0 } },
       },
       sentence: 'to {state}',
-      json: {
-        requestId: '{$uuid}',
-        payload: {
-          sku: '{model}',
-          device: '{deviceId}',
-          capability: {
-            type: 'devices.capabilities.on_off',
-            instance: 'powerSwitch',
-            value: '{state}',
-          },
-        },
-      },
+      json: defineControlBody('on_off', 'powerSwitch', '{state}'),
     },
     setBrightness: {
       request: 'POST /device/control',
       params: { deviceId: 'id', model: 'id', brightness: { ...PERCENT, min: 1 } },
       sentence: 'to {brightness}',
-      json: {
-        requestId: '{$uuid}',
-        payload: {
-          sku: '{model}',
-          device: '{deviceId}',
-          capability: {
-            type: 'devices.capabilities.range',
-            instance: 'brightness',
-            value: '{brightness}',
-          },
-        },
-      },
+      json: defineControlBody('range', 'brightness', '{brightness}'),
     },
     getDeviceState: {
       request: 'POST /device/state',

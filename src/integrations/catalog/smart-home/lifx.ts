@@ -1,5 +1,7 @@
-import type { Connector } from '../../connector-schema';
+import type { Connector, ParamOptions } from '../../connector-schema';
 import { OPTIONAL_PERCENT, OPTIONAL_COLOR } from './shared';
+
+const SELECTOR: ParamOptions = { type: 'id', default: 'all' };
 
 export const lifx: Connector = {
   id: 'lifx',
@@ -10,7 +12,9 @@ export const lifx: Connector = {
   baseUrl: 'https://api.lifx.com/v1',
   fields: { token: { type: 'secret', label: 'accessToken' } },
   auth: { type: 'bearer' },
+  // Status 207 has a result for each light. A step fails only when none of them answered.
   errors: {
+    unless: [{ path: 'results.status=ok' }],
     when: [{ path: 'results.0.status', oneOf: ['offline', 'timed_out'] }],
     message: ['results.0.status'],
   },
@@ -24,7 +28,7 @@ export const lifx: Connector = {
     setLightState: {
       request: 'PUT /lights/{lights}/state',
       params: {
-        lights: { type: 'id', default: 'all' },
+        lights: SELECTOR,
         state: { type: 'choice', options: { on: 'on', off: 'off' } },
         brightness: OPTIONAL_PERCENT,
         color: OPTIONAL_COLOR,
@@ -34,12 +38,12 @@ export const lifx: Connector = {
     },
     toggleLights: {
       request: 'POST /lights/{lights}/toggle',
-      params: { lights: { type: 'id', default: 'all' } },
+      params: { lights: SELECTOR },
       sentence: '{lights}',
     },
     startEffect: {
       request: 'POST /lights/{lights}/effects/breathe',
-      params: { lights: { type: 'id', default: 'all' }, color: { type: 'id', example: '#FF8800' } },
+      params: { lights: SELECTOR, color: { type: 'id', example: '#FF8800' } },
       json: { color: '{color}', cycles: 3 },
     },
     listScenes: {

@@ -5,7 +5,7 @@ export const nanoleaf: Connector = {
   id: 'nanoleaf',
   name: 'Nanoleaf',
   color: '#2E7D32',
-  docsUrl: 'https://forum.nanoleaf.me/docs',
+  docsUrl: 'https://nanoleaf.atlassian.net/wiki/spaces/nlapid/pages/2789310530',
   baseUrl: 'http://{host}:16021/api/v1/{token}',
   fields: { host: DEVICE_HOST, token: 'secret' },
   auth: { type: 'path' },

@@ -13,6 +13,42 @@ test('Home Assistant calls a service by its domain and name', async () => {
   });
 });
 
+test('Home Assistant reads the state of an entity', async () => {
+  const body = {
+    entity_id: 'sensor.garden',
+    state: '7.5',
+    attributes: { unit_of_measurement: '°C' },
+    last_changed: '2027-01-08T06:15:00+00:00',
+    last_updated: '2027-01-08T06:20:00+00:00',
+  };
+  const { request, output } = await callOperation('homeAssistant.getState', {
+    params: { entityId: 'sensor.garden' },
+    responses: [{ body }],
+  });
+  expect(request).toMatchObject({
+    method: 'GET',
+    url: 'https://server.example/api/states/sensor.garden',
+  });
+  expect(output).toEqual({
+    state: '7.5',
+    attributes: { unit_of_measurement: '°C' },
+    changedAt: '2027-01-08T06:15:00+00:00',
+  });
+});
+
+test('IFTTT takes the event and the key in the path, and numbered values', async () => {
+  const { request } = await callOperation('ifttt.triggerEvent', {
+    credentials: { apiKey: 'maker-key' },
+    params: { name: 'door_opened', value: 'front', thirdValue: 'night' },
+    responses: [{ body: 'Fired' }],
+  });
+  expect(request).toMatchObject({
+    method: 'POST',
+    url: 'https://maker.ifttt.com/trigger/door_opened/with/key/maker-key',
+  });
+  expect(request.body).toEqual({ value1: 'front', value3: 'night' });
+});
+
 test('Philips Hue turns a light off without dimming it', async () => {
   const { request } = await callOperation('philipsHue.setLightState', {
     credentials: { host: 'hue.example', apiKey: 'key' },
@@ -26,9 +62,59 @@ test('Philips Hue turns a light off without dimming it', async () => {
   expect(request.body).toEqual({ on: { on: false } });
 });
 
-test('Shelly sets a switch through JSON-RPC', async () => {
+test('Philips Hue lists each room with the id of its grouped_light service', async () => {
+  const services = [
+    { rid: 'motion-1', rtype: 'grouped_motion' },
+    { rid: 'lights-1', rtype: 'grouped_light' },
+  ];
+  const { request, output } = await callOperation('philipsHue.listGroups', {
+    responses: [
+      { body: { errors: [], data: [{ id: 'room-1', metadata: { name: 'Hall' }, services }] } },
+    ],
+  });
+  expect(request.url).toBe('https://device.example/clip/v2/resource/room');
+  expect(output).toEqual([{ id: 'lights-1', name: 'Hall' }]);
+});
+
+test('Philips Hue fails with the description of an error in status 207', async () => {
+  const body = { errors: [{ description: 'light is unreachable' }], data: [] };
+  await expect(
+    callOperation('philipsHue.setLightState', { responses: [{ status: 207, body }] }),
+  ).rejects.toThrow('light is unreachable');
+});
+
+test('Shelly sets a switch through JSON-RPC with the required src', async () => {
   const { request } = await callOperation('shelly.setState', { params: { isOn: true } });
-  expect(request.body).toMatchObject({ method: 'Switch.Set', params: { id: 0, on: true } });
+  expect(request.body).toMatchObject({
+    src: 'tapwren',
+    method: 'Switch.Set',
+    params: { id: 0, on: true },
+  });
+});
+
+test('LIFX succeeds when one of the selected lights is offline', async () => {
+  const body = { results: [{ status: 'offline' }, { status: 'ok' }] };
+  await expect(
+    callOperation('lifx.setLightState', { responses: [{ status: 207, body }] }),
+  ).resolves.toBeDefined();
+});
+
+test('LIFX fails when none of the selected lights answers', async () => {
+  const body = { results: [{ status: 'offline' }, { status: 'timed_out' }] };
+  await expect(
+    callOperation('lifx.setLightState', { responses: [{ status: 207, body }] }),
+  ).rejects.toThrow('offline');
+});
+
+test('Govee addresses a capability by its type and instance', async () => {
+  const { request } = await callOperation('govee.setBrightness', {
+    params: { deviceId: '0A:1B', model: 'H6008', brightness: 30 },
+  });
+  expect(request.body.payload).toEqual({
+    sku: 'H6008',
+    device: '0A:1B',
+    capability: { type: 'devices.capabilities.range', instance: 'brightness', value: 30 },
+  });
 });
 
 test('Nuki does not repeat a lock action after a server error', async () => {
@@ -50,6 +136,24 @@ test('SmartThings sends a list of commands to the main component', async () => {
   expect(request.body).toEqual({
     commands: [{ component: 'main', capability: 'switch', command: 'on' }],
   });
+});
+
+test('SmartThings fails when a command has the status FAILED', async () => {
+  const body = { results: [{ id: 'c1', status: 'FAILED' }] };
+  await expect(callOperation('smartThings.sendCommand', { responses: [{ body }] })).rejects.toThrow(
+    'FAILED',
+  );
+});
+
+test('SmartThings follows the link to the next page of scenes', async () => {
+  const _links = { next: { href: 'https://api.smartthings.com/v1/scenes?page=1' } };
+  const { output } = await callOperation('smartThings.listScenes', {
+    responses: [
+      { body: { items: [{ sceneId: 's1', sceneName: 'Morning' }], _links } },
+      { body: { items: [{ sceneId: 's2', sceneName: 'Evening' }], _links: {} } },
+    ],
+  });
+  expect(output.map(({ name }) => name)).toEqual(['Morning', 'Evening']);
 });
 
 test('Sensibo receives the current state with a new temperature', async () => {

@@ -6,7 +6,7 @@ export const PERCENT: ParamOptions = { type: 'integer', min: 0, max: 100, exampl
 export const OPTIONAL_PERCENT: ParamOptions = { ...PERCENT, isOptional: true };
 export const OPTIONAL_COLOR: ParamOptions = { type: 'id', example: '#FF8800', isOptional: true };
 
-/** The body of a JSON-RPC call. */
+/** The body of a JSON-RPC call. Shelly requires `src`, the caller's name; Kodi ignores it. */
 export function defineRpcCall(method: string, params?: Operation['json']): Operation['json'] {
-  return { jsonrpc: '2.0', id: 1, method, ...(params !== undefined && { params }) };
+  return { jsonrpc: '2.0', id: 1, src: 'tapwren', method, ...(params !== undefined && { params }) };
 }

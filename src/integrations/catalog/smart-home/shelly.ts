@@ -1,5 +1,7 @@
-import type { Connector } from '../../connector-schema';
+import type { Connector, ParamOptions } from '../../connector-schema';
 import { DEVICE_HOST, IS_ON, PERCENT, OPTIONAL_PERCENT, defineRpcCall } from './shared';
+
+const CHANNEL: ParamOptions = { type: 'integer', default: 0, isAdvanced: true };
 
 export const shelly: Connector = {
   id: 'shelly',
@@ -15,13 +17,13 @@ export const shelly: Connector = {
   operations: {
     setState: {
       request: 'POST .',
-      params: { isOn: IS_ON, channel: { type: 'integer', default: 0, isAdvanced: true } },
+      params: { isOn: IS_ON, channel: CHANNEL },
       sentence: 'to {isOn}',
       json: defineRpcCall('Switch.Set', { id: '{channel}', on: '{isOn}' }),
     },
     getState: {
       request: 'POST .',
-      params: { channel: { type: 'integer', default: 0, isAdvanced: true } },
+      params: { channel: CHANNEL },
       json: defineRpcCall('Switch.GetStatus', { id: '{channel}' }),
       isReadOnly: true,
       output: { isOn: ['result.output', true], watts: ['result.apower', 8.9] },
@@ -31,7 +33,7 @@ export const shelly: Connector = {
       params: {
         isOn: IS_ON,
         brightness: OPTIONAL_PERCENT,
-        channel: { type: 'integer', default: 0, isAdvanced: true },
+        channel: CHANNEL,
       },
       sentence: 'to {isOn}',
       json: defineRpcCall('Light.Set', {
@@ -42,7 +44,7 @@ export const shelly: Connector = {
     },
     setPosition: {
       request: 'POST .',
-      params: { position: PERCENT, channel: { type: 'integer', default: 0, isAdvanced: true } },
+      params: { position: PERCENT, channel: CHANNEL },
       sentence: 'to {position}',
       json: defineRpcCall('Cover.GoToPosition', { id: '{channel}', pos: '{position}' }),
     },

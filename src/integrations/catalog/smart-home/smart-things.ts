@@ -42,10 +42,15 @@ export const smartThings: Connector = {
           },
         ],
       },
+      errors: {
+        when: [{ path: 'results.0.status', equals: 'FAILED' }],
+        message: ['results.0.status'],
+      },
     },
     listScenes: {
       request: 'GET /scenes',
       items: 'items',
+      paging: { type: 'url', next: '_links.next.href' },
       output: { id: ['sceneId', '7b4e'], name: ['sceneName', 'Good night'] },
     },
     runScene: { request: 'POST /scenes/{sceneId}/execute', params: { sceneId: 'id' } },

@@ -16,7 +16,9 @@ export const tuya: Connector = {
       type: 'host',
       options: [
         'openapi.tuyaeu.com',
+        'openapi-weaz.tuyaeu.com',
         'openapi.tuyaus.com',
+        'openapi-ueaz.tuyaus.com',
         'openapi.tuyain.com',
         'openapi.tuyacn.com',
       ],
@@ -49,11 +51,6 @@ export const tuya: Connector = {
       },
       sentence: '{command}',
       json: { commands: [{ code: '{command}', value: '{value}' }] },
-    },
-    listHomes: {
-      request: 'GET /v1.0/users/{userId}/homes',
-      items: 'result',
-      output: { id: ['home_id', '1042'], name: ['name', 'Home'] },
     },
   },
 };

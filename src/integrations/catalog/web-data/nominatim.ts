@@ -37,6 +37,7 @@ export const nominatim: Connector = {
       request: 'GET /lookup',
       params: { recordId: { type: 'id', example: 'R62422' } },
       query: { osm_ids: '{recordId}', format: 'jsonv2' },
+      errors: { when: [{ path: '', equals: [] }] },
       output: {
         address: ['0.display_name', 'Berlin, Germany'],
         latitude: ['0.lat', 52.52],

@@ -1,4 +1,9 @@
-import type { Connector } from '../../connector-schema';
+import type { Connector, Operation } from '../../connector-schema';
+
+const CITY_AND_UNITS: Operation['params'] = {
+  city: 'text',
+  units: { type: 'choice', options: { metric: 'metric', imperial: 'imperial' } },
+};
 
 export const openWeatherMap: Connector = {
   id: 'openWeatherMap',
@@ -13,10 +18,7 @@ export const openWeatherMap: Connector = {
   operations: {
     getWeather: {
       request: 'GET /data/2.5/weather',
-      params: {
-        city: 'text',
-        units: { type: 'choice', options: { metric: 'metric', imperial: 'imperial' } },
-      },
+      params: CITY_AND_UNITS,
       sentence: 'in {city}',
       query: { q: '{city}', units: '{units}' },
       output: {
@@ -28,10 +30,7 @@ export const openWeatherMap: Connector = {
     },
     getForecast: {
       request: 'GET /data/2.5/forecast',
-      params: {
-        city: 'text',
-        units: { type: 'choice', options: { metric: 'metric', imperial: 'imperial' } },
-      },
+      params: CITY_AND_UNITS,
       sentence: 'for {city}',
       query: { q: '{city}', units: '{units}' },
       items: 'list',
