@@ -238,6 +238,18 @@ describe('stop and background', () => {
     expect([run.status, variables.isCaught]).toEqual(['stopped', undefined]);
   });
 
+  test('a step that waits between two passes of its block is the current step', async () => {
+    const { runtime, saveMacro } = await createTestRuntime({ clock: new VirtualClock(false) });
+    const macro = await saveMacro([buildStep('retrySteps', { delaySeconds: 60 }, { then: [failingStep()] })]);
+    const { result } = runtime.runs.startRun({ macro });
+    const getActiveRun = () => runtime.runs.activeRuns.getState().runs[0];
+    await waitUntil(() => getActiveRun()?.isIdle);
+    const { stepNumber } = getActiveRun().currentStep;
+    runtime.runs.stopMacro(macro.id);
+    await result;
+    expect(stepNumber).toBe(1);
+  });
+
   test('a 60 s wait ends on wake when the phone slept past it', async () => {
     const { runtime, saveMacro, clock } = await createTestRuntime({
       clock: new VirtualClock(false),

@@ -220,6 +220,7 @@ export class StepFlow implements Flow, StepLog {
       return await execute();
     } finally {
       this.isInNestedSteps = false;
+      frame.session.currentStep = this.entry.step;
       frame.depth--;
       frame.iterationIndex = outerIterationIndex;
       outerValues.forEach(([name, value]) =>
@@ -236,6 +237,7 @@ export class StepFlow implements Flow, StepLog {
       if (planned.blocks.loop.length === 0) {
         await frame.clock.yieldControl();
       }
+      session.currentStep = this.entry.step;
       const iteration = options.getIteration(index);
       const fields = isPromise(iteration) ? await iteration : iteration;
       if (!fields) {
