@@ -27,7 +27,7 @@ export class Frame {
     caller?: Frame,
   ) {
     this.variables = new VariableScope(session.globals, session.redactor);
-    this.variables.contextValues.set('trigger', session.record.triggerData);
+    this.variables.contextValues.set('trigger', session.triggerData);
     Object.entries(inputs).forEach(([name, value]) =>
       this.variables.setValue(name, value, 'local'),
     );

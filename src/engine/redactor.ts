@@ -35,6 +35,10 @@ export class Redactor {
   /** Longest first, so that a secret that contains another is masked whole. */
   private secrets: string[] = [];
 
+  constructor(secrets: readonly string[] = []) {
+    secrets.forEach((secret) => this.registerSecret(secret));
+  }
+
   registerSecret(secret: string): void {
     if (secret !== '' && !this.secrets.includes(secret)) {
       this.secrets = [...new Set([...this.secrets, ...listEncodings(secret)])].sort(

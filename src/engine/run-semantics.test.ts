@@ -240,7 +240,9 @@ describe('stop and background', () => {
 
   test('a step that waits between two passes of its block is the current step', async () => {
     const { runtime, saveMacro } = await createTestRuntime({ clock: new VirtualClock(false) });
-    const macro = await saveMacro([buildStep('retrySteps', { delaySeconds: 60 }, { then: [failingStep()] })]);
+    const macro = await saveMacro([
+      buildStep('retrySteps', { delaySeconds: 60 }, { then: [failingStep()] }),
+    ]);
     const { result } = runtime.runs.startRun({ macro });
     const getActiveRun = () => runtime.runs.activeRuns.getState().runs[0];
     await waitUntil(() => getActiveRun()?.isIdle);

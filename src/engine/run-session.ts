@@ -1,7 +1,9 @@
+import { omitBy } from 'es-toolkit';
 import { translate } from '../i18n/i18n';
 import { createUuid } from '../macro/uuid';
 import type { Macro } from '../macro/macro';
 import type { BackendName, Run, RunMode, StepSummary } from '../macro/run';
+import type { ValueObject } from '../macro/values/value';
 import { JumpSignal } from './control-flow';
 import { DebugSession } from './debug-session';
 import type { EngineDependencies } from './engine-dependencies';
@@ -36,7 +38,8 @@ export class RunSession implements RunContext {
   readonly isDry: boolean;
   readonly isTransient: boolean;
   readonly log = new RunLogWriter();
-  readonly redactor = new Redactor();
+  readonly redactor: Redactor;
+  readonly triggerData: ValueObject;
   readonly abortController = new AbortController();
   readonly debugSession: DebugSession | null;
   /** A dry run changes a copy. */
@@ -66,7 +69,8 @@ export class RunSession implements RunContext {
     this.macro = request.macro;
     this.isDry = request.isDry ?? false;
     this.isTransient = request.isTransient ?? false;
-    request.secrets?.forEach((secret) => this.registerSecret(secret));
+    this.redactor = new Redactor(request.secrets);
+    this.triggerData = request.triggerData ?? {};
     this.globals = this.isDry
       ? dependencies.globals.store.createCopy()
       : dependencies.globals.store;
@@ -77,7 +81,10 @@ export class RunSession implements RunContext {
       triggerId: request.triggerId ?? null,
       cause: request.cause ?? 'manual',
       causeDetail: request.causeDetail ?? '',
-      triggerData: request.triggerData ?? {},
+      triggerData: this.redactor.redactValue(this.triggerData) as ValueObject,
+      inputs: omitBy(request.inputs ?? {}, (value) =>
+        this.redactor.hasSecret(value),
+      ) as ValueObject,
       mode: getRunMode(request),
       status: 'queued',
       refusal: null,

@@ -62,6 +62,8 @@ export interface RunResource {
 
 export interface RunContext {
   readonly record: Readonly<Run>;
+  /** Unlike that of record, it is not redacted. */
+  readonly triggerData: ValueObject;
   /** The macro that the run started with. */
   readonly macro: Macro;
   /** The run is a "Test this step" or a live preview, and its macro may be unsaved. */

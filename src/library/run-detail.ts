@@ -24,7 +24,7 @@ export async function findRunDetail(
   return run && { run, macroName: run.macroName, log: await runRepository.loadLog(runId) };
 }
 
-/** Starts the macro as it is saved now, with the trigger data of run. A dry run stays dry. */
+/** Starts the macro as it is saved now, with the trigger data and inputs of run. A dry run stays dry. */
 export async function repeatRun(
   { macroRepository, runs }: CoreServices,
   run: Run,
@@ -42,6 +42,7 @@ export async function repeatRun(
     macro,
     resumePosition,
     triggerData: run.triggerData,
+    inputs: run.inputs,
     isDry: run.mode === 'dry',
     causeDetail: resumePosition
       ? translate('logs.resumedAt', { position: resumePosition.iterationIndex })

@@ -77,6 +77,23 @@ describe('repeatRun', () => {
     expect((await result).variables.text).toBe('Paid 12');
   });
 
+  test('passes the original inputs', async () => {
+    const { runtime, runSteps } = testRuntime;
+    const { run } = await runSteps([buildLoop(1)], { inputs: { names: ['Ada'] } });
+    const { result } = await repeatRun(runtime, (await findRunDetail(runtime, run.id)).run);
+    expect((await result).variables.names).toEqual(['Ada']);
+  });
+
+  test('does not pass an input that held a secret', async () => {
+    const { runtime, runSteps } = testRuntime;
+    const { run } = await runSteps([buildLoop(1)], {
+      inputs: { code: 'pin 4711' },
+      secrets: ['4711'],
+    });
+    const { result } = await repeatRun(runtime, (await findRunDetail(runtime, run.id)).run);
+    expect((await result).variables).not.toHaveProperty('code');
+  });
+
   test('keeps a dry run dry', async () => {
     const { run } = await testRuntime.runSteps([buildLoop(1)], { isDry: true });
     expect((await (await repeatRun(testRuntime.runtime, run)).result).run.mode).toBe('dry');

@@ -42,7 +42,10 @@ export interface Run {
   cause: string;
   /** Why the run started, in the user's language: "Notification from Bank". */
   causeDetail: string;
+  /** Redacted. */
   triggerData: ValueObject;
+  /** The initial local variables, without those that held a secret. */
+  inputs: ValueObject;
   mode: RunMode;
   status: RunStatus;
   /** Set when the run never started: its queue was full, or a condition of its trigger failed. */

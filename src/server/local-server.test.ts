@@ -4,6 +4,7 @@ import { VirtualClock } from '../../dev/stand-ins/core/clocks';
 import { startLoopbackServer } from '../../test/support/loopback-server';
 import { buildStep, createTestRuntime } from '../../test/support/test-runtime';
 import { startTestServer, TEST_PIN } from '../../test/support/test-server';
+import { MASK } from '../engine/redactor';
 import { createRuntime } from '../runtime/create-runtime';
 import { PinGuard } from './pin-guard';
 
@@ -163,6 +164,23 @@ describe('with the server on', () => {
       expect((await callWebhook({ headers: { 'Content-Type': mediaType }, body })).body).toEqual({
         echo: expectedValue,
       });
+    });
+
+    test('gives the macro the credentials of the caller', async () => {
+      await respondWith({
+        bodyType: 'json',
+        body: '{"size": {{length(trigger.headers.authorization)}} }',
+      });
+      const { body } = await callWebhook({ headers: { Authorization: 'Bearer hunter2' } });
+      expect(body).toEqual({ size: 14 });
+    });
+
+    test('stores the credentials of the caller masked', async () => {
+      await respondWith({});
+      await callWebhook({ headers: { Authorization: 'Bearer hunter2' } });
+      const [{ id }] = await listRuns();
+      const { triggerData } = await server.runtime.runRepository.findRun(id);
+      expect(triggerData.headers.authorization).toBe(MASK);
     });
 
     test('is answered with the status and headers of the step', async () => {

@@ -70,7 +70,7 @@ export function createServerFeature(
       webhookResponder: {
         createService: ({ run }) => ({
           sendResponse: (response) =>
-            api.respondToWebhook(String(run.record.triggerData.requestId), response),
+            api.respondToWebhook(String(run.triggerData.requestId), response),
         }),
       },
       serverControl: provideService(localServer),

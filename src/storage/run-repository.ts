@@ -10,7 +10,7 @@ import { buildLogStatements, queryLogEntries } from './run-log-table';
 
 const MAX_MESSAGE_LENGTH = 8_000;
 
-export interface RunSummary extends Omit<Run, 'triggerData'> {
+export interface RunSummary extends Omit<Run, 'triggerData' | 'inputs'> {
   /** Grows with each new run. It is the paging cursor. */
   sequence: number;
   macroName: string;
@@ -52,12 +52,14 @@ function buildLastRunStatement(run: Run): SqlStatement {
 /** Notifies its listeners when a run is added, changes its status or is deleted. */
 export class RunRepository extends ChangeNotifier implements RunStore {
   private readonly triggerData: DocumentCollection<ValueObject>;
+  private readonly inputs: DocumentCollection<ValueObject>;
   private readonly checkpoints: DocumentCollection<VariableChange[]>;
   private readonly activeStatuses = new Map<string, RunStatus>();
 
   constructor(private readonly database: Database) {
     super();
     this.triggerData = new DocumentCollection(database, 'runTriggerData');
+    this.inputs = new DocumentCollection(database, 'runInputs');
     this.checkpoints = new DocumentCollection(database, 'runCheckpoints');
   }
 
@@ -80,14 +82,19 @@ export class RunRepository extends ChangeNotifier implements RunStore {
       run.backend,
       batch.omittedCount,
     ];
-    const hasNewTriggerData = storedStatus === undefined && Object.keys(run.triggerData).length > 0;
+    const buildFirstSaveStatements = (
+      collection: DocumentCollection<ValueObject>,
+      fields: ValueObject,
+    ): SqlStatement[] =>
+      storedStatus === undefined && Object.keys(fields).length > 0
+        ? collection.buildSaveStatements(run.id, fields, owner)
+        : [];
     const statements = [
       { sql: UPSERT_RUN, parameterRows: [runRow] },
       buildLastRunStatement(run),
       ...buildLogStatements(run.id, batch),
-      ...(hasNewTriggerData
-        ? this.triggerData.buildSaveStatements(run.id, run.triggerData, owner)
-        : []),
+      ...buildFirstSaveStatements(this.triggerData, run.triggerData),
+      ...buildFirstSaveStatements(this.inputs, run.inputs),
       ...(batch.omittedCount > 0
         ? this.checkpoints.buildSaveStatements(run.id, batch.checkpoint, owner)
         : []),
@@ -121,8 +128,12 @@ export class RunRepository extends ChangeNotifier implements RunStore {
   }
 
   async findRun(runId: string): Promise<(RunSummary & Run) | null> {
-    const [run] = await this.queryRuns('WHERE runs.id = ?', [runId]);
-    return run ? { ...run, triggerData: (await this.triggerData.findDocument(runId)) ?? {} } : null;
+    const [[run], triggerData, inputs] = await Promise.all([
+      this.queryRuns('WHERE runs.id = ?', [runId]),
+      this.triggerData.findDocument(runId),
+      this.inputs.findDocument(runId),
+    ]);
+    return run ? { ...run, triggerData: triggerData ?? {}, inputs: inputs ?? {} } : null;
   }
 
   /** Finds the latest run that executed for real and has ended. */

@@ -1,10 +1,12 @@
 import type { DeviceEventHub } from '../device/device-event-hub';
+import { Redactor } from '../engine/redactor';
 import type { RunHandle, RunRequest } from '../engine/run-request';
 import { formatDuration } from '../i18n/format';
 import { translate } from '../i18n/i18n';
 import { getErrorMessage } from '../i18n/user-error';
 import { LIMITS } from '../macro/limits';
 import { formatDateTime } from '../macro/values/date-time';
+import type { ValueObject } from '../macro/values/value';
 import type { CoreServices } from '../runtime/core-services';
 import { logWarning } from '../runtime/run-alerts';
 import { ChangeNotifier } from '../storage/change-notifier';
@@ -172,8 +174,10 @@ export class TriggerDispatcher extends ChangeNotifier {
       );
     }
     const firedEpochMs = this.core.platform.clock.getEpochMs();
+    const { secrets, ...fields } = firing;
+    const triggerData = new Redactor(secrets).redactValue(firing.triggerData) as ValueObject;
     await this.states.updateState(active, {
-      deferredFirings: [...deferredFirings, { ...firing, secrets: undefined, firedEpochMs }],
+      deferredFirings: [...deferredFirings, { ...fields, triggerData, firedEpochMs }],
     });
     this.notifyListeners();
     return {

@@ -114,6 +114,18 @@ test('a run that waits for the network starts once the phone is online', async (
   expect(await app.listOutcomes()).toEqual(['ok']);
 });
 
+test('a deferred firing is stored without its secrets', async () => {
+  await app.setDeviceState({ screen: LOCKED_SCREEN });
+  const { id } = await app.addTrigger('localServer', { deferUntil: 'unlocked' });
+  const firing = { triggerData: { token: 'hunter2' }, causeDetail: '', secrets: ['hunter2'] };
+  const { status } = await app.runtime.triggers.fireTrigger(id, firing);
+  const rows = await app.runtime.platform.database.queryRows(
+    "SELECT key FROM documents WHERE content LIKE '%hunter2%'",
+    [],
+  );
+  expect([status, rows]).toEqual(['deferred', []]);
+});
+
 describe('in the background', () => {
   test('only the sources of enabled triggers are registered', async () => {
     await app.addTrigger('charging');

@@ -32,8 +32,8 @@ import {
   resolveFallback,
   VALUE_PARAM,
 } from './data-params';
+import { resolveOrNull } from '../../engine/expressions/expression';
 import { compileStoredValue } from '../../engine/expressions/template';
-import { MissingValueError } from '../../engine/expressions/member-access';
 
 function convertToType(value: Value, type: ValueType): Value {
   switch (type) {
@@ -204,19 +204,7 @@ const CANDIDATE_PARAM = defineParam(
   'value',
   { defaultValue: '' },
   {
-    compileValue(stored) {
-      const resolve = compileStoredValue(stored);
-      return (scope): Value => {
-        try {
-          return resolve(scope);
-        } catch (error) {
-          if (error instanceof MissingValueError) {
-            return null;
-          }
-          throw error;
-        }
-      };
-    },
+    compileValue: (stored) => resolveOrNull(compileStoredValue(stored)),
     listReferences(stored) {
       const { required, optional } = VALUE_PARAM.listReferences(stored);
       return { required: [], optional: [...required, ...optional] };

@@ -65,7 +65,8 @@ function isTextNode(expression: jsep.Expression): boolean {
   return node.type === 'Literal' && typeof node.value === 'string';
 }
 
-function resolveOrNull(resolve: Resolver): Resolver {
+/** Makes resolve return null for an absent variable or field. */
+export function resolveOrNull(resolve: Resolver): Resolver {
   return (scope) => {
     try {
       return resolve(scope);
