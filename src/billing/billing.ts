@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Store } from '../platform/billing';
 import type { Clock } from '../platform/core';
 import type { Settings, SettingsStore } from '../storage/settings-store';
@@ -5,7 +6,6 @@ import type { Settings, SettingsStore } from '../storage/settings-store';
 export const TRIAL_DAYS = 14;
 /** From this many remaining days on, the user is told that the trial is ending. */
 export const TRIAL_WARNING_DAYS = 3;
-const DAY_MS = 86_400_000;
 
 export type PurchaseResult = 'purchased' | 'pending' | 'cancelled';
 
@@ -25,7 +25,7 @@ export function getLicense(
   }
   const remainingDays = Math.min(
     TRIAL_DAYS,
-    Math.ceil(TRIAL_DAYS - (epochMs - trialStartedAtMs) / DAY_MS),
+    Math.ceil(TRIAL_DAYS - (epochMs - trialStartedAtMs) / millisecondsInDay),
   );
   return remainingDays > 0 ? { status: 'trial', remainingDays } : { status: 'expired' };
 }

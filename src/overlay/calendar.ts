@@ -1,9 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { chunk, range } from 'es-toolkit';
 import { i18n, translate } from '../i18n/i18n';
 import type { OverlayNode } from '../platform/overlay';
 import { buildColumn, buildIconButton, buildRow, buildText } from './overlay-parts';
 
-const DAY_MS = 86_400_000;
 const CELL_HEIGHT = 40;
 
 /** Dates are `YYYY-MM-DD`. They are computed in UTC, where every day has 24 hours. */
@@ -36,10 +36,10 @@ export function buildCalendar({
     Date.UTC(shown.getUTCFullYear(), shown.getUTCMonth() + monthOffset);
   const startMs = getMonthStartMs(0);
   const endMs = getMonthStartMs(1);
-  const firstCellMs = startMs - ((new Date(startMs).getUTCDay() + 6) % 7) * DAY_MS;
+  const firstCellMs = startMs - ((new Date(startMs).getUTCDay() + 6) % 7) * millisecondsInDay;
   // Always six weeks, so that the arrows stay under the finger from month to month.
   const weeks = chunk(
-    range(42).map((index) => firstCellMs + index * DAY_MS),
+    range(42).map((index) => firstCellMs + index * millisecondsInDay),
     7,
   );
   const formatWeekday = createFormatter({ weekday: 'short' });

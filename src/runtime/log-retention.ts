@@ -1,7 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { CoreServices } from './core-services';
 import { logWarning } from './run-alerts';
-
-const DAY_MS = 86_400_000;
 
 /**
  * Purges expired runs at startup and when the retention changes, and daily while the process lives.
@@ -12,12 +11,13 @@ export function startLogRetention({ platform, settings, runs, runRepository }: C
 
   function purgeLogs(): void {
     lastPurgeMs = platform.clock.getElapsedMs();
-    const cutoffMs = platform.clock.getEpochMs() - settings.getState().logRetentionDays * DAY_MS;
+    const cutoffMs =
+      platform.clock.getEpochMs() - settings.getState().logRetentionDays * millisecondsInDay;
     runRepository.deleteRunsBefore(new Date(cutoffMs).toISOString()).catch(logWarning);
   }
 
   function purgeLogsIfDue(): void {
-    if (platform.clock.getElapsedMs() - lastPurgeMs >= DAY_MS) {
+    if (platform.clock.getElapsedMs() - lastPurgeMs >= millisecondsInDay) {
       purgeLogs();
     }
   }

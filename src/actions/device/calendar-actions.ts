@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { tz, TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -18,7 +19,6 @@ import {
   makeOptional,
 } from '../params';
 
-const DAY_MS = 86_400_000;
 /** The first day of each range and the day after its last, counted from today. */
 const DAY_RANGES = { today: [0, 1], tomorrow: [1, 2], next7Days: [0, 7] } as const;
 const MOCK_EVENT = {
@@ -96,7 +96,9 @@ const listCalendarEvents = defineAction({
 
     const calendars = await communication.listCalendars();
     const calendarId = calendarName ? getCalendar(calendars, calendarName).id : undefined;
-    const rows = (await communication.listOccurrences(startMs - DAY_MS, endMs + DAY_MS))
+    const rows = (
+      await communication.listOccurrences(startMs - millisecondsInDay, endMs + millisecondsInDay)
+    )
       .filter(
         (event) =>
           (includesAllDay || !event.isAllDay) && (!calendarId || event.calendarId === calendarId),
@@ -175,7 +177,8 @@ const createCalendarEvent = defineAction({
       ...fields,
       calendarId: calendar.id,
       startEpochMs,
-      endEpochMs: startEpochMs + (fields.isAllDay ? dayCount * DAY_MS : durationSeconds * 1000),
+      endEpochMs:
+        startEpochMs + (fields.isAllDay ? dayCount * millisecondsInDay : durationSeconds * 1000),
       timeZone: fields.isAllDay ? 'UTC' : timeZone,
       reminderMinutes: reminderSeconds === undefined ? null : Math.round(reminderSeconds / 60),
     });

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { sumBy } from 'es-toolkit';
 import type { FileInfo, FileReader } from '../../files/file-reader';
 import { searchEntries, searchFiles, SORT_ORDERS, sortEntries } from '../../files/file-search';
@@ -18,7 +19,6 @@ import {
 import { defineConflictParam, definePathParam } from '../params/path-params';
 import { createFileRow, definePathOutput, MOCK_FILE_ROW, NAME_PATTERN_PARAM } from './file-params';
 
-const DAY_MS = 86_400_000;
 const KILOBYTE = 1024;
 const NOT_TEXT_ERROR_KEYS = ['files.error.wrongEncoding', 'files.error.notText'];
 
@@ -187,7 +187,7 @@ export const directoryActions = [
     output: { type: 'list', defaultName: 'deletedFiles', mock: [MOCK_FILE_ROW.path] },
     example: { path: 'Reports', ageDays: 30 },
     async executeStep({ ageDays, keptFileCount, ...query }, { fileWriter, clock }) {
-      const cutoffMs = clock.getEpochMs() - ageDays * DAY_MS;
+      const cutoffMs = clock.getEpochMs() - ageDays * millisecondsInDay;
       // A storage provider that does not know a file's date reports 0.
       const expiredPaths = sortEntries(await searchFiles(fileWriter, query), 'newest')
         .slice(keptFileCount)
