@@ -5,7 +5,7 @@ const FIND_USER: SavingRequest = {
   save: { userUri: ['resource.uri', 'https://api.calendly.com/users/AA01'] },
 };
 
-const PAGING: Operation['paging'] = { type: 'url', next: 'pagination.next_page' };
+const PAGING: Operation['paging'] = { type: 'cursor', next: 'pagination.next_page_token' };
 
 export const calendly: Connector = {
   id: 'calendly',
@@ -26,6 +26,7 @@ export const calendly: Connector = {
         status: 'active',
         min_start_time: '{$now}',
         sort: 'start_time:asc',
+        page_token: '{$page}',
       },
       items: 'collection',
       paging: PAGING,
@@ -38,6 +39,7 @@ export const calendly: Connector = {
     listContacts: {
       request: 'GET /scheduled_events/{eventId|after:/}/invitees',
       params: { eventId: 'id' },
+      query: { page_token: '{$page}' },
       items: 'collection',
       paging: PAGING,
       output: { name: ['name', 'Ada'], email: ['email', 'ada@example.com'] },
@@ -50,7 +52,7 @@ export const calendly: Connector = {
     listEventTypes: {
       before: [FIND_USER],
       request: 'GET /event_types',
-      query: { user: '{userUri}' },
+      query: { user: '{userUri}', page_token: '{$page}' },
       items: 'collection',
       paging: PAGING,
       output: {

@@ -56,6 +56,7 @@ export const outlookCalendar: Connector = {
     listCalendars: {
       request: 'GET /calendars',
       items: 'value',
+      paging: { type: 'url', next: '["@odata.nextLink"]' },
       output: { id: ['id', 'AAMkAG'], name: ['name', 'Calendar'] },
     },
   },

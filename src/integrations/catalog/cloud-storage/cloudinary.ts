@@ -48,7 +48,7 @@ export const cloudinary: Connector = {
       output: {
         plan: ['plan', 'Free'],
         storageBytes: ['storage.usage', SAMPLE_SIZE_BYTES],
-        creditsUsedPercent: ['credits.used_percent', 12.4],
+        usedCredits: ['credits.usage', 3.1],
       },
     },
   },

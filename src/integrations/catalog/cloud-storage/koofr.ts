@@ -1,5 +1,13 @@
-import type { Connector } from '../../connector-schema';
-import { SAMPLE_NAME, SAMPLE_SIZE_BYTES, DIRECTORY_OR_ROOT, FILE_PATH } from './shared';
+import type { Connector, ParamOptions } from '../../connector-schema';
+import {
+  SAMPLE_NAME,
+  SAMPLE_SIZE_BYTES,
+  DIRECTORY_OR_ROOT,
+  FILE_PATH,
+  SHOULD_REPLACE,
+} from './shared';
+
+const MOUNT_ID: ParamOptions = { type: 'id', default: 'primary', isAdvanced: true };
 
 export const koofr: Connector = {
   id: 'koofr',
@@ -16,7 +24,7 @@ export const koofr: Connector = {
       request: 'GET /api/v2/mounts/{libraryId}/files/list',
       params: {
         directory: DIRECTORY_OR_ROOT,
-        libraryId: { type: 'id', default: 'primary', isAdvanced: true },
+        libraryId: MOUNT_ID,
       },
       sentence: 'in {directory}',
       query: { path: '/{directory|path}' },
@@ -32,16 +40,22 @@ export const koofr: Connector = {
       params: {
         file: 'file',
         directory: DIRECTORY_OR_ROOT,
-        libraryId: { type: 'id', default: 'primary', isAdvanced: true },
+        shouldReplace: SHOULD_REPLACE,
+        libraryId: MOUNT_ID,
       },
       sentence: '{file} to {directory}',
-      query: { path: '/{directory|path}' },
+      query: {
+        path: '/{directory|path}',
+        filename: '{file|name}',
+        info: true,
+        overwrite: { $if: 'shouldReplace', then: true },
+      },
       multipart: { file: '{file}' },
-      output: { name: ['0.name', SAMPLE_NAME] },
+      output: { name: ['name', SAMPLE_NAME] },
     },
     downloadFile: {
       request: 'GET /content/api/v2/mounts/{libraryId}/files/get',
-      params: { path: FILE_PATH, libraryId: { type: 'id', default: 'primary', isAdvanced: true } },
+      params: { path: FILE_PATH, libraryId: MOUNT_ID },
       sentence: '{path}',
       query: { path: '/{path|path}' },
       response: 'file',
@@ -49,7 +63,7 @@ export const koofr: Connector = {
     },
     deleteFile: {
       request: 'DELETE /api/v2/mounts/{libraryId}/files/remove',
-      params: { path: FILE_PATH, libraryId: { type: 'id', default: 'primary', isAdvanced: true } },
+      params: { path: FILE_PATH, libraryId: MOUNT_ID },
       sentence: '{path}',
       query: { path: '/{path|requireName|path}' },
     },

@@ -1,11 +1,11 @@
 import { callOperation } from '../../../../test/support/connector-harness';
 
-// The expected requests follow each service's documentation.
+// The expected requests and the responses follow each service's documentation.
 
 describe('Google Drive', () => {
   test('uploads through a resumable session', async () => {
     const sessionUrl =
-      'https://www.googleapis.com/upload/drive/v3/files?uploadType=resumable&upload_id=xa298';
+      'https://www.googleapis.com/upload/drive/v3/files?uploadType=resumable&upload_id=upload-1';
     const { requests, output } = await callOperation('googleDrive.uploadFile', {
       params: { file: 'sample.txt', directoryId: 'directory-1' },
       responses: [{ headers: { location: sessionUrl }, body: '' }, { body: { id: 'file-1' } }],
@@ -18,9 +18,33 @@ describe('Google Drive', () => {
         headers: { authorization: 'Bearer access-token' },
         body: { name: 'sample.txt', parents: ['directory-1'] },
       },
-      { method: 'PUT', query: { upload_id: 'xa298' }, body: 'Sample' },
+      { method: 'PUT', query: { upload_id: 'upload-1' }, body: 'Sample' },
     ]);
     expect(output.id).toBe('file-1');
+  });
+
+  test('lists the files of a directory with sizes as numbers', async () => {
+    const file = {
+      id: 'file-1',
+      name: 'a.jpg',
+      mimeType: 'image/jpeg',
+      size: '2048',
+      modifiedTime: '2027-01-05T08:15:00.000Z',
+    };
+    const { request, output } = await callOperation('googleDrive.listFiles', {
+      params: { directoryId: 'directory-1' },
+      responses: [{ body: { files: [file] } }],
+    });
+    expect(request.query.q).toBe("'directory-1' in parents and trashed = false");
+    expect(output).toEqual([
+      {
+        id: 'file-1',
+        name: 'a.jpg',
+        mimeType: 'image/jpeg',
+        sizeBytes: 2048,
+        modifiedAt: file.modifiedTime,
+      },
+    ]);
   });
 
   test('downloads a file under its name in Drive', async () => {
@@ -64,6 +88,13 @@ describe('Dropbox', () => {
     });
   });
 
+  test('returns the path under which a conflicting upload was stored', async () => {
+    const { output } = await callOperation('dropbox.uploadFile', {
+      responses: [{ body: { name: 'sample (1).txt', path_display: '/sample (1).txt' } }],
+    });
+    expect(output).toEqual({ path: '/sample (1).txt' });
+  });
+
   test('lists the root and continues with its cursor', async () => {
     const { requests, output } = await callOperation('dropbox.listFiles', {
       responses: [
@@ -95,17 +126,40 @@ describe('OneDrive', () => {
     });
   });
 
+  test('lists the children of the root', async () => {
+    const item = {
+      id: 'item-1',
+      name: 'a.jpg',
+      size: 2048,
+      file: { mimeType: 'image/jpeg' },
+      lastModifiedDateTime: '2027-01-05T08:15:00Z',
+    };
+    const { request, output } = await callOperation('oneDrive.listFiles', {
+      responses: [{ body: { value: [item] } }],
+    });
+    expect(request.url).toBe('https://graph.microsoft.com/v1.0/me/drive/items/root/children');
+    expect(output).toEqual([
+      {
+        id: 'item-1',
+        name: 'a.jpg',
+        mimeType: 'image/jpeg',
+        sizeBytes: 2048,
+        modifiedAt: item.lastModifiedDateTime,
+      },
+    ]);
+  });
+
   test('creates a read-only link', async () => {
     const { request, output } = await callOperation('oneDrive.createShareLink', {
       params: { fileId: 'item-1' },
-      responses: [{ status: 201, body: { link: { webUrl: 'https://1drv.ms/A6913278' } } }],
+      responses: [{ status: 201, body: { link: { webUrl: 'https://1drv.ms/Ab12' } } }],
     });
     expect(request).toMatchObject({
       method: 'POST',
       url: 'https://graph.microsoft.com/v1.0/me/drive/items/item-1/createLink',
       body: { type: 'view' },
     });
-    expect(output).toEqual({ url: 'https://1drv.ms/A6913278' });
+    expect(output).toEqual({ url: 'https://1drv.ms/Ab12' });
   });
 });
 
@@ -145,7 +199,7 @@ describe('Amazon S3', () => {
 
   test('lists the objects below a prefix', async () => {
     const body = `<ListBucketResult xmlns="http://s3.amazonaws.com/doc/2006-03-01/"><IsTruncated>false</IsTruncated>
-  <Contents><Key>photos/a.jpg</Key><LastModified>2027-01-05T17:50:30.000Z</LastModified><Size>434234</Size></Contents>
+  <Contents><Key>photos/a.jpg</Key><LastModified>2027-01-05T08:15:00.000Z</LastModified><Size>51200</Size></Contents>
 </ListBucketResult>`;
     const { request, output } = await callOperation('amazonS3.listFiles', {
       credentials,
@@ -157,7 +211,7 @@ describe('Amazon S3', () => {
       query: { 'list-type': '2', prefix: 'photos/' },
     });
     expect(output).toEqual([
-      { path: 'photos/a.jpg', sizeBytes: 434_234, modifiedAt: '2027-01-05T17:50:30.000Z' },
+      { path: 'photos/a.jpg', sizeBytes: 51_200, modifiedAt: '2027-01-05T08:15:00.000Z' },
     ]);
   });
 });
@@ -171,7 +225,7 @@ test('WebDAV lists decoded names without the directory itself', async () => {
   const body = `<?xml version="1.0"?><D:multistatus xmlns:D="DAV:">
   ${createResponse('/dav/Docs/', collection)}
   ${createResponse('/dav/Docs/Old/', collection)}
-  ${createResponse('/dav/Docs/My%20notes.txt', '<D:resourcetype/><D:getcontentlength>4525</D:getcontentlength>')}
+  ${createResponse('/dav/Docs/My%20notes.txt', '<D:resourcetype/><D:getcontentlength>640</D:getcontentlength>')}
 </D:multistatus>`;
   const { request, output } = await callOperation('webDav.listFiles', {
     credentials: {
@@ -189,8 +243,33 @@ test('WebDAV lists decoded names without the directory itself', async () => {
   });
   expect(output).toEqual([
     { name: 'Old', isDirectory: true, sizeBytes: null, modifiedAt: null },
-    { name: 'My notes.txt', isDirectory: false, sizeBytes: 4525, modifiedAt: null },
+    { name: 'My notes.txt', isDirectory: false, sizeBytes: 640, modifiedAt: null },
   ]);
+});
+
+describe('Koofr', () => {
+  test('uploads under the name in the query and returns the stored name', async () => {
+    const { request, output } = await callOperation('koofr.uploadFile', {
+      params: { file: 'sample.txt', directory: '/Docs' },
+      responses: [{ body: { name: 'sample (1).txt', type: 'file', size: 6 } }],
+    });
+    expect(request.query).toEqual({ path: '/Docs', filename: 'sample.txt', info: 'true' });
+    expect(output).toEqual({ name: 'sample (1).txt' });
+  });
+
+  test('replaces a file when asked to', async () => {
+    const { request } = await callOperation('koofr.uploadFile', {
+      params: { shouldReplace: true },
+    });
+    expect(request.query.overwrite).toBe('true');
+  });
+});
+
+test('Cloudinary reports the used credits', async () => {
+  const { output } = await callOperation('cloudinary.getUsage', {
+    responses: [{ body: { plan: 'Free', storage: { usage: 2048 }, credits: { usage: 1.5 } } }],
+  });
+  expect(output).toEqual({ plan: 'Free', storageBytes: 2048, usedCredits: 1.5 });
 });
 
 test('pCloud encodes the path of a download link once', async () => {

@@ -18,7 +18,7 @@ export const yandexDisk: Connector = {
   baseUrl: 'https://cloud-api.yandex.net/v1/disk',
   fields: { token: 'secret' },
   auth: { type: 'header', headers: { Authorization: 'OAuth {token}' } },
-  test: { request: 'GET .', account: 'user.login' },
+  test: { request: 'GET .' },
   operations: {
     listFiles: {
       request: 'GET /resources',

@@ -35,6 +35,7 @@ export const oneNote: Connector = {
     listSections: {
       request: 'GET /sections',
       items: 'value',
+      paging: { type: 'url', next: '["@odata.nextLink"]' },
       output: {
         id: ['id', '1-def'],
         name: ['displayName', 'Quick Notes'],

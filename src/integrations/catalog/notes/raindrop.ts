@@ -1,4 +1,6 @@
-import type { Connector } from '../../connector-schema';
+import type { Connector, Operation } from '../../connector-schema';
+
+const COLLECTION_OUTPUT: Operation['output'] = { id: ['_id', 5170264], name: ['title', 'Reading'] };
 
 export const raindrop: Connector = {
   id: 'raindrop',
@@ -47,7 +49,12 @@ export const raindrop: Connector = {
     listCollections: {
       request: 'GET /collections',
       items: 'items',
-      output: { id: ['_id', 8492393], name: ['title', 'Reading'] },
+      output: COLLECTION_OUTPUT,
+    },
+    listNestedCollections: {
+      request: 'GET /collections/childrens',
+      items: 'items',
+      output: COLLECTION_OUTPUT,
     },
   },
 };

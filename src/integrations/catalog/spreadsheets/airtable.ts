@@ -39,7 +39,9 @@ export const airtable: Connector = {
     },
     listDatabases: {
       request: 'GET /meta/bases',
+      query: { offset: '{$page}' },
       items: 'bases',
+      paging: { type: 'cursor', next: 'offset' },
       output: { id: ['id', 'appLkNDICXNqxSDhG'], name: ['name', 'Expenses'] },
     },
   },

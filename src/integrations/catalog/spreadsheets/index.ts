@@ -4,7 +4,6 @@ import { baserow } from './baserow';
 import { coda } from './coda';
 import { googleSheets } from './google-sheets';
 import { grist } from './grist';
-import { mementoDatabase } from './memento-database';
 import { microsoftExcel } from './microsoft-excel';
 import { ninox } from './ninox';
 import { nocodb } from './nocodb';
@@ -12,6 +11,7 @@ import { seaTable } from './sea-table';
 import { sheetDb } from './sheet-db';
 import { smartsheet } from './smartsheet';
 import { supabase } from './supabase';
+import { teable } from './teable';
 
 export const spreadsheetConnectors: Connector[] = [
   airtable,
@@ -19,7 +19,6 @@ export const spreadsheetConnectors: Connector[] = [
   coda,
   googleSheets,
   grist,
-  mementoDatabase,
   microsoftExcel,
   ninox,
   nocodb,
@@ -27,4 +26,5 @@ export const spreadsheetConnectors: Connector[] = [
   sheetDb,
   smartsheet,
   supabase,
+  teable,
 ];

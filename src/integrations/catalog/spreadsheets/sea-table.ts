@@ -20,7 +20,7 @@ export const seaTable: Connector = {
       },
     },
   },
-  errors: { message: ['error_message', 'error_msg'] },
+  errors: { when: [{ path: 'success', equals: false }], message: ['error_message', 'error_msg'] },
   test: { request: 'GET /api-gateway/api/v2/dtables/{baseUuid}/metadata/' },
   operations: {
     addRow: {

@@ -69,7 +69,9 @@ export const smartsheet: Connector = {
     },
     listTables: {
       request: 'GET /sheets',
+      query: { pageSize: 100, page: '{$page}' },
       items: 'data',
+      paging: { type: 'page', pageSize: 100 },
       output: { id: ['id', '4583173393803140'], name: ['name', 'Expenses'] },
     },
   },

@@ -1,5 +1,5 @@
 import type { Connector } from '../../connector-schema';
-import { SAMPLE_TITLE, ISSUE_NUMBER, STATE_FILTER, NEW_STATE } from './shared';
+import { SAMPLE_TITLE, ISSUE_NUMBER, STATE_FILTER, UPDATE_REPOSITORY_ISSUE } from './shared';
 
 export const gitea: Connector = {
   id: 'gitea',
@@ -45,19 +45,7 @@ export const gitea: Connector = {
         url: ['html_url', 'https://codeberg.org/olena/home/issues/42'],
       },
     },
-    updateIssue: {
-      request: 'PATCH /repos/{owner}/{repository}/issues/{issueNumber}',
-      params: {
-        owner: 'id',
-        repository: 'id',
-        issueNumber: ISSUE_NUMBER,
-        state: NEW_STATE,
-        title: 'text?',
-        description: 'multiline?',
-      },
-      sentence: '{issueNumber} in {repository}',
-      json: { state: '{state}', title: '{title}', body: '{description}' },
-    },
+    updateIssue: UPDATE_REPOSITORY_ISSUE,
     addComment: {
       request: 'POST /repos/{owner}/{repository}/issues/{issueNumber}/comments',
       params: { comment: 'multiline', owner: 'id', repository: 'id', issueNumber: ISSUE_NUMBER },

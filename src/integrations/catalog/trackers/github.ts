@@ -1,5 +1,5 @@
 import type { Connector } from '../../connector-schema';
-import { SAMPLE_TITLE, ISSUE_NUMBER, STATE_FILTER, NEW_STATE } from './shared';
+import { SAMPLE_TITLE, ISSUE_NUMBER, STATE_FILTER, UPDATE_REPOSITORY_ISSUE } from './shared';
 
 export const github: Connector = {
   id: 'github',
@@ -48,19 +48,7 @@ export const github: Connector = {
         pullRequestUrl: ['pull_request.html_url', 'https://github.com/olena/home/pull/42'],
       },
     },
-    updateIssue: {
-      request: 'PATCH /repos/{owner}/{repository}/issues/{issueNumber}',
-      params: {
-        owner: 'id',
-        repository: 'id',
-        issueNumber: ISSUE_NUMBER,
-        state: NEW_STATE,
-        title: 'text?',
-        description: 'multiline?',
-      },
-      sentence: '{issueNumber} in {repository}',
-      json: { state: '{state}', title: '{title}', body: '{description}' },
-    },
+    updateIssue: UPDATE_REPOSITORY_ISSUE,
     addComment: {
       request: 'POST /repos/{owner}/{repository}/issues/{issueNumber}/comments',
       params: { comment: 'multiline', owner: 'id', repository: 'id', issueNumber: ISSUE_NUMBER },

@@ -12,7 +12,7 @@ export const linear: Connector = {
   auth: { type: 'header', headers: { Authorization: '{apiKey}' } },
   errors: {
     when: [{ path: 'errors' }],
-    unauthorized: [{ path: 'errors.0.extensions.code', equals: 'AUTHENTICATION_ERROR' }],
+    unauthorized: [{ path: 'errors.0.extensions.type', equals: 'authentication error' }],
     message: ['errors.0.extensions.userPresentableMessage'],
   },
   test: {

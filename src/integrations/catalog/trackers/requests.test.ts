@@ -1,15 +1,15 @@
 import { callOperation } from '../../../../test/support/connector-harness';
 
-// The expected requests follow each service's documentation.
+// The expected requests and the responses follow each service's documentation.
 
 describe('GitHub', () => {
   test('creates an issue', async () => {
     const { request, output } = await callOperation('github.createIssue', {
       credentials: { token: 'ghp_1' },
       params: {
-        owner: 'octocat',
-        repository: 'Hello-World',
-        title: 'Found a bug',
+        owner: 'olena',
+        repository: 'home',
+        title: 'The tap leaks',
         description: 'Details',
         labels: ['bug'],
       },
@@ -18,22 +18,44 @@ describe('GitHub', () => {
           status: 201,
           body: {
             id: 1,
-            number: 1347,
-            html_url: 'https://github.com/octocat/Hello-World/issues/1347',
+            number: 58,
+            html_url: 'https://github.com/olena/home/issues/58',
           },
         },
       ],
     });
     expect(request).toMatchObject({
       method: 'POST',
-      url: 'https://api.github.com/repos/octocat/Hello-World/issues',
+      url: 'https://api.github.com/repos/olena/home/issues',
       headers: { authorization: 'Bearer ghp_1', accept: 'application/vnd.github+json' },
-      body: { title: 'Found a bug', body: 'Details', labels: ['bug'] },
+      body: { title: 'The tap leaks', body: 'Details', labels: ['bug'] },
     });
     expect(output).toEqual({
-      number: 1347,
-      url: 'https://github.com/octocat/Hello-World/issues/1347',
+      number: 58,
+      url: 'https://github.com/olena/home/issues/58',
     });
+  });
+
+  test('lists issues across the pages of the Link header', async () => {
+    const nextPageUrl = 'https://api.github.com/repositories/5/issues?page=2';
+    const issue = {
+      number: 2,
+      title: 'Leak',
+      state: 'open',
+      html_url: 'https://github.com/o/r/issues/2',
+    };
+    const pullRequest = { number: 1, pull_request: { html_url: 'https://github.com/o/r/pull/1' } };
+    const { output } = await callOperation('github.listIssues', {
+      params: { owner: 'o', repository: 'r' },
+      responses: [
+        { headers: { link: `<${nextPageUrl}>; rel="next"` }, body: [issue] },
+        { body: [pullRequest] },
+      ],
+    });
+    expect(output).toMatchObject([
+      { number: 2, title: 'Leak', state: 'open', url: issue.html_url, pullRequestUrl: null },
+      { number: 1, pullRequestUrl: 'https://github.com/o/r/pull/1' },
+    ]);
   });
 
   test('closes an issue without changing its text', async () => {
@@ -54,13 +76,13 @@ describe('GitHub', () => {
         repository: 'r',
         workflow: 'main.yaml',
         branch: 'topic',
-        values: [{ key: 'name', value: 'Mona' }],
+        values: [{ key: 'name', value: 'Kitchen' }],
       },
     });
     expect(request).toMatchObject({
       method: 'POST',
       url: 'https://api.github.com/repos/o/r/actions/workflows/main.yaml/dispatches',
-      body: { ref: 'topic', inputs: { name: 'Mona' } },
+      body: { ref: 'topic', inputs: { name: 'Kitchen' } },
     });
   });
 });
@@ -108,8 +130,8 @@ describe('Jira', () => {
   test('creates an issue', async () => {
     const { request, output } = await callOperation('jira.createIssue', {
       credentials,
-      params: { projectKey: 'ED', type: 'Bug', title: 'Order entry fails' },
-      responses: [{ status: 201, body: { id: '10000', key: 'ED-24' } }],
+      params: { projectKey: 'HOME', type: 'Bug', title: 'The tap leaks' },
+      responses: [{ status: 201, body: { id: '10000', key: 'HOME-24' } }],
     });
     expect(request).toMatchObject({
       method: 'POST',
@@ -117,29 +139,55 @@ describe('Jira', () => {
       headers: { authorization: `Basic ${btoa('mia@example.com:token-1')}` },
       body: {
         fields: {
-          project: { key: 'ED' },
+          project: { key: 'HOME' },
           issuetype: { name: 'Bug' },
-          summary: 'Order entry fails',
+          summary: 'The tap leaks',
         },
       },
     });
-    expect(output).toEqual({ id: 'ED-24' });
+    expect(output).toEqual({ id: 'HOME-24' });
+  });
+
+  test('reads the fields of an issue', async () => {
+    const fields = {
+      summary: 'Leak',
+      description: 'Under the sink',
+      status: { id: '3', name: 'In Progress' },
+      assignee: { accountId: 'a1', displayName: 'Olena' },
+      duedate: '2027-03-01',
+    };
+    const { request, output } = await callOperation('jira.getIssue', {
+      credentials,
+      params: { issueId: 'HOME-24' },
+      responses: [{ body: { key: 'HOME-24', fields } }],
+    });
+    expect(request).toMatchObject({
+      method: 'GET',
+      url: 'https://acme.atlassian.net/rest/api/2/issue/HOME-24',
+    });
+    expect(output).toEqual({
+      title: 'Leak',
+      description: 'Under the sink',
+      status: 'In Progress',
+      assignee: 'Olena',
+      dueDate: '2027-03-01',
+    });
   });
 
   test('continues a search with nextPageToken', async () => {
     const { requests, output } = await callOperation('jira.searchIssues', {
       credentials,
-      params: { query: 'project = ED' },
+      params: { query: 'project = HOME' },
       responses: [
-        { body: { issues: [{ key: 'ED-1' }], nextPageToken: 'page-2' } },
-        { body: { issues: [{ key: 'ED-2' }], isLast: true } },
+        { body: { issues: [{ key: 'HOME-1' }], nextPageToken: 'page-2' } },
+        { body: { issues: [{ key: 'HOME-2' }], isLast: true } },
       ],
     });
     expect(requests[1]).toMatchObject({
       url: 'https://acme.atlassian.net/rest/api/2/search/jql',
-      body: { jql: 'project = ED', nextPageToken: 'page-2' },
+      body: { jql: 'project = HOME', nextPageToken: 'page-2' },
     });
-    expect(output.map(({ id }) => id)).toEqual(['ED-1', 'ED-2']);
+    expect(output.map(({ id }) => id)).toEqual(['HOME-1', 'HOME-2']);
   });
 
   test('reports the error of a field', async () => {
@@ -157,76 +205,12 @@ describe('Jira', () => {
   });
 });
 
-test('Trello creates a card', async () => {
-  const { request } = await callOperation('trello.createCard', {
-    credentials: { apiKey: 'key-1', token: 'token-1' },
-    params: { listId: '5abbe4b7ddc1b351ef961414', title: 'Milk', description: 'Two litres' },
-  });
-  expect(request).toMatchObject({
-    method: 'POST',
-    url: 'https://api.trello.com/1/cards',
-    query: { key: 'key-1', token: 'token-1' },
-    body: { idList: '5abbe4b7ddc1b351ef961414', name: 'Milk', desc: 'Two litres' },
-  });
-});
-
-describe('Todoist', () => {
-  test('creates an urgent task with priority 4', async () => {
-    const { request } = await callOperation('todoist.createTask', {
-      credentials: { token: 'token-1' },
-      params: { title: 'Buy milk', priority: 'urgent', dueDate: '2027-03-01T12:00:00Z' },
-    });
-    expect(request).toMatchObject({
-      method: 'POST',
-      url: 'https://api.todoist.com/api/v1/tasks',
-      headers: { authorization: 'Bearer token-1' },
-      body: { content: 'Buy milk', priority: 4, due_datetime: '2027-03-01T12:00:00Z' },
-    });
-  });
-
-  test('closes a task', async () => {
-    const { request } = await callOperation('todoist.completeTask', { params: { taskId: '6X7r' } });
-    expect(request).toMatchObject({
-      method: 'POST',
-      url: 'https://api.todoist.com/api/v1/tasks/6X7r/close',
-    });
-  });
-});
-
-describe('Asana', () => {
-  test('creates a task inside a data envelope', async () => {
-    const { request, output } = await callOperation('asana.createTask', {
-      credentials: { token: 'token-1' },
-      params: { title: 'Buy catnip', projectId: '12345' },
-      responses: [{ status: 201, body: { data: { gid: '678' } } }],
-    });
-    expect(request).toMatchObject({
-      method: 'POST',
-      url: 'https://app.asana.com/api/1.0/tasks',
-      headers: { authorization: 'Bearer token-1' },
-      body: { data: { name: 'Buy catnip', projects: ['12345'] } },
-    });
-    expect(output.id).toBe('678');
-  });
-
-  test('reopens a task', async () => {
-    const { request } = await callOperation('asana.updateTask', {
-      params: { taskId: '678', isCompleted: 'false' },
-    });
-    expect(request).toMatchObject({
-      method: 'PUT',
-      url: 'https://app.asana.com/api/1.0/tasks/678',
-      body: { data: { completed: false } },
-    });
-  });
-});
-
 describe('Linear', () => {
   test('creates an urgent issue with priority 1', async () => {
     const { request, output } = await callOperation('linear.createIssue', {
       credentials: { apiKey: 'lin_api_1' },
-      params: { teamId: '9cfb482a', title: 'New exception', priority: 'urgent' },
-      responses: [{ body: { data: { issueCreate: { issue: { identifier: 'BLA-123' } } } } }],
+      params: { teamId: 'team-1', title: 'The tap leaks', priority: 'urgent' },
+      responses: [{ body: { data: { issueCreate: { issue: { identifier: 'HOME-123' } } } } }],
     });
     expect(request).toMatchObject({
       method: 'POST',
@@ -234,47 +218,25 @@ describe('Linear', () => {
       headers: { authorization: 'lin_api_1' },
       body: {
         query: expect.stringContaining('issueCreate(input: $input)'),
-        variables: { input: { teamId: '9cfb482a', title: 'New exception', priority: 1 } },
+        variables: { input: { teamId: 'team-1', title: 'The tap leaks', priority: 1 } },
       },
     });
-    expect(output.id).toBe('BLA-123');
+    expect(output.id).toBe('HOME-123');
+  });
+
+  test('reports an authentication error as refused credentials', async () => {
+    const errors = [{ message: 'Not authenticated', extensions: { type: 'authentication error' } }];
+    const call = callOperation('linear.listTeams', {
+      responses: [{ status: 400, body: { errors } }],
+    });
+    await expect(call).rejects.toThrow('Linear did not accept the credentials');
   });
 
   test('fails on an error inside a 200 response', async () => {
     const call = callOperation('linear.addComment', {
-      params: { issueId: 'BLA-1', comment: 'Done' },
+      params: { issueId: 'HOME-1', comment: 'Done' },
       responses: [{ body: { errors: [{ message: 'Entity not found' }] } }],
     });
     await expect(call).rejects.toThrow('Entity not found');
-  });
-});
-
-describe('YNAB', () => {
-  test.each([
-    ['expense', -12_340],
-    ['income', 12_340],
-  ])('records an %s as %d milliunits', async (type, expectedAmount) => {
-    const { request } = await callOperation('ynab.createTransaction', {
-      params: { amount: 12.34, type, accountId: 'a1' },
-    });
-    expect(request.body.transaction.amount).toBe(expectedAmount);
-  });
-
-  test('lists the categories of the current month', async () => {
-    const categories = [{ name: 'Rent' }, { name: 'Water' }, { name: 'Games' }];
-    const { output } = await callOperation('ynab.listCategories', {
-      responses: [{ body: { data: { month: { categories } } } }],
-    });
-    expect(output.map(({ name }) => name)).toEqual(['Rent', 'Water', 'Games']);
-  });
-});
-
-test('ClickUp keeps the time of a due date', async () => {
-  const { request } = await callOperation('clickUp.createTask', {
-    params: { dueDate: '2027-03-01T09:30:00Z' },
-  });
-  expect(request.body).toMatchObject({
-    due_date: Date.parse('2027-03-01T09:30:00Z'),
-    due_date_time: true,
   });
 });

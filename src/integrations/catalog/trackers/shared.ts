@@ -1,4 +1,4 @@
-import type { ParamOptions } from '../../connector-schema';
+import type { Operation, ParamOptions } from '../../connector-schema';
 
 export const SAMPLE_TITLE = 'Replace the water filter';
 export const SAMPLE_DATE = '2027-03-01';
@@ -11,7 +11,7 @@ export const STATE_FILTER: ParamOptions = {
   type: 'choice',
   options: { open: 'open', closed: 'closed', all: 'all' },
 };
-export const NEW_STATE: ParamOptions = {
+const NEW_STATE: ParamOptions = {
   type: 'choice',
   isOptional: true,
   options: { open: 'open', closed: 'closed' },
@@ -21,4 +21,19 @@ export const RANKED_PRIORITY: ParamOptions = {
   type: 'choice',
   isOptional: true,
   options: { low: 4, normal: 3, high: 2, urgent: 1 },
+};
+
+/** Gitea implements this request of GitHub's API unchanged. */
+export const UPDATE_REPOSITORY_ISSUE: Operation = {
+  request: 'PATCH /repos/{owner}/{repository}/issues/{issueNumber}',
+  params: {
+    owner: 'id',
+    repository: 'id',
+    issueNumber: ISSUE_NUMBER,
+    state: NEW_STATE,
+    title: 'text?',
+    description: 'multiline?',
+  },
+  sentence: '{issueNumber} in {repository}',
+  json: { state: '{state}', title: '{title}', body: '{description}' },
 };

@@ -23,10 +23,10 @@ export const tickTick: Connector = {
       request: 'POST /task',
       params: {
         title: 'text',
+        projectId: 'id',
         notes: 'multiline?',
         dueDate: 'date?',
         priority: { type: 'choice', isOptional: true, options: { low: 1, medium: 3, high: 5 } },
-        projectId: 'id?',
       },
       sentence: '{title}',
       json: {

@@ -1,5 +1,15 @@
-import type { Connector } from '../../connector-schema';
+import type { Connector, Operation } from '../../connector-schema';
 import { SAMPLE_TITLE, SAMPLE_DATE } from './shared';
+
+const TASK_LISTING: Pick<Operation, 'items' | 'paging' | 'output'> = {
+  items: 'results',
+  paging: { type: 'cursor', next: 'next_cursor' },
+  output: {
+    id: ['id', '6X7rM8997g3RQmvh'],
+    title: ['content', SAMPLE_TITLE],
+    dueDate: ['due.date', SAMPLE_DATE],
+  },
+};
 
 export const todoist: Connector = {
   id: 'todoist',
@@ -52,26 +62,14 @@ export const todoist: Connector = {
       request: 'GET /tasks',
       params: { projectId: 'id?' },
       query: { project_id: '{projectId}', limit: 200, cursor: '{$page}' },
-      items: 'results',
-      paging: { type: 'cursor', next: 'next_cursor' },
-      output: {
-        id: ['id', '6X7rM8997g3RQmvh'],
-        title: ['content', SAMPLE_TITLE],
-        dueDate: ['due.date', SAMPLE_DATE],
-      },
+      ...TASK_LISTING,
     },
     searchTasks: {
       request: 'GET /tasks/filter',
       params: { filter: { type: 'text', default: 'today | overdue' } },
       sentence: 'for {filter}',
       query: { query: '{filter}', limit: 200, cursor: '{$page}' },
-      items: 'results',
-      paging: { type: 'cursor', next: 'next_cursor' },
-      output: {
-        id: ['id', '6X7rM8997g3RQmvh'],
-        title: ['content', SAMPLE_TITLE],
-        dueDate: ['due.date', SAMPLE_DATE],
-      },
+      ...TASK_LISTING,
     },
     completeTask: {
       request: 'POST /tasks/{taskId}/close',

@@ -1,6 +1,13 @@
 import type { Connector } from '../../connector-schema';
 import { SAMPLE_TIME } from './shared';
 
+const TIME_ENTRY_FIELDS = {
+  created_with: 'Tapwren',
+  workspace_id: '{workspaceId|number}',
+  description: '{description}',
+  project_id: '{projectId|number}',
+};
+
 export const togglTrack: Connector = {
   id: 'togglTrack',
   name: 'Toggl Track',
@@ -16,14 +23,7 @@ export const togglTrack: Connector = {
       request: 'POST /workspaces/{workspaceId}/time_entries',
       params: { description: 'text', projectId: 'id?' },
       sentence: '{description}',
-      json: {
-        created_with: 'Tapwren',
-        workspace_id: '{workspaceId|number}',
-        description: '{description}',
-        project_id: '{projectId|number}',
-        start: '{$now}',
-        duration: -1,
-      },
+      json: { ...TIME_ENTRY_FIELDS, start: '{$now}', duration: -1 },
       output: { id: ['id', '3436694100'] },
     },
     stopTimer: {
@@ -44,14 +44,7 @@ export const togglTrack: Connector = {
       request: 'POST /workspaces/{workspaceId}/time_entries',
       params: { description: 'text', start: 'date', end: 'date', projectId: 'id?' },
       sentence: '{description}',
-      json: {
-        created_with: 'Tapwren',
-        workspace_id: '{workspaceId|number}',
-        description: '{description}',
-        project_id: '{projectId|number}',
-        start: '{start}',
-        stop: '{end}',
-      },
+      json: { ...TIME_ENTRY_FIELDS, start: '{start}', stop: '{end}' },
       output: { id: ['id', '3436694100'] },
     },
     listTimeEntries: {

@@ -58,7 +58,6 @@ export const yandexTracker: Connector = {
       params: { comment: 'multiline', issueId: ISSUE_KEY },
       sentence: '{comment} to {issueId}',
       json: { text: '{comment}' },
-      output: { id: ['id', '626'] },
     },
     moveIssue: {
       request: 'POST /issues/{issueId}/transitions/{transitionId}/_execute',
