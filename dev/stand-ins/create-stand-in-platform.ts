@@ -46,7 +46,7 @@ export function createStandInPlatform(environment: StandInEnvironment): StandInP
   const files = createFilesStandIns(environment);
   const network = createNetworkStandIns(environment);
   const automation = createAutomationStandIns(environment);
-  const device = createDeviceStandIns(environment);
+  const device = createDeviceStandIns(environment, automation);
   const shell = createShellStandIns(environment, { ...automation, ...device });
   const overlay = createOverlayStandIns(environment, { ...core, ...files });
   const vision = createVisionStandIns(environment, automation);

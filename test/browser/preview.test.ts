@@ -27,6 +27,14 @@ test('the network panel takes the device offline', async () => {
   );
 });
 
+test('the device panel locks the simulated phone with its PIN', async () => {
+  const page = await openApp({ viewport: WORKBENCH_VIEWPORT });
+  await page.locator('summary', { hasText: /^Device$/ }).click();
+  await page.getByLabel('Lock screen PIN').fill('4821');
+  await page.getByRole('checkbox', { name: 'Locked' }).check();
+  await page.getByTestId('phone-screen').getByText('Enter your PIN').waitFor();
+});
+
 describe('the host bridge', () => {
   const getOrigin = () => new URL(process.env.PREVIEW_URL!).origin;
   const requestToken = (origin) =>

@@ -22,11 +22,14 @@ function Checkbox({ label, isChecked, onChange }: CheckboxProps): JSX.Element {
   );
 }
 
-export function DevicePanel({ platform: { simulatedDevice } }: PreviewProps): JSX.Element {
+export function DevicePanel({
+  platform: { simulatedDevice, simulatedPhone },
+}: PreviewProps): JSX.Element {
   const { setState } = simulatedDevice.state;
   const { battery, screen, ssid, headphones, bluetoothDevices, location } = useStore(
     simulatedDevice.state,
   );
+  const pin = useStore(simulatedPhone.state, (state) => state.pin);
   return (
     <Panel title="Device">
       <label>
@@ -56,6 +59,16 @@ export function DevicePanel({ platform: { simulatedDevice } }: PreviewProps): JS
         isChecked={screen.isLocked}
         onChange={(isLocked) => setState({ screen: { ...screen, isLocked } })}
       />
+      <label>
+        Lock screen PIN
+        <input
+          style={{ width: 170 }}
+          inputMode="numeric"
+          value={pin}
+          placeholder="None: swipe to unlock"
+          onChange={(event) => simulatedPhone.state.setState({ pin: event.target.value })}
+        />
+      </label>
       <Checkbox
         label="Headphones"
         isChecked={headphones.type !== 'none'}
