@@ -15,6 +15,7 @@ import { openNewTriggerForm } from './harness/triggers';
 
 // Each test operates only the app's screens and the stand-ins' controls.
 
+const PIN = '4821';
 const CAR_ADDRESS = '00:11:22:33:44:55';
 
 async function setCarConnected(page, isConnected) {
@@ -25,12 +26,26 @@ async function setCarConnected(page, isConnected) {
   );
 }
 
-function lockPhone(page) {
+/** Without a pin, a swipe unlocks the phone. */
+function lockPhone(page, pin = '') {
+  return page.evaluate((state) => window.tapwren.platform.simulatedPhone.state.setState(state), {
+    isOn: false,
+    isLocked: true,
+    pin,
+  });
+}
+
+function unlockPhone(page) {
+  return page.evaluate(() =>
+    window.tapwren.platform.simulatedPhone.state.setState({ isOn: true, isLocked: false }),
+  );
+}
+
+function connectAdb(page) {
   return page.evaluate(() => {
-    const { simulatedPhone, simulatedDevice } = window.tapwren.platform;
-    const screen = { isOn: false, isLocked: true };
-    simulatedPhone.state.setState(screen);
-    simulatedDevice.state.setState({ screen });
+    const { runtime, platform } = window.tapwren;
+    platform.simulatedShell.conditions.setState({ isUsbPortOpen: true });
+    return runtime.shell.adb.setUpTransport('usb');
   });
 }
 
@@ -46,22 +61,95 @@ async function moveClockToAlarm(page) {
   }, alarm);
 }
 
-test('a macro from a template runs on its schedule while the phone is locked', async () => {
-  const page = await openTemplate('Daily check-in');
-  await chooseApp(page, 'Clock');
-  await fillField(page, 'Text of the button to tap', 'Start');
-  await createMacro(page);
-  await findButton(page, 'Triggers').click();
-  await openNewTriggerForm(page, 'Schedule');
-  await findButton(page, 'Add trigger').click();
-  await page.getByText(/^Next: /).waitFor();
-  await findButton(page, 'Back').click();
-  await openLogs(page);
+describe('a scheduled macro from a template', () => {
+  async function createCheckIn() {
+    const page = await openTemplate('Daily check-in');
+    await chooseApp(page, 'Clock');
+    await fillField(page, 'Text of the button to tap', 'Start');
+    await createMacro(page);
+    return page;
+  }
 
-  await lockPhone(page);
-  await moveClockToAlarm(page);
-  await waitForSuccessfulRuns(page, 1);
-  expect((await readPhone(page)).values).toEqual({ isTimerRunning: true });
+  async function openScheduleForm(page) {
+    await findButton(page, 'Triggers').click();
+    await openNewTriggerForm(page, 'Schedule');
+  }
+
+  async function saveSchedule(page) {
+    await findButton(page, 'Add trigger').click();
+    await page.getByText(/^Next: /).waitFor();
+  }
+
+  async function leaveTriggersForLogs(page) {
+    await findButton(page, 'Back').click();
+    await openLogs(page);
+  }
+
+  async function expectCheckIn(page) {
+    await waitForSuccessfulRuns(page, 1);
+    expect((await readPhone(page)).values).toEqual({ isTimerRunning: true });
+  }
+
+  test('runs behind a swipe lock', async () => {
+    const page = await createCheckIn();
+    await openScheduleForm(page);
+    await saveSchedule(page);
+    await leaveTriggersForLogs(page);
+
+    await lockPhone(page);
+    await moveClockToAlarm(page);
+    await expectCheckIn(page);
+  });
+
+  test('fails behind a PIN lock, and its log names both remedies', async () => {
+    const page = await createCheckIn();
+    await openScheduleForm(page);
+    await saveSchedule(page);
+    await leaveTriggersForLogs(page);
+
+    await lockPhone(page, PIN);
+    await moveClockToAlarm(page);
+    await findButton(page, /Failed · /).click();
+    await findButton(page, 'Edit step').waitFor();
+    await page
+      .getByText(/once the phone is unlocked, or enter its PIN/)
+      .last()
+      .waitFor();
+    expect(await readPhone(page)).toMatchObject({ isLocked: true, pressedKeyCodes: [] });
+  });
+
+  test('waits behind a PIN lock until the user unlocks, as the form offers', async () => {
+    const page = await createCheckIn();
+    await openScheduleForm(page);
+    await findButton(page, 'Wait for unlock').click();
+    await saveSchedule(page);
+
+    await lockPhone(page, PIN);
+    await moveClockToAlarm(page);
+    await page.getByText(/^1 run is waiting/).waitFor();
+    await leaveTriggersForLogs(page);
+    await unlockPhone(page);
+    await expectCheckIn(page);
+  });
+
+  test('enters a stored PIN through ADB', async () => {
+    const page = await createCheckIn();
+    await connectAdb(page);
+    await findStep(page, 1).click();
+    await findButton(page, /^PIN/).click();
+    await page.getByRole('radio', { name: 'New secret' }).click();
+    await fillField(page, 'Name', 'pin');
+    await page.getByLabel('Secret value', { exact: true }).fill(PIN);
+    await findButton(page, 'Save').click();
+    await findButton(page, 'Done').click();
+    await openScheduleForm(page);
+    await saveSchedule(page);
+    await leaveTriggersForLogs(page);
+
+    await lockPhone(page, PIN);
+    await moveClockToAlarm(page);
+    await expectCheckIn(page);
+  });
 });
 
 test('a bank notification becomes a row with its amount in Google Sheets', async () => {

@@ -30,6 +30,7 @@ import type { TriggerSample } from '../../triggers/trigger-samples';
 import { PermissionNotices } from '../permissions/PermissionNotices';
 import { useRequestPermissions } from '../permissions/useRequestPermissions';
 import { haveParamsChanged, removeBlankParams } from '../step-form/step-params';
+import { LockScreenNotice } from './LockScreenNotice';
 import { SampleSection } from './SampleSection';
 import { TriggerExtras } from './TriggerExtras';
 import { TriggerFields } from './TriggerFields';
@@ -73,6 +74,10 @@ export function TriggerFormScreen({ route }: RouteProps<'TriggerForm'>): JSX.Ele
   const { compiled, error } = inspectTrigger({ type: trigger.type, config }, globals.store);
   const permissionNames = listTriggerPermissions(definition, config);
   const { title, description } = definition.getTexts();
+
+  function changeValues(changes: StepParams): void {
+    setValues((oldValues) => ({ ...oldValues, ...changes }));
+  }
 
   function closeForm(): void {
     releaseGuard();
@@ -139,11 +144,18 @@ export function TriggerFormScreen({ route }: RouteProps<'TriggerForm'>): JSX.Ele
         </View>
       </Card>
       <PermissionNotices permissionNames={permissionNames} />
+      {trigger.type === 'schedule' && compiled && (
+        <LockScreenNotice
+          macroId={trigger.macroId}
+          constraints={compiled.constraints}
+          onChange={changeValues}
+        />
+      )}
       <TriggerFields
         definition={definition}
         config={values}
         errors={areErrorsShown ? errors : {}}
-        onChange={(changes) => setValues((oldValues) => ({ ...oldValues, ...changes }))}
+        onChange={changeValues}
         extras={<TriggerExtras trigger={trigger} compiled={compiled} isNew={isNew} />}
       >
         {sample && (
