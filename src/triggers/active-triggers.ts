@@ -1,4 +1,3 @@
-import { getErrorMessage } from '../i18n/user-error';
 import type { Trigger } from '../macro/macro';
 import type { CoreServices } from '../runtime/core-services';
 import { compileTrigger, type CompiledTrigger } from './compile-trigger';
@@ -11,7 +10,6 @@ export interface ActiveTrigger extends CompiledTrigger {
 export interface InvalidTrigger {
   trigger: Trigger;
   macroName: string;
-  message: string;
 }
 
 export interface TriggerSet {
@@ -65,8 +63,8 @@ export async function loadTriggerSet({
           trigger,
           macroName,
         });
-      } catch (error) {
-        triggerSet.invalidTriggers.push({ trigger, macroName, message: getErrorMessage(error) });
+      } catch {
+        triggerSet.invalidTriggers.push({ trigger, macroName });
       }
     }
   }

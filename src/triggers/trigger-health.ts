@@ -4,6 +4,7 @@ import { translate } from '../i18n/i18n';
 import type { PermissionName } from '../platform/permissions';
 import type { CoreServices } from '../runtime/core-services';
 import type { ActiveTrigger } from './active-triggers';
+import { inspectTrigger } from './trigger-inspection';
 import { listTriggerPermissions } from './trigger-registry';
 import type { TriggerService } from './trigger-service';
 
@@ -55,9 +56,9 @@ export class TriggerHealth {
     const unattendedTriggers = triggers.filter(({ trigger }) => trigger.type !== 'manualShortcut');
     const problemLists = await Promise.all([
       this.findTriggerProblems(triggers),
-      invalidTriggers.map(({ trigger, macroName, message }): HealthProblem => ({
+      invalidTriggers.map(({ trigger, macroName }): HealthProblem => ({
         title: translate('triggers.health.invalid'),
-        message,
+        message: inspectTrigger(trigger, this.core.globals.store).error ?? '',
         macroNames: [macroName],
         fix: { type: 'trigger', macroId: trigger.macroId },
       })),

@@ -1,5 +1,5 @@
 import { groupBy } from 'es-toolkit';
-import { useMemo, useState, type JSX } from 'react';
+import { useState, type JSX } from 'react';
 import { View } from 'react-native';
 import { getGroupTitle } from '../../actions/group-title';
 import { Header } from '../../components/Header';
@@ -32,19 +32,17 @@ export function ActionCategoryScreen({
   const translate = useTranslate();
   const { sessionId, category, group } = route.params;
   const visibleActions = useVisibleActions();
-  const groups = useMemo(() => {
-    const actions = [...visibleActions.values()].filter(
-      (action) => action.category === category && (group ?? action.group) === action.group,
-    );
-    return Object.entries(groupBy(actions, (action) => action.group)).map(
-      ([name, groupActions]): ActionGroup => ({
-        name,
-        title: getGroupTitle({ category, group: name }),
-        actions: groupActions,
-      }),
-    );
-  }, [visibleActions, category, group]);
-  const count = groups.reduce((sum, { actions }) => sum + actions.length, 0);
+  const categoryActions = [...visibleActions.values()].filter(
+    (action) => action.category === category && (group ?? action.group) === action.group,
+  );
+  const groups = Object.entries(groupBy(categoryActions, (action) => action.group)).map(
+    ([name, actions]): ActionGroup => ({
+      name,
+      title: getGroupTitle({ category, group: name }),
+      actions,
+    }),
+  );
+  const count = categoryActions.length;
   const title = group ? getGroupTitle({ category, group }) : translate(`category.${category}`);
 
   return (
@@ -105,7 +103,8 @@ function GroupedActionList({
   sessionId: number;
 }): JSX.Element {
   const translate = useTranslate();
-  const [selectedGroup, setSelectedGroup] = useState<ActionGroup>();
+  const [selectedName, setSelectedName] = useState<string>();
+  const selectedGroup = groups.find(({ name }) => name === selectedName);
   const allLabel = translate('picker.allGroups');
   const rows = (selectedGroup ? [selectedGroup] : groups).flatMap(({ title, actions }) =>
     actions.map((action, index) => ({
@@ -122,12 +121,12 @@ function GroupedActionList({
           <ChipRow
             labels={[allLabel, ...groups.map(({ title }) => title)]}
             selectedLabel={selectedGroup?.title ?? allLabel}
-            onSelect={(_label, index) => setSelectedGroup(groups[index - 1])}
+            onSelect={(_label, index) => setSelectedName(groups[index - 1]?.name)}
           />
         </View>
       )}
       <ScreenList
-        key={selectedGroup?.name}
+        key={selectedName}
         gap={0}
         data={rows}
         initialNumToRender={12}

@@ -1,4 +1,5 @@
 import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { createActionSearch, type SearchActions } from '../../actions/action-search';
 import type { ActionDefinition, ActionRegistry } from '../../engine/action-definition';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -9,8 +10,8 @@ const INDEXING_DELAY_MS = 400;
 
 const cachedSearches = new WeakMap<ActionRegistry, { key: string; searchActions: SearchActions }>();
 
-function getSearch(registry: ActionRegistry): SearchActions {
-  const key = `${i18n.language}/${registry.size}`;
+function getSearch(registry: ActionRegistry, language: string): SearchActions {
+  const key = `${language}/${registry.size}`;
   let cached = cachedSearches.get(registry);
   if (cached?.key !== key) {
     cached = { key, searchActions: createActionSearch([...registry.values()]) };
@@ -22,15 +23,16 @@ function getSearch(registry: ActionRegistry): SearchActions {
 /** Returns the visible actions that match query. The index is built once for each language. */
 export function useActionSearch(query: string, visibleActions: ActionRegistry): ActionDefinition[] {
   const { registry } = useRuntime();
+  const { language } = useTranslation(undefined, { i18n }).i18n;
   useEffect(() => {
-    const timer = setTimeout(() => getSearch(registry), INDEXING_DELAY_MS);
+    const timer = setTimeout(() => getSearch(registry, language), INDEXING_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [registry]);
+  }, [registry, language]);
   return useMemo(
     () =>
       query.trim() === ''
         ? []
-        : getSearch(registry)(query).filter(({ type }) => visibleActions.has(type)),
-    [query, registry, visibleActions],
+        : getSearch(registry, language)(query).filter(({ type }) => visibleActions.has(type)),
+    [query, registry, language, visibleActions],
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, type JSX } from 'react';
+import type { JSX } from 'react';
 import { View } from 'react-native';
 import { listDraftTriggerPermissions } from '../../ai/assistant/assistant';
 import { listDraftRows } from '../../ai/assistant/draft-rows';
@@ -84,7 +84,7 @@ export function DraftCard({
 }: DraftCardProps): JSX.Element {
   const translate = useTranslate();
   const { registry } = useRuntime();
-  const rows = useMemo(() => listDraftRows(draft, previous, registry), [draft, previous, registry]);
+  const rows = listDraftRows(draft, previous, registry);
   const { macro, triggers, output } = draft;
   const missingCount = countMissingValues(draft);
   const summary = [

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type JSX } from 'react';
+import { useEffect, useState, type JSX } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
@@ -77,7 +77,7 @@ function StepForm({ sessionId, session, action }: StepFormProps): JSX.Element {
     haveParamsChanged(action.params, initialParams, params),
   );
   const samples = useSamples(action, params, variables);
-  const errors = useMemo(() => validateParams(action.params, params), [action, params]);
+  const errors = validateParams(action.params, params);
   const completeParams = applyDefaults(action.params, params);
   const permissionNames = getRequiredPermissions(action, completeParams);
   const [firstInvalidName] = Object.keys(errors);

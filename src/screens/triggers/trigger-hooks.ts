@@ -4,7 +4,9 @@ import { useAsyncData, type AsyncData } from '../../hooks/useAsyncData';
 import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
+import { i18n } from '../../i18n/i18n';
 import type { Trigger } from '../../macro/macro';
+import type { Unsubscribe } from '../../platform/core';
 import type { MacroSummary } from '../../storage/macro-repository';
 import type { HealthProblem } from '../../triggers/trigger-health';
 import { permissionChanges } from '../permissions/permission-traits';
@@ -52,6 +54,11 @@ export function useTriggerDeletion(): (trigger: Trigger) => Promise<void> {
   };
 }
 
+function subscribeToLanguage(listener: () => void): Unsubscribe {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
 export interface TriggerOverview {
   activeCount: number;
   problems: HealthProblem[];
@@ -76,6 +83,7 @@ export function useTriggerOverview(): AsyncData<TriggerOverview> {
       const subscriptions = [
         triggers.subscribeToChanges(listener),
         automation.backendStatuses.subscribe(listener),
+        subscribeToLanguage(listener),
       ];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
