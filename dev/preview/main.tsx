@@ -5,6 +5,7 @@ import { createRuntime } from '../../src/runtime/create-runtime';
 import { createStandInPlatform } from '../stand-ins/create-stand-in-platform';
 import { createBrowserSharing } from './browser-sharing';
 import { createBrowserEnvironment } from './create-browser-environment';
+import { reportFontScale } from './report-font-scale';
 import { exposeTestHooks } from './test-hooks';
 import { Workbench } from './Workbench';
 import './fonts.css';
@@ -15,6 +16,7 @@ const options = new URLSearchParams(location.search);
 history.replaceState(null, '', location.pathname);
 const isAppOnly = options.get('appOnly') === 'true';
 document.documentElement.classList.toggle('app-only', isAppOnly);
+reportFontScale(Number(options.get('fontScale') ?? 1));
 
 const environment = await createBrowserEnvironment();
 const standIns = createStandInPlatform(environment);
