@@ -71,6 +71,8 @@ const errorRules = z.strictObject({
   unless: z.array(responseRule).optional(),
   /** The credentials were refused, as with status 401. */
   unauthorized: z.array(responseRule).optional(),
+  /** The credentials are valid but lack a permission, although the status is 401. */
+  forbidden: z.array(responseRule).optional(),
   /** Paths of the service's explanation, tried before the usual ones. */
   message: z.array(path).optional(),
 });

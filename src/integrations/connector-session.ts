@@ -268,7 +268,9 @@ export class ConnectorSession {
     if (matchesAnyRule(body, rules.unless)) {
       return;
     }
-    const isUnauthorized = statusCode === 401 || matchesAnyRule(body, rules.unauthorized);
+    const isUnauthorized =
+      (statusCode === 401 && !matchesAnyRule(body, rules.forbidden)) ||
+      matchesAnyRule(body, rules.unauthorized);
     if (statusCode < 300 && !isUnauthorized && !matchesAnyRule(body, rules.when)) {
       return;
     }

@@ -18,3 +18,13 @@ test('the connection test rejects any other 401 response', async () => {
     kind: 'unauthorized',
   });
 });
+
+test('a read with a sending-only key is refused, not unauthorized', async () => {
+  const { runtime, service, saveConnection } = await createConnectorRuntime();
+  await saveConnection('resend');
+  service.respond = () => ({ status: 401, body: { name: 'restricted_api_key' } });
+  const session = await runtime.integrations.openSession(resend);
+  await expect(session.sendRequest(resend.operations.listEmails)).rejects.toMatchObject({
+    kind: 'refused',
+  });
+});

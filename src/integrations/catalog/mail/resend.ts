@@ -1,6 +1,9 @@
 import type { Connector } from '../../connector-schema';
 import { SENDER, EMAIL_PARAMS, SEND_EMAIL } from './shared';
 
+/** A sending-only key is valid, but gets 401 with this name from every endpoint that reads. */
+const RESTRICTED_KEY = { path: 'name', equals: 'restricted_api_key' };
+
 export const resend: Connector = {
   id: 'resend',
   name: 'Resend',
@@ -10,11 +13,8 @@ export const resend: Connector = {
   baseUrl: 'https://api.resend.com',
   fields: { apiKey: 'secret', from: SENDER },
   auth: { type: 'bearer', token: '{apiKey}' },
-  // A sending-only key is valid, but gets 401 with this name from every endpoint that reads.
-  test: {
-    request: 'GET /domains',
-    errors: { unless: [{ path: 'name', equals: 'restricted_api_key' }] },
-  },
+  errors: { forbidden: [RESTRICTED_KEY] },
+  test: { request: 'GET /domains', errors: { unless: [RESTRICTED_KEY] } },
   operations: {
     sendEmail: {
       ...SEND_EMAIL,
