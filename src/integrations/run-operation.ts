@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { UserError } from '../i18n/user-error';
 import { convertToText } from '../macro/values/conversion';
 import { isValueObject, type Value } from '../macro/values/value';
@@ -45,7 +46,9 @@ function listRows(
 ): ExtractionSource[] {
   const rows = readSourcePath(response, items ?? entries ?? '', scope);
   if (entries !== undefined) {
-    return Object.entries(isValueObject(rows) ? rows : {}).map(([key, body]) => ({ key, body }));
+    return Object.entries(isValueObject(rows) ? rows : {})
+      .filter(([, body]) => !isEqual(body, {}))
+      .map(([key, body]) => ({ key, body }));
   }
   // XML has no lists: a single element is the row itself.
   return (isEmpty(rows) ? [] : [rows!].flat()).map((body) => ({ body }));
