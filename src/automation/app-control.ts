@@ -3,6 +3,7 @@ import type { AppDetails, Apps, IntentExtra, IntentRequest } from '../platform/a
 import { getErrorCode, PlatformError } from '../platform/platform-error';
 import type { CommandRunner } from '../shell/command-runner';
 import { buildCommand } from '../shell/shell-quoting';
+import { assertIntentAllowed } from './intent-restrictions';
 import { findClosestText, normalizeText } from './text-matching';
 
 export const INTENT_FLAGS = {
@@ -118,6 +119,7 @@ export class AppControl extends InstalledApps {
   }
 
   async sendIntent(request: IntentRequest): Promise<void> {
+    assertIntentAllowed(request);
     try {
       await this.apps.sendIntent(request);
     } catch (error) {

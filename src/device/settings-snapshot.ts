@@ -4,6 +4,7 @@ import type {
   RingerMode,
   VolumeStream,
 } from '../platform/device-settings';
+import type { VolumeControl } from '../platform/media';
 import {
   changeDoNotDisturbMode,
   changeRingerMode,
@@ -21,6 +22,7 @@ export const SNAPSHOT_PARTS = [
 ] as const;
 export type SnapshotPart = (typeof SNAPSHOT_PARTS)[number];
 
+type SnapshotContext = ShellSettingsContext & { volumeControl: VolumeControl };
 type SettingEntry = [name: string, value: string];
 
 export interface SettingsSnapshot {
@@ -50,12 +52,15 @@ function listAudibleStreams(ringer: RingerMode, doNotDisturb: DoNotDisturbMode):
   return ringer === 'normal' ? ['media', 'alarm', 'ring', 'notification'] : ['media', 'alarm'];
 }
 
-export async function captureSnapshot(settings: DeviceSettings): Promise<SettingsSnapshot> {
+export async function captureSnapshot(
+  settings: DeviceSettings,
+  volumeControl: VolumeControl,
+): Promise<SettingsSnapshot> {
   const ringer = await settings.getRingerMode();
   const doNotDisturb = await settings.getDoNotDisturbMode();
   const volumes: SettingsSnapshot['volumes'] = [];
   for (const stream of listAudibleStreams(ringer, doNotDisturb)) {
-    volumes.push([stream, await settings.getVolumeIndex(stream)]);
+    volumes.push([stream, (await volumeControl.getVolume(stream)).index]);
   }
   // In an automatic mode Android changes the level or the angle itself, so only the mode is kept.
   const isBrightnessAutomatic =
@@ -78,19 +83,19 @@ export async function captureSnapshot(settings: DeviceSettings): Promise<Setting
 }
 
 async function restorePart(
-  context: ShellSettingsContext,
+  context: SnapshotContext,
   snapshot: SettingsSnapshot,
   part: SnapshotPart,
 ): Promise<void> {
-  const { deviceSettings, clock } = context;
+  const { volumeControl, clock } = context;
   if (part === 'ringer') {
     await changeRingerMode(context, snapshot.ringer);
   } else if (part === 'doNotDisturb') {
     await changeDoNotDisturbMode(context, snapshot.doNotDisturb);
   } else if (part === 'volumes') {
     for (const [stream, index] of snapshot.volumes) {
-      await deviceSettings.setVolumeIndex(stream, index);
-      await verifyChange(clock, () => deviceSettings.getVolumeIndex(stream), index);
+      await volumeControl.setVolumeIndex(stream, index, false);
+      await verifyChange(clock, async () => (await volumeControl.getVolume(stream)).index, index);
     }
   } else {
     for (const [name, value] of snapshot[part]) {
@@ -101,7 +106,7 @@ async function restorePart(
 
 /** Restores every part that it can, and then throws the first failure. */
 export async function restoreSnapshot(
-  context: ShellSettingsContext,
+  context: SnapshotContext,
   snapshot: SettingsSnapshot,
   parts: SnapshotPart[],
 ): Promise<void> {

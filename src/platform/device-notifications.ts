@@ -23,6 +23,8 @@ export type NotificationTap = NotificationButton & { notificationId: string; epo
 export interface MacroNotifications {
   /** Rejects with NOTIFICATIONS_BLOCKED when the user turned off the app's channel. */
   showNotification(content: NotificationContent): Promise<void>;
+  /** The ids of the macros' notifications that are showing. */
+  listNotificationIds(): Promise<string[]>;
   /** Posts content at epochMs without JavaScript, also after a reboot. Replaces the same id. */
   scheduleReminder(content: NotificationContent, epochMs: number): Promise<void>;
   /** Also cancels the pending reminder with that id. */

@@ -33,9 +33,6 @@ export interface DeviceSettings {
   setRingerMode(mode: RingerMode): Promise<void>;
   getDoNotDisturbMode(): Promise<DoNotDisturbMode>;
   setDoNotDisturbMode(mode: DoNotDisturbMode): Promise<void>;
-  /** In the stream's own steps. */
-  getVolumeIndex(stream: VolumeStream): Promise<number>;
-  setVolumeIndex(stream: VolumeStream, index: number): Promise<void>;
 }
 
 export interface DeviceHardware {

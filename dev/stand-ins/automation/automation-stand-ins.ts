@@ -155,7 +155,9 @@ function createApps(phone: SimulatedPhone, { conditions }: StandInEnvironment): 
       phone.launchApp(packageName, isRestarted);
     },
     async sendIntent(request) {
-      if (request.packageName && request.target === 'activity') {
+      if (request.packageName === OWN_PACKAGE_NAME) {
+        conditions.setState({ isAppInForeground: true });
+      } else if (request.packageName && request.target === 'activity') {
         requireApp(request.packageName);
         phone.launchApp(request.packageName);
       }

@@ -7,12 +7,18 @@ import type {
 import { PlatformError } from '../../../src/platform/platform-error';
 import type { DeviceSimulator } from './device-simulator';
 
+/** Android drops further notifications of an app without an error. */
+const MAX_NOTIFICATION_COUNT = 50;
+
 /** Reminders last until the preview reloads. */
 export function createMacroNotifications(device: DeviceSimulator): MacroNotifications {
   const { state, environment } = device;
 
   function postContent(content: NotificationContent): void {
     const others = state.getState().macroNotifications.filter(({ id }) => id !== content.id);
+    if (others.length >= MAX_NOTIFICATION_COUNT) {
+      return;
+    }
     state.setState({ macroNotifications: [content, ...others] });
     device.emitEvent('notification', {
       key: `macro:${content.id}`,
@@ -39,6 +45,7 @@ export function createMacroNotifications(device: DeviceSimulator): MacroNotifica
 
   return {
     showNotification: async (content) => postContent(content),
+    listNotificationIds: async () => state.getState().macroNotifications.map(({ id }) => id),
     async scheduleReminder(content, epochMs) {
       const reminder = { content, epochMs };
       deleteReminder(content.id);

@@ -28,9 +28,6 @@ export function createDeviceSettings(device: DeviceSimulator): DeviceSettings {
     setRingerMode: async (ringerMode) => device.applyChange({ ringerMode }),
     getDoNotDisturbMode: async () => getState().doNotDisturbMode,
     setDoNotDisturbMode: async (doNotDisturbMode) => device.applyChange({ doNotDisturbMode }),
-    getVolumeIndex: async (stream) => getState().volumes[stream],
-    setVolumeIndex: async (stream, index) =>
-      device.applyChange({ volumes: { ...getState().volumes, [stream]: index } }),
   };
 }
 

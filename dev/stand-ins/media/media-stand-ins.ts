@@ -8,6 +8,7 @@ import type {
 } from '../../../src/platform/media';
 import { PlatformError } from '../../../src/platform/platform-error';
 import type { DeviceStandIns } from '../device/device-stand-ins';
+import type { SimulatedDeviceState } from '../device/simulated-device-state';
 import type { StandInEnvironment } from '../environment';
 import type { FilesStandIns } from '../files/files-stand-ins';
 import type { OverlayStandIns } from '../overlay/overlay-stand-ins';
@@ -42,7 +43,6 @@ export function createMediaStandIns(
   { clock, conditions }: StandInEnvironment,
   {
     fileSystem,
-    deviceSettings,
     simulatedDevice,
     simulatedOverlays,
     simulatedShell,
@@ -75,6 +75,8 @@ export function createMediaStandIns(
     setState(({ history }) => ({ history: [...history, text] }));
   const writeSilence = (path: string): Promise<void> =>
     fileSystem.writeLocalFile(path, encodeWav(new Int16Array(32_000)));
+  const getVolumes = (): SimulatedDeviceState['volumes'] =>
+    simulatedDevice.state.getState().volumes;
   const listWindows = simulatedOverlays.state.getState;
   const setMuted = async (
     name: SimulatedMediaState['mutedNames'][number],
@@ -144,8 +146,7 @@ export function createMediaStandIns(
     },
     volumeControl: {
       getVolume: async (stream) => ({
-        index:
-          stream === 'call' ? getState().callVolume : await deviceSettings.getVolumeIndex(stream),
+        index: stream === 'call' ? getState().callVolume : getVolumes()[stream],
         minIndex: stream === 'call' || stream === 'alarm' ? 1 : 0,
         maxIndex: stream === 'media' ? 15 : 7,
         isMuted: getState().mutedNames.includes(stream),
@@ -153,7 +154,7 @@ export function createMediaStandIns(
       setVolumeIndex: async (stream, index) =>
         stream === 'call'
           ? setState({ callVolume: index })
-          : deviceSettings.setVolumeIndex(stream, index),
+          : simulatedDevice.applyChange({ volumes: { ...getVolumes(), [stream]: index } }),
       setStreamMuted: setMuted,
       isMicrophoneMuted: async () => getState().mutedNames.includes('microphone'),
       setMicrophoneMuted: (isMuted) => setMuted('microphone', isMuted),

@@ -1,4 +1,5 @@
 import type { DeviceEffects } from '../../device/device-feature';
+import { pollUntil } from '../../device/device-waits';
 import type { StepContext } from '../../engine/step-context';
 import { UserError } from '../../i18n/user-error';
 import { createUuid } from '../../macro/uuid';
@@ -22,6 +23,9 @@ import { getNextTimeOfDayMs } from '../wait/time-wait-actions';
 const MAX_BUTTON_COUNT = 3;
 /** Android cuts a notification's text at this length, and refuses a very large one. */
 const MAX_TEXT_LENGTH = 5120;
+/** Android shows 24 to 50 notifications of an app, its own notices included, and drops the rest. */
+const SAFE_NOTIFICATION_COUNT = 20;
+const POSTING_TIMEOUT_MS = 2_000;
 
 const messageParams = {
   title: defineTextParam({ labelKey: 'device.param.title' }),
@@ -96,6 +100,20 @@ async function buildContent(
   };
 }
 
+/** Below SAFE_NOTIFICATION_COUNT, a missing notification was dismissed at once, which is no failure. */
+async function assertNotDropped(
+  id: string,
+  { macroNotifications, clock }: StepContext & Pick<DeviceEffects, 'macroNotifications'>,
+): Promise<void> {
+  const isAccepted = async (): Promise<boolean> => {
+    const shownIds = await macroNotifications.listNotificationIds();
+    return shownIds.length < SAFE_NOTIFICATION_COUNT || shownIds.includes(id);
+  };
+  if (!(await pollUntil(clock, POSTING_TIMEOUT_MS, isAccepted))) {
+    throw new UserError('device.error.tooManyNotifications');
+  }
+}
+
 const showNotification = defineAction({
   type: 'showNotification',
   icon: 'bell',
@@ -122,6 +140,7 @@ const showNotification = defineAction({
       progressPercent: progressPercent === undefined ? null : Math.round(progressPercent),
       timeoutMs: lifetimeSeconds === undefined ? null : Math.round(lifetimeSeconds * 1000),
     });
+    await assertNotDropped(content.id, context);
     return content.id;
   },
 });

@@ -41,11 +41,14 @@ const saveDeviceSettings = defineAction({
   type: 'saveDeviceSettings',
   icon: 'save',
   params: { snapshotName: snapshotNameParam },
-  effects: ['deviceSettings', 'settingsSnapshots'],
+  effects: ['deviceSettings', 'volumeControl', 'settingsSnapshots'],
   suggestedNextTypes: ['setRingerMode', 'setBrightness', 'restoreDeviceSettings'],
   example: { snapshotName: 'Before the meeting' },
-  executeStep: async ({ snapshotName }, { deviceSettings, settingsSnapshots }) =>
-    settingsSnapshots.saveDocument(snapshotName, await captureSnapshot(deviceSettings)),
+  executeStep: async ({ snapshotName }, { deviceSettings, volumeControl, settingsSnapshots }) =>
+    settingsSnapshots.saveDocument(
+      snapshotName,
+      await captureSnapshot(deviceSettings, volumeControl),
+    ),
 });
 
 function listRestorePermissions({ parts }: StepParams): PermissionName[] {
@@ -66,7 +69,7 @@ const restoreDeviceSettings = defineAction({
     snapshotName: snapshotNameParam,
     parts: defineMultiChoiceParam({ options: SNAPSHOT_PARTS, defaultValue: [...SNAPSHOT_PARTS] }),
   },
-  effects: ['deviceSettings', 'settingsSnapshots', 'privilegedShell'],
+  effects: ['deviceSettings', 'volumeControl', 'settingsSnapshots', 'privilegedShell'],
   permissions: listRestorePermissions,
   example: { snapshotName: 'Before the meeting' },
   async executeStep({ snapshotName, parts }, context) {

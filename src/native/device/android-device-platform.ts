@@ -27,6 +27,7 @@ const deviceEventSources: DeviceEventSources = {
 
 const macroNotifications: MacroNotifications = {
   showNotification: (content) => NativeMacroNotifications.showNotification(JSON.stringify(content)),
+  listNotificationIds: () => NativeMacroNotifications.listNotificationIds(),
   scheduleReminder: (content, epochMs) =>
     NativeMacroNotifications.scheduleReminder(JSON.stringify(content), epochMs),
   cancelNotification: (id) => NativeMacroNotifications.cancelNotification(id),

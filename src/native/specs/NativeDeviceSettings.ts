@@ -13,8 +13,6 @@ export interface Spec extends TurboModule {
   setRingerMode(mode: string): Promise<void>;
   getDoNotDisturbMode(): Promise<DoNotDisturbMode>;
   setDoNotDisturbMode(mode: string): Promise<void>;
-  getVolumeIndex(stream: string): Promise<number>;
-  setVolumeIndex(stream: string, index: number): Promise<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('TapwrenDeviceSettings');
