@@ -168,3 +168,10 @@ test('Sensibo receives the current state with a new temperature', async () => {
     body: { newValue: 22, currentAcState: acState },
   });
 });
+
+test('WLED omits the empty preset 0 that the firmware always stores', async () => {
+  const { output } = await callOperation('wled.listScenes', {
+    responses: [{ body: { 0: {}, 3: { n: 'Reading', on: true } } }],
+  });
+  expect(output).toEqual([{ id: '3', name: 'Reading' }]);
+});
