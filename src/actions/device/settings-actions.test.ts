@@ -145,6 +145,12 @@ test('wakeScreen turns the screen on', async () => {
   expect(phone.getState().screen).toEqual({ isOn: true, isLocked: true });
 });
 
+test('wakeScreen fails when Android leaves the screen off', async () => {
+  phone.setState({ screen: { isOn: false, isLocked: true }, ignoresChanges: true });
+
+  await expect(phone.runAction('wakeScreen')).rejects.toThrow('didn’t apply');
+});
+
 test('only a timed screen hold outlasts its run', async () => {
   await phone.runSteps([
     buildStep('keepScreenOn'),

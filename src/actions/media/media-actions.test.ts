@@ -1,6 +1,7 @@
 import { existsSync, writeFileSync } from 'node:fs';
 import { createOverlayTestRuntime } from '../../../test/support/overlay-test-runtime';
 import { createTestRuntime } from '../../../test/support/test-runtime';
+import { PlatformError } from '../../platform/platform-error';
 
 let phone;
 const getMedia = () => phone.platform.simulatedMedia.state.getState();
@@ -64,11 +65,61 @@ describe('results', () => {
     ['getLatestPhoto', {}, { hasPhoto: false }, 'No such picture'],
     ['saveToGallery', { path: 'a.jpg', album: '../x' }, {}, 'slash'],
     ['saveSpeechToFile', { text: 'word '.repeat(900) }, {}, 'Split the text'],
+    ['speakText', { text: ' ' }, {}, 'nothing to say'],
     ['recognizeSpeech', {}, { spokenText: '' }, 'No speech'],
   ])('%s explains its failure', async (actionType, params, state, message) => {
     phone.platform.simulatedMedia.state.setState(state);
     await expect(phone.runAction(actionType, params)).rejects.toThrow(message);
   });
+
+  test.each([
+    ['playSystemSound', {}, 'audioOutput', 'playSound', 'AUDIO_UNPLAYABLE', 'set to None'],
+    ['playTone', {}, 'audioOutput', 'playSound', 'AUDIO_UNPLAYABLE', 'couldn’t be played'],
+    [
+      'speakText',
+      { text: 'Hi', waitsForEnd: false },
+      'audioOutput',
+      'speakText',
+      'VOICE_MISSING',
+      'No voice',
+    ],
+    ['recordAudio', {}, 'microphone', 'recordAudio', 'MICROPHONE_BUSY', 'gave no sound'],
+    ['startAudioRecording', {}, 'microphone', 'recordAudio', 'MICROPHONE_BUSY', 'gave no sound'],
+    [
+      'setWallpaper',
+      { path: 'a.jpg' },
+      'mediaLibrary',
+      'setWallpaper',
+      'WALLPAPER_REFUSED',
+      'device policy',
+    ],
+    [
+      'adjustVolume',
+      { stream: 'ring' },
+      'volumeControl',
+      'setVolumeIndex',
+      'VOLUME_PROTECTED',
+      'Do Not Disturb',
+    ],
+    ['getVolume', {}, 'volumeControl', 'getVolume', 'NATIVE_ERROR', 'Injected failure'],
+    ['getAudioOutput', {}, 'volumeControl', 'listOutputs', 'NATIVE_ERROR', 'Injected failure'],
+  ])(
+    '%s with %j fails when %s.%s rejects with %s',
+    async (actionType, params, serviceName, methodName, code, message) => {
+      jest
+        .spyOn(phone.platform[serviceName], methodName)
+        .mockRejectedValue(new PlatformError(code, 'Injected failure'));
+      await expect(phone.runAction(actionType, params)).rejects.toThrow(message);
+    },
+  );
+
+  test.each(['setStreamMuted', 'setMicrophoneMuted'])(
+    '%s fails when Android ignores it',
+    async (actionType) => {
+      jest.spyOn(phone.platform.volumeControl, actionType).mockResolvedValue(undefined);
+      await expect(phone.runAction(actionType, { state: 'mute' })).rejects.toThrow('didn’t apply');
+    },
+  );
 
   test('saved speech is a file with a duration', async () => {
     const path = await phone.runAction('saveSpeechToFile', { text: 'Hi' });

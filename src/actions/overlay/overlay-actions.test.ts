@@ -8,6 +8,7 @@ beforeEach(async () => {
   phone = await createOverlayTestRuntime();
 });
 
+const WIDE_ROW = Object.fromEntries([...'abcdefghijklm'].map((name) => [name, 1]));
 const PANEL = { title: 'Meter', buttons: [{ label: 'Save' }] };
 const waitUntilEmpty = () => phone.waitUntil(() => phone.listWindows().length === 0);
 const denyOverlays = () =>
@@ -33,6 +34,9 @@ describe('panels', () => {
   test.each([
     ['showOverlayButton', { label: 'Go', macro: 'Missing' }, 'Missing'],
     ['showOverlayPanel', { title: 'T', buttons: Array(7).fill({ label: 'B' }) }, 'up to 6'],
+    ['showOverlayMenu', { title: 'M', items: Array(51).fill({ label: 'A' }) }, 'up to 50'],
+    ['showOverlayTable', { table: [WIDE_ROW] }, 'up to 12 columns'],
+    ['showOverlayWebPage', { url: 'file:///data/a.html' }, 'http'],
     ['showOverlayImage', { path: 'missing.png' }, 'missing.png'],
     ['highlightRegion', { region: { x: 5000, y: 0, width: 9, height: 9 } }, 'screen'],
     ['moveOverlay', { overlayName: 'hud' }, 'No overlay named'],
@@ -45,9 +49,27 @@ describe('panels', () => {
     await expect(phone.runAction(actionType, params)).rejects.toThrow(message);
   });
 
-  test('a panel needs the overlay permission', async () => {
+  test.each([
+    ['showOverlayPanel', PANEL],
+    ['showOverlayProgress', { title: 'P' }],
+    ['showMessageDialog', { message: 'Q' }],
+  ])('%s needs the overlay permission', async (actionType, params) => {
     denyOverlays();
-    await expect(phone.runAction('showOverlayPanel', PANEL)).rejects.toThrow('over other apps');
+    await expect(phone.runAction(actionType, params)).rejects.toThrow('over other apps');
+  });
+
+  test('a toast that Android would hide fails', async () => {
+    phone.environment.conditions.setState({
+      isAppInForeground: false,
+      permissionStatuses: { overlay: 'denied', notifications: 'denied' },
+    });
+    await expect(phone.runAction('showToast', { text: 'Saved' })).rejects.toThrow('Android hides');
+  });
+
+  test('hiding an overlay that is not shown leaves the others', async () => {
+    await phone.runAction('showOverlayPanel', PANEL);
+    await phone.runAction('hideOverlay', { overlayName: 'hud' });
+    expect(phone.listWindows()).toHaveLength(1);
   });
 
   test("a toast falls back to Android's own without the permission", async () => {
@@ -193,6 +215,22 @@ describe('dialogs', () => {
     const { result } = await phone.startStep('promptText', { title: 'Q' }, 'Q', blocks);
     await refuse();
     expect((await result).variables.reason).toBe(reason);
+  });
+
+  test.each([
+    ['promptText', { title: 'Q' }],
+    ['promptDateTime', { title: 'Q' }],
+    ['promptScreenPoint', { message: 'Q' }],
+  ])('%s fails without an answer', async (actionType, params) => {
+    const { result } = await phone.startStep(actionType, params, 'Q');
+    await phone.clock.advanceTime(120_000);
+    expect((await result).run.message).toContain('Nobody answered');
+  });
+
+  test('a confirmation without an answer counts as No', async () => {
+    const { result } = await phone.startStep('promptConfirmation', { title: 'Q' }, 'Q');
+    await phone.clock.advanceTime(120_000);
+    expect((await result).variables.output).toBe(false);
   });
 
   test('Stop closes a dialog', async () => {
