@@ -39,7 +39,11 @@ export const ANDROID_LIBRARIES: AndroidLibrary[] = [
       'org.jetbrains.kotlinx:kotlinx-serialization-json',
     ],
   },
-  { name: 'Ktor', license: 'Apache-2.0', modules: ['io.ktor:ktor-server-cio'] },
+  {
+    name: 'Ktor',
+    license: 'Apache-2.0',
+    modules: ['io.ktor:ktor-http-cio', 'io.ktor:ktor-network'],
+  },
   { name: 'Leptonica', license: 'BSD-2-Clause', modules: [] },
   {
     name: 'libadb-android',

@@ -89,7 +89,10 @@ export interface PageRenderOptions {
 }
 
 export interface PageRenderer {
-  /** Returns a page's HTML after its scripts ran. Rejects with CONNECTION_FAILED or NETWORK_TIMEOUT. */
+  /**
+   * Returns a page's HTML after its scripts ran. Rejects with CONNECTION_FAILED, TLS_FAILED or
+   * NETWORK_TIMEOUT.
+   */
   renderHtml(options: PageRenderOptions, signal?: AbortSignal): Promise<string>;
 }
 

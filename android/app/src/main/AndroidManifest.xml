@@ -134,6 +134,8 @@
                     android:host="*"
                     android:mimeType="*/*"
                     android:pathPattern=".*\\.automator\\.json" />
+                <!-- The pattern misses a path with an earlier period. A suffix needs Android 12. -->
+                <data android:pathSuffix=".automator.json" />
             </intent-filter>
         </activity>
 
@@ -258,7 +260,6 @@
                 <action android:name="android.service.quicksettings.action.QS_TILE" />
             </intent-filter>
         </service>
-
 
         <receiver android:name=".system.SleepAlarmReceiver" android:exported="false" />
         <receiver android:name=".system.StopRequestReceiver" android:exported="false" />
