@@ -77,6 +77,12 @@ test('every receiver is registered through ContextCompat, which needs the export
   expect(findMatches(appFiles, /(?<!ContextCompat\.)\bregisterReceiver\((?!null)/g)).toEqual([]);
 });
 
+test('one function creates the window context, because Android 11 allows only five unused ones', () => {
+  expect(findMatches(appFiles, /\.createWindowContext\(/g)).toEqual([
+    expect.stringContaining('WindowSupport.kt'),
+  ]);
+});
+
 test('R8 keeps the classes that app_process and Python reach by name', () => {
   const rules = readProjectFile('android/app/proguard-rules.pro');
 

@@ -46,6 +46,14 @@ test('every component with an intent filter states whether it is exported', () =
   expect(undecidedComponents.map(getAndroidName)).toEqual([]);
 });
 
+test('only MainActivity has an intent filter among the activities, as assertIntentAllowed assumes', () => {
+  const filteredActivities = findElements(MANIFEST_PATH, 'activity').filter(
+    (element) => element.getElementsByTagName('intent-filter').length > 0,
+  );
+
+  expect(filteredActivities.map(getAndroidName)).toEqual(['.MainActivity']);
+});
+
 test('every exported service requires a permission', () => {
   const openServices = findElements(MANIFEST_PATH, 'service')
     .filter((element) => element.getAttribute('android:exported') === 'true')
