@@ -68,6 +68,13 @@ function showCanvas(page: Page): Promise<void> {
   return page.getByRole('tab', { name: 'Canvas' }).click();
 }
 
+function chooseForSelection(label: string): (page: Page) => Promise<void> {
+  return async (page) => {
+    await longPress(findStep(page, 2));
+    await findButton(page, label).click();
+  };
+}
+
 async function pauseAtCondition(page: Page): Promise<void> {
   await findButton(page, 'Debug').click();
   await page.getByRole('checkbox', { name: 'Breakpoint on step 3' }).click();
@@ -102,6 +109,18 @@ export const scenes: Scene[] = [
     findButton(page, 'Options for step 3').click(),
   ),
   defineScene('editor-list-selection', METER_STEPS, (page) => longPress(findStep(page, 2))),
+  defineScene('editor-list-move', METER_STEPS, chooseForSelection('Move')),
+  defineScene('editor-list-wrap', METER_STEPS, chooseForSelection('Wrap')),
+  defineScene('editor-list-copy', METER_STEPS, chooseForSelection('Copy to')),
+  defineScene('editor-discard', METER_STEPS, async (page) => {
+    await chooseFromStepMenu(page, 1, 'Turn off');
+    await findButton(page, 'Back').click();
+  }),
+  {
+    name: 'editor-not-found',
+    prepare: (page) =>
+      page.evaluate(() => window.tapwren.navigation.navigate('Editor', { macroId: 'deleted' })),
+  },
   defineScene(
     'editor-running',
     [{ actionType: 'waitForDuration', params: { durationSeconds: 20 } }, ...METER_STEPS],
@@ -119,11 +138,19 @@ export const scenes: Scene[] = [
     await showCanvas(page);
     await findButton(page, 'Fit to screen').click();
   }),
+  defineScene('editor-canvas-edge', METER_STEPS, async (page) => {
+    await showCanvas(page);
+    await findButton(page, 'Connection from Step 1 to Step 2').click();
+  }),
   defineScene('debugger-ready', METER_STEPS, (page) => findButton(page, 'Debug').click()),
   defineScene('debugger-paused', METER_STEPS, pauseAtCondition),
   defineScene('debugger-value', METER_STEPS, async (page) => {
     await pauseAtCondition(page);
     await findButton(page, /^reading/).click();
+  }),
+  defineScene('debugger-add-watch', METER_STEPS, async (page) => {
+    await pauseAtCondition(page);
+    await findButton(page, 'Add watch').click();
   }),
   defineScene(
     'debugger-failed',

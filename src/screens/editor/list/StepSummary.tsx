@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { memo, type JSX } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { StepSentence } from '../../../components/StepSentence';
 import { StepTile } from '../../../components/StepTile';
@@ -71,10 +71,11 @@ function StepNote({
   color?: ColorToken;
   text: string;
 }): JSX.Element {
+  const fontScale = PixelRatio.getFontScale();
   return (
     <View className="flex-row gap-1">
-      <View className="pt-[2.5px]">
-        <Icon name={icon} color={color} size={13} />
+      <View style={{ paddingTop: 2.5 * fontScale }}>
+        <Icon name={icon} color={color} size={13 * fontScale} />
       </View>
       <Text variant="caption" color={color} className="flex-1">
         {text}
