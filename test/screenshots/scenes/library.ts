@@ -58,6 +58,23 @@ async function openSampleRun(page: Page, name: string, request = {}): Promise<vo
   await openRunDetail(page, await runSavedMacro(page, name, request));
 }
 
+/** Makes the next read of the macro list fail, as a damaged database does. */
+function failMacroList(page: Page): Promise<unknown> {
+  return page.evaluate(() => {
+    const { runtime, saveMacro } = window.tapwren;
+    runtime.macroRepository.listSummaries = () => Promise.reject({ code: 'DATABASE_CORRUPT' });
+    return saveMacro('Tea timer', []);
+  });
+}
+
+function showStalledImport(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const { runtime, navigation } = window.tapwren;
+    runtime.library.readImportDocument = () => new Promise(() => {});
+    navigation.navigate('Import', { uri: 'content://downloads/1' });
+  });
+}
+
 function buildScene(name: string, ...steps: ((page: Page) => Promise<unknown>)[]): Scene {
   return {
     name,
@@ -79,10 +96,13 @@ const openFailedRun = (page: Page): Promise<void> =>
   });
 const SETTINGS_SECTIONS = {
   appearance: 'Appearance',
+  language: 'Language',
   'screen-control': 'Screen control',
   logs: 'Log history',
   backup: 'Backup and restore',
+  purchase: 'Purchase',
   privacy: 'Privacy',
+  about: 'About',
 };
 
 export const scenes: Scene[] = [
@@ -99,16 +119,21 @@ export const scenes: Scene[] = [
   buildScene('home-no-matches', saveSampleMacros, (page) =>
     page.getByLabel('Search macros').fill('taxi'),
   ),
+  buildScene('home-options', saveSampleMacros, (page) => clickButton(page, 'More options')),
+  buildScene('home-error', failMacroList),
+  buildScene('import-loading', showStalledImport),
   buildScene('import-review', openImport),
   buildScene('import-steps', openImport, (page) => clickButton(page, 'See the steps')),
   buildScene('import-refused', (page) => openDocument(page, IMPORTED_FILE.slice(0, 99))),
   buildScene('logs-empty', openLogs),
   buildScene('logs-list', prepareRuns, openLogs),
+  buildScene('logs-filter', openLogs, (page) => clickButton(page, 'Any status')),
   buildScene('logs-no-matches', saveSampleMacros, (page) =>
     chooseMacroCommand(page, 'Tea timer', 'Show logs'),
   ),
   buildScene('logs-run-failed', openFailedRun),
   buildScene('logs-run-step', openFailedRun, (page) => clickButton(page, 'is not a number')),
+  buildScene('logs-run-trigger-data', openFailedRun, (page) => clickButton(page, 'Trigger data')),
   buildScene('logs-run-dry', (page) =>
     openSampleRun(page, 'Count a glass of water', { isDry: true }),
   ),

@@ -30,6 +30,7 @@ export const scenes: Scene[] = [
   { name: 'templates-car-mode', prepare: (page) => openTemplate(page, 'carMode') },
   { name: 'templates-recurring-image', prepare: (page) => openTemplate(page, 'tapRecurringImage') },
   { name: 'templates-fill-form', prepare: (page) => openTemplate(page, 'fillFormFromCsv') },
+  { name: 'templates-payments', prepare: (page) => openTemplate(page, 'paymentsToSheet') },
   {
     name: 'templates-errors',
     async prepare(page) {

@@ -43,6 +43,11 @@ async function openPermissions(page: Page): Promise<void> {
 export const scenes: Scene[] = [
   { name: 'variables-empty', prepare: openTab },
   { name: 'variables-list', prepare: openFilledTab },
+  {
+    name: 'variables-no-matches',
+    prepare: (page) => openFilledTab(page).then(() => page.getByLabel('Search variables').fill('taxi')),
+  },
+  { name: 'variables-new', prepare: openEntry('New variable') },
   { name: 'variables-edit-list', prepare: openEntry('shopping') },
   { name: 'variables-edit-table', prepare: openEntry('expenses') },
   { name: 'variables-edit-json', prepare: openEntry('car') },
