@@ -40,6 +40,7 @@ export function Chip({
           weight="semibold"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
           className="shrink"
         >
           {label}

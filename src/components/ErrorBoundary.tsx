@@ -1,5 +1,4 @@
 import { Component, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { translate } from '../i18n/i18n';
 import { EmptyState } from './EmptyState';
 import { Text } from './Text';
@@ -21,28 +20,20 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
       return this.props.children;
     }
     return (
-      <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
-        <EmptyState
-          icon="circle-exclamation-point"
-          tone="danger"
-          title={translate('crash.title')}
-          message={translate('crash.message')}
-          action={{
-            label: translate('crash.restart'),
-            onPress: () => this.setState({ error: null }),
-          }}
-        >
-          <Text
-            selectable
-            variant="caption"
-            weight="mono"
-            color="muted"
-            className="mt-2 text-center"
-          >
-            {this.state.error.message}
-          </Text>
-        </EmptyState>
-      </ScrollView>
+      <EmptyState
+        icon="circle-exclamation-point"
+        tone="danger"
+        title={translate('crash.title')}
+        message={translate('crash.message')}
+        action={{
+          label: translate('crash.restart'),
+          onPress: () => this.setState({ error: null }),
+        }}
+      >
+        <Text selectable variant="caption" weight="mono" color="muted" className="mt-2 text-center">
+          {this.state.error.message}
+        </Text>
+      </EmptyState>
     );
   }
 }

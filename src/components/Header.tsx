@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { JSX, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTranslate } from '../hooks/useTranslate';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -28,12 +29,13 @@ export function Header({
   const translate = useTranslate();
   const navigation = useNavigation();
   const isLarge = variant === 'large';
+  const titleLineCount = useIsLargeText() && !onTitlePress ? 2 : 1;
   const titles = (
     <>
       <Text
         role="heading"
         variant={isLarge ? 'display' : 'title'}
-        numberOfLines={1}
+        numberOfLines={titleLineCount}
         maxFontSizeMultiplier={1.4}
       >
         {title}

@@ -33,6 +33,7 @@ export const Icon = memo(function Icon({
       aria-hidden
       width={size}
       height={size}
+      style={{ flexShrink: 0 }}
       viewBox="0 0 24 24"
       color={colors[color]}
       fill="none"

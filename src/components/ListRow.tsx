@@ -14,7 +14,7 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   icon?: IconName;
   tileColor?: TileColor;
   leading?: ReactNode;
-  /** Text or a Badge at the end of the row. With large text it moves below the title. */
+  /** Text or a Badge at the end of the row. It moves below the title where both do not fit. */
   value?: ReactNode;
   /** An icon that is part of the row's touch target. */
   trailing?: ReactNode;
@@ -52,9 +52,10 @@ export function ListRow({
   children,
 }: ListRowProps): JSX.Element {
   const isStacked = useIsLargeText();
+  const isValueBesideTexts = Boolean(subtitle) && !isStacked;
   const valueElement =
     typeof value === 'string' ? (
-      <Text color="muted" numberOfLines={2} className={isStacked ? '' : 'text-right'}>
+      <Text color="muted" numberOfLines={2} className={isValueBesideTexts ? 'text-right' : ''}>
         {value}
       </Text>
     ) : (
@@ -69,10 +70,12 @@ export function ListRow({
         <Icon name={icon} color={titleColor === 'text' ? 'muted' : titleColor} />
       )}
       <View className="flex-1">
-        <Text weight="medium" color={titleColor}>
-          {title}
-        </Text>
-        {value && isStacked ? <View className="py-0.5">{valueElement}</View> : null}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text weight="medium" color={titleColor} className="max-w-full">
+            {title}
+          </Text>
+          {value && !isValueBesideTexts ? <View className="max-w-full">{valueElement}</View> : null}
+        </View>
         {subtitle ? (
           <Text variant="caption" color="muted">
             {subtitle}
@@ -80,7 +83,7 @@ export function ListRow({
         ) : null}
         {children}
       </View>
-      {value && !isStacked ? <View className="max-w-[50%]">{valueElement}</View> : null}
+      {value && isValueBesideTexts ? <View className="max-w-[40%]">{valueElement}</View> : null}
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="faint" size={18} />}
     </>

@@ -29,32 +29,34 @@ export function Notice({
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
-      className={`rounded-control ${isStacked ? '' : 'flex-row items-center'} ${tintClassName} ${className}`}
+      className={`overflow-hidden rounded-control bg-card ${className}`}
     >
-      <View className={`min-h-12 flex-row items-center pl-3 ${isStacked ? '' : 'flex-1'}`}>
-        <Icon name={icon ?? toneIcon} color={color} size={18} />
-        <View className="flex-1 px-2.5 py-2.5">
-          {title ? <Text weight="semibold">{title}</Text> : null}
-          <Text variant="caption">{message}</Text>
+      <View className={`${tintClassName} ${isStacked ? '' : 'flex-row items-center'}`}>
+        <View className={`min-h-12 flex-row items-center pl-3 ${isStacked ? '' : 'flex-1'}`}>
+          <Icon name={icon ?? toneIcon} color={color} size={18} />
+          <View className="flex-1 px-2.5 py-2.5">
+            {title ? <Text weight="semibold">{title}</Text> : null}
+            <Text variant="caption">{message}</Text>
+          </View>
         </View>
-      </View>
-      {action && (
-        <Pressable
-          role="button"
-          onPress={action.onPress}
-          className={`min-h-12 min-w-12 justify-center pl-1 pr-3 active:opacity-70 ${isStacked ? '-mt-2.5' : 'max-w-[40%]'}`}
-        >
-          <Text
-            variant="caption"
-            weight="semibold"
-            color="link"
-            className="text-right"
-            maxFontSizeMultiplier={1.4}
+        {action && (
+          <Pressable
+            role="button"
+            onPress={action.onPress}
+            className={`min-h-12 min-w-12 justify-center pl-1 pr-3 active:opacity-70 ${isStacked ? '-mt-2.5' : 'max-w-[40%]'}`}
           >
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="link"
+              className="text-right"
+              maxFontSizeMultiplier={1.4}
+            >
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
     </View>
   );
 }

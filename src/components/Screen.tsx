@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, type JSX, type ReactNode } from 'react';
+import { useContext, type JSX, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
@@ -17,6 +17,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   footerVariant?: 'bar' | 'plain';
   floatingAction?: ReactNode;
+  /** Receives the ScrollView of a `scroll` body. */
+  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -26,6 +28,7 @@ export function Screen({
   footer,
   footerVariant = 'bar',
   floatingAction,
+  scrollRef,
   children,
 }: ScreenProps): JSX.Element {
   const insets = useSafeAreaInsets();
@@ -43,7 +46,11 @@ export function Screen({
         <View className={`flex-1 ${widthClassName}`}>
           {header}
           {body === 'scroll' ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ flexGrow: 1 }}
+            >
               <View className={`grow gap-2.5 px-4 pt-1 ${floatingAction ? 'pb-24' : 'pb-6'}`}>
                 {children}
               </View>

@@ -80,7 +80,7 @@ function OpenSheet({
             <View collapsable={false}>
               <View className="mt-2 h-1 w-9 self-center rounded-full bg-faint" />
               <View className="flex-row items-center py-1 pl-4 pr-1">
-                <View className="flex-1">
+                <View className="flex-1 py-1.5">
                   <Text role="heading" variant="title" numberOfLines={2}>
                     {title}
                   </Text>

@@ -12,6 +12,8 @@ export const FONT_FAMILIES = {
   mono: 'JetBrainsMono_400Regular',
 };
 
+export const BODY_LINE_HEIGHT = 21;
+
 const VARIANTS = {
   display: { fontSize: 28, lineHeight: 34, letterSpacing: -0.5, fontFamily: FONT_FAMILIES.bold },
   headline: {
@@ -21,9 +23,15 @@ const VARIANTS = {
     fontFamily: FONT_FAMILIES.semibold,
   },
   title: { fontSize: 17, lineHeight: 22, fontFamily: FONT_FAMILIES.semibold },
-  body: { fontSize: 15, lineHeight: 21, fontFamily: FONT_FAMILIES.regular },
+  body: { fontSize: 15, lineHeight: BODY_LINE_HEIGHT, fontFamily: FONT_FAMILIES.regular },
   caption: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILIES.regular },
   label: { fontSize: 12, lineHeight: 16, fontFamily: FONT_FAMILIES.semibold },
+};
+
+/** Headings are large already. At full scale a long word would not fit a phone's width. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof VARIANTS, number>> = {
+  display: 1.4,
+  headline: 1.6,
 };
 
 export interface TextProps extends NativeTextProps {
@@ -43,6 +51,7 @@ export function Text({
   const fontStyle = weight && { fontFamily: FONT_FAMILIES[weight] };
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[VARIANTS[variant], fontStyle, { color: colors[color] }, style]}
       {...props}
     />

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal, View } from 'react-native';
 import { renderUi } from '../../test/components/render-ui';
+import { AsyncContent } from './AsyncContent';
 import { showBanner } from './Banner';
 import { Button } from './Button';
 import { useConfirm } from './ConfirmDialog';
@@ -149,4 +150,10 @@ test('the error boundary renders its children again on request', async () => {
   await pressButton('Reopen Tapwren');
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
   consoleError.mockRestore();
+});
+
+test('AsyncContent explains a platform error instead of showing its technical message', () => {
+  const error = Object.assign(new Error('SQLITE_CORRUPT'), { code: 'DATABASE_CORRUPT' });
+  renderUi(<AsyncContent state={{ error, reload: jest.fn() }}>{() => null}</AsyncContent>);
+  expect(screen.getByText(/damaged/)).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { useState, type JSX } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslate } from '../../hooks/useTranslate';
 import { createTable, getColumnNames, type Table } from '../../macro/values/table';
 import { getField } from '../../macro/values/value';
@@ -13,8 +14,6 @@ import { NameSheet } from './NameSheet';
 import { ScalarInput, type ScalarInputProps } from './ScalarInput';
 import { usePagedItems } from './usePagedItems';
 import { removeField, renameField, replaceItem, summarizeValue } from './value-editing';
-
-const COLUMN_CLASS_NAME = 'w-36 grow';
 
 export interface TableEditorProps {
   value: Table;
@@ -41,6 +40,7 @@ export function TableEditor({ value: rows, onChange }: TableEditorProps): JSX.El
   const { visibleItems, moreButton, showNextItem } = usePagedItems(rows);
   const [menuColumnName, setMenuColumnName] = useState<string>();
   const [naming, setNaming] = useState<{ oldName?: string }>();
+  const columnClassName = useIsLargeText() ? 'w-40 grow' : 'w-28 grow';
   const changeRows = (newRows: Table): void => onChange(createTable(columnNames, newRows));
 
   function submitColumnName(name: string): void {
@@ -100,7 +100,7 @@ export function TableEditor({ value: rows, onChange }: TableEditorProps): JSX.El
                   role="button"
                   aria-label={translate('values.itemOptions', { label: name })}
                   onPress={() => setMenuColumnName(name)}
-                  className={`min-h-12 flex-row items-center gap-1 px-3 active:opacity-70 ${COLUMN_CLASS_NAME}`}
+                  className={`min-h-12 flex-row items-center gap-1 px-3 active:opacity-70 ${columnClassName}`}
                 >
                   <Text variant="caption" weight="semibold" numberOfLines={1} className="shrink">
                     {name}
@@ -112,7 +112,7 @@ export function TableEditor({ value: rows, onChange }: TableEditorProps): JSX.El
             {visibleItems.map((row, index) => (
               <View key={index} className="flex-row items-center gap-1.5">
                 {columnNames.map((name) => (
-                  <View key={name} className={COLUMN_CLASS_NAME}>
+                  <View key={name} className={columnClassName}>
                     <CellEditor
                       label={translate('values.cell', { name, number: index + 1 })}
                       value={getField(row, name) ?? ''}

@@ -142,29 +142,37 @@ function ObjectEditor({ value: object, onChange, depth }: EditorProps<ValueObjec
           value: fieldValue,
           onChange: (value: Value) => onChange({ ...object, [name]: value }),
         };
+        const menuButton = (
+          <ItemMenuButton
+            label={name}
+            items={fields}
+            index={index}
+            onChange={(newFields) => onChange(Object.fromEntries(newFields))}
+            menuItems={[
+              {
+                label: translate('values.rename'),
+                icon: 'pencil',
+                onPress: () => setNaming({ oldName: name }),
+              },
+              ...listTypeMenuItems(node, translate),
+            ]}
+          />
+        );
+        // The items of a container have menus of their own at the end of their rows.
+        const isContainer = typeof fieldValue === 'object' && fieldValue !== null;
         return (
           <View key={name} className="gap-1">
-            <Text variant="caption" weight="mono" color="muted">
-              {name}
-            </Text>
-            <View className="flex-row items-start">
+            <View className="flex-row items-center">
+              <Text variant="caption" weight="mono" color="muted" className="flex-1">
+                {name}
+              </Text>
+              {isContainer && menuButton}
+            </View>
+            <View className="flex-row items-center">
               <View className="flex-1">
                 <NodeEditor {...node} label={name} depth={depth} />
               </View>
-              <ItemMenuButton
-                label={name}
-                items={fields}
-                index={index}
-                onChange={(newFields) => onChange(Object.fromEntries(newFields))}
-                menuItems={[
-                  {
-                    label: translate('values.rename'),
-                    icon: 'pencil',
-                    onPress: () => setNaming({ oldName: name }),
-                  },
-                  ...listTypeMenuItems(node, translate),
-                ]}
-              />
+              {!isContainer && menuButton}
             </View>
           </View>
         );

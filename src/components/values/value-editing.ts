@@ -52,6 +52,9 @@ export function summarizeValue(value: Value): string {
   if (typeof value === 'object' && value !== null) {
     return translate('values.fieldCount', { count: Object.keys(value).length });
   }
+  if (typeof value === 'boolean') {
+    return translate(`values.${value}`);
+  }
   return value === ''
     ? translate('values.emptyText')
     : previewValue(value, 80).replace(/\s+/g, ' ');

@@ -71,15 +71,16 @@ export function LocationList({ onOpen }: { onOpen: (path: string) => void }): JS
                     iconSize={20}
                     label={translate('files.browser.remove', { name: grant.name })}
                     onPress={() => void removeGrant(grant).catch(showError)}
+                    className="-mr-3.5"
                   />
                 }
               />
             ))}
-          </ScrollView>
-          <View className="gap-3 px-4 pb-1 pt-2">
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" className="px-4 py-3">
               {translate('files.browser.addHint')}
             </Text>
+          </ScrollView>
+          <View className="px-4 pb-1 pt-2">
             <Button
               icon="folder-plus"
               label={translate('files.browser.add')}

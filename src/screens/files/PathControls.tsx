@@ -1,7 +1,9 @@
-import { useState, type JSX, type ReactNode } from 'react';
+import { useState, type JSX } from 'react';
+import { View } from 'react-native';
 import type { PathSettings } from '../../actions/params/path-params';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
 import { getFileName } from '../../files/user-path';
 import { useTranslate } from '../../hooks/useTranslate';
 import { convertToText } from '../../macro/values/conversion';
@@ -16,7 +18,6 @@ interface PathInputProps {
   settings: PathSettings;
   isInvalid: boolean;
   onChange: (path: string) => void;
-  extraButton?: ReactNode;
 }
 
 export function PathInput({
@@ -25,7 +26,6 @@ export function PathInput({
   settings,
   isInvalid,
   onChange,
-  extraButton,
 }: PathInputProps): JSX.Element {
   const translate = useTranslate();
   const [isBrowsing, setIsBrowsing] = useState(false);
@@ -39,17 +39,14 @@ export function PathInput({
         isInvalid={isInvalid}
         placeholder={translate('files.browser.placeholder')}
         trailing={
-          <>
-            {extraButton}
-            <IconButton
-              icon="folder-open"
-              label={translate('files.browser.browse', { label })}
-              color="link"
-              iconSize={20}
-              onPress={() => setIsBrowsing(true)}
-              className="-my-px"
-            />
-          </>
+          <IconButton
+            icon="folder-open"
+            label={translate('files.browser.browse', { label })}
+            color="link"
+            iconSize={20}
+            onPress={() => setIsBrowsing(true)}
+            className="-my-px"
+          />
         }
       />
       {isBrowsing && (
@@ -91,19 +88,12 @@ export function PathListControl(control: ParamControlProps<PathSettings>): JSX.E
       {paths.map((path, index) => {
         const label = `${control.label} ${index + 1}`;
         return (
-          <PathInput
-            key={index}
-            label={label}
-            path={path}
-            settings={control.param.settings}
-            isInvalid={Boolean(control.error)}
-            onChange={(newPath) =>
-              control.onChange(
-                paths.map((other, otherIndex) => (otherIndex === index ? newPath : other)),
-              )
-            }
-            extraButton={
-              paths.length > 1 && (
+          <View key={index}>
+            {paths.length > 1 && (
+              <View className="-mt-1.5 flex-row items-center justify-between">
+                <Text variant="label" color="muted" className="uppercase tracking-wide">
+                  {translate('form.rowOfCount', { number: index + 1, total: paths.length })}
+                </Text>
                 <IconButton
                   icon="x"
                   label={translate('form.clear', { label })}
@@ -112,11 +102,21 @@ export function PathListControl(control: ParamControlProps<PathSettings>): JSX.E
                   onPress={() =>
                     control.onChange(paths.filter((_, otherIndex) => otherIndex !== index))
                   }
-                  className="-my-px"
                 />
-              )
-            }
-          />
+              </View>
+            )}
+            <PathInput
+              label={label}
+              path={path}
+              settings={control.param.settings}
+              isInvalid={Boolean(control.error)}
+              onChange={(newPath) =>
+                control.onChange(
+                  paths.map((other, otherIndex) => (otherIndex === index ? newPath : other)),
+                )
+              }
+            />
+          </View>
         );
       })}
       <Button

@@ -1,5 +1,6 @@
 import { useMemo, type JSX } from 'react';
 import { View } from 'react-native';
+import { FirstLine } from '../../components/FirstLine';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -27,7 +28,9 @@ interface FindingProps {
 function Finding({ icon, color, title, detail }: FindingProps): JSX.Element {
   return (
     <View accessible className="flex-row gap-3">
-      <Icon name={icon} color={color} size={19} />
+      <FirstLine>
+        <Icon name={icon} color={color} size={19} />
+      </FirstLine>
       <View className="flex-1">
         {title ? <Text weight="medium">{title}</Text> : null}
         {detail ? (

@@ -1,9 +1,11 @@
 import type { JSX, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { FirstLine } from '../../components/FirstLine';
 import { Icon } from '../../components/Icon';
 import { StepSentence } from '../../components/StepSentence';
 import { Text } from '../../components/Text';
 import { VariableChip } from '../../components/VariableChip';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslate } from '../../hooks/useTranslate';
 import { formatDuration, formatTime } from '../../i18n/format';
 import type { LogRow } from '../../library/log-rows';
@@ -39,6 +41,12 @@ function RowFrame({
   onPress,
   children,
 }: RowFrameProps): JSX.Element {
+  const isStacked = useIsLargeText();
+  const duration = durationMs !== undefined && (
+    <Text variant="caption" weight="mono" color="muted" className="pt-px">
+      {formatDuration(durationMs)}
+    </Text>
+  );
   return (
     <Pressable
       role={onPress && 'button'}
@@ -50,13 +58,12 @@ function RowFrame({
         className="flex-row gap-3"
         style={{ marginLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH }}
       >
-        {icon}
-        <View className="flex-1 gap-0.5">{children}</View>
-        {durationMs !== undefined && (
-          <Text variant="caption" weight="mono" color="muted" className="pt-px">
-            {formatDuration(durationMs)}
-          </Text>
-        )}
+        <FirstLine>{icon}</FirstLine>{' '}
+        <View className="flex-1 gap-0.5">
+          {children}
+          {isStacked && duration}
+        </View>
+        {!isStacked && duration}
       </View>
     </Pressable>
   );

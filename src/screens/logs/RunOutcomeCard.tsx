@@ -7,6 +7,7 @@ import { useConfirm } from '../../components/ConfirmDialog';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommandRunner } from '../../hooks/useCommandRunner';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { describeOutcome } from '../../library/run-description';
@@ -77,6 +78,10 @@ function EndedRunButtons({ run }: { run: Run }): JSX.Element {
 export function RunOutcomeCard({ run }: { run: Run }): JSX.Element {
   const translate = useTranslate();
   const { runs } = useRuntime();
+  const isStacked = useIsLargeText();
+  const modeBadge = run.mode !== 'real' && (
+    <Badge tone="info" label={translate(`logs.mode.${run.mode}`)} />
+  );
   return (
     <Card className="gap-2.5">
       <View className="flex-row items-center gap-2.5">
@@ -84,8 +89,9 @@ export function RunOutcomeCard({ run }: { run: Run }): JSX.Element {
         <Text variant="title" aria-live="polite" className="flex-1">
           {describeOutcome(run)}
         </Text>
-        {run.mode !== 'real' && <Badge tone="info" label={translate(`logs.mode.${run.mode}`)} />}
+        {!isStacked && modeBadge}
       </View>
+      {isStacked && modeBadge}
       {run.message ? (
         <Text selectable numberOfLines={12}>
           {run.message}

@@ -8,6 +8,7 @@ import { Switch } from '../../components/Switch';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommandRunner } from '../../hooks/useCommandRunner';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { formatRelativeTime } from '../../i18n/format';
@@ -56,6 +57,7 @@ export const MacroRow = memo(function MacroRow({
   const navigation = useAppNavigation();
   const { macroRepository, platform } = useRuntime();
   const runCommand = useCommandRunner();
+  const isStacked = useIsLargeText();
 
   function openMenu(): void {
     platform.haptics.playFeedback('longPress');
@@ -63,17 +65,17 @@ export const MacroRow = memo(function MacroRow({
   }
 
   return (
-    <Card isPadded={false} className="flex-row items-center pr-3.5">
+    <Card isPadded={false} className="justify-center">
       <Pressable
         role="button"
         accessibilityActions={[{ name: 'longpress', label: translate('common.moreOptions') }]}
         onAccessibilityAction={openMenu}
         onPress={() => navigation.navigate('Editor', { macroId: macro.id })}
         onLongPress={openMenu}
-        className="flex-1 flex-row items-center gap-3 py-3 pl-3.5 pr-2 active:opacity-70"
+        className={`py-3 pl-3.5 active:opacity-70 ${isStacked ? 'gap-2 pr-3.5' : 'flex-row items-center gap-3 pr-[70px]'}`}
       >
         <IconTile icon={macro.icon} color={macro.color} size="large" />
-        <View className="flex-1 gap-0.5">
+        <View className={`gap-0.5 ${isStacked ? '' : 'flex-1'}`}>
           <Text weight="semibold" numberOfLines={2}>
             {macro.name}
           </Text>
@@ -83,11 +85,15 @@ export const MacroRow = memo(function MacroRow({
           </View>
         </View>
       </Pressable>
-      <Switch
-        label={translate('macros.enable', { name: macro.name })}
-        value={macro.enabled}
-        onChange={(isEnabled) => runCommand(() => macroRepository.setEnabled(macro.id, isEnabled))}
-      />
+      <View className={`absolute right-3.5 ${isStacked ? 'top-2.5' : ''}`}>
+        <Switch
+          label={translate('macros.enable', { name: macro.name })}
+          value={macro.enabled}
+          onChange={(isEnabled) =>
+            runCommand(() => macroRepository.setEnabled(macro.id, isEnabled))
+          }
+        />
+      </View>
     </Card>
   );
 });

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { IconTile, type IconTileProps } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslate } from '../../hooks/useTranslate';
 import { useFileTransfer } from '../import/useFileTransfer';
 import { FeaturedTemplates } from '../templates/FeaturedTemplates';
@@ -58,6 +59,7 @@ function ExampleMacro(): JSX.Element {
 export function MacrosEmptyState(): JSX.Element {
   const translate = useTranslate();
   const navigation = useAppNavigation();
+  const isStacked = useIsLargeText();
   const { importFile } = useFileTransfer();
   return (
     <ScrollView contentContainerClassName="grow justify-center gap-2.5 px-4 pb-6 pt-2">
@@ -75,20 +77,20 @@ export function MacrosEmptyState(): JSX.Element {
         label={translate('macros.empty.create')}
         onPress={() => navigation.navigate('Editor')}
       />
-      <View className="flex-row gap-2.5">
+      <View className={`gap-2.5 ${isStacked ? '' : 'flex-row'}`}>
         <Button
           variant="card"
           icon="sparkles"
           label={translate('assistant.title')}
           onPress={() => navigation.navigate('Assistant')}
-          className="flex-1"
+          className={isStacked ? '' : 'flex-1'}
         />
         <Button
           variant="card"
           icon="download"
           label={translate('macros.import')}
           onPress={importFile}
-          className="flex-1"
+          className={isStacked ? '' : 'flex-1'}
         />
       </View>
       <FeaturedTemplates />

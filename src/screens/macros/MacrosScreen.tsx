@@ -13,6 +13,7 @@ import { useTranslate } from '../../hooks/useTranslate';
 import { filterMacros, type MacroListItem } from '../../library/macro-list';
 import { useOpenedDocuments } from '../import/useFileTransfer';
 import { TrialNotice } from '../unlock/TrialNotice';
+import { isTrialNoticeDue, useLicense } from '../unlock/useLicense';
 import { useTriggerOverview } from '../triggers/trigger-hooks';
 import { HeaderActions } from './HeaderActions';
 import { MacroMenu } from './MacroMenu';
@@ -30,11 +31,11 @@ function MacroList({ macros }: { macros: MacroListItem[] }): JSX.Element {
   const { data: overview } = useTriggerOverview();
   const hasTriggerStatus =
     overview && query === '' && overview.activeCount + overview.problems.length > 0;
+  const hasTrialNotice = isTrialNoticeDue(useLicense()) && query === '';
   const matches = useMemo(() => filterMacros(macros, query), [macros, query]);
   return (
     <>
       <View className="gap-2.5 px-4 pb-1.5">
-        <TrialNotice />
         <SearchField label={translate('macros.search')} value={query} onChangeText={setQuery} />
         <RunningBanner />
       </View>
@@ -46,7 +47,14 @@ function MacroList({ macros }: { macros: MacroListItem[] }): JSX.Element {
         renderItem={({ item }) => (
           <MacroRow macro={item} nowMs={nowMs} timeZone={timeZone} onOpenMenu={setMenuMacro} />
         )}
-        ListHeaderComponent={hasTriggerStatus ? <TriggerStatusCard {...overview} /> : null}
+        ListHeaderComponent={
+          hasTrialNotice || hasTriggerStatus ? (
+            <View className="gap-2.5">
+              {hasTrialNotice && <TrialNotice />}
+              {hasTriggerStatus && <TriggerStatusCard {...overview} />}
+            </View>
+          ) : null
+        }
         ListEmptyComponent={
           <EmptyState
             icon="search-x"

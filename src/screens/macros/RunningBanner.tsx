@@ -10,6 +10,9 @@ import { translate } from '../../i18n/i18n';
 import { formatSentence } from '../../macro/sentence';
 import { useTheme } from '../../theme/ThemeProvider';
 
+/** The banner does not scroll, so it must leave room for the list. */
+const MAX_FONT_SCALE = 1.4;
+
 function describeProgress({ run, currentStep, stepCount }: ActiveRun): string {
   if (!currentStep) {
     return translate('macros.running.starting');
@@ -48,13 +51,18 @@ export function RunningBanner(): JSX.Element | null {
       >
         <ActivityIndicator aria-hidden color={colors.link} />
         <View className="flex-1">
-          <Text weight="medium" numberOfLines={1}>
+          <Text weight="medium" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {translate('service.runningTitle', {
               name: firstRun.macroName,
               count: executingRuns.length,
             })}
           </Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {isSingle
               ? describeProgress(firstRun)
               : executingRuns.map(({ macroName }) => macroName).join(', ')}
@@ -66,7 +74,7 @@ export function RunningBanner(): JSX.Element | null {
         onPress={() => void runs.stopAllRuns()}
         className="justify-center px-4 active:opacity-70"
       >
-        <Text weight="semibold" color="danger">
+        <Text weight="semibold" color="danger" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {translate(isSingle ? 'common.stop' : 'macros.running.stopAll')}
         </Text>
       </Pressable>

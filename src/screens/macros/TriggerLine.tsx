@@ -3,6 +3,7 @@ import type { JSX } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslate } from '../../hooks/useTranslate';
 import type { MacroListItem } from '../../library/macro-list';
 import { formatSentence } from '../../macro/sentence';
@@ -10,9 +11,10 @@ import { describeTrigger, getTriggerTile } from '../../triggers/trigger-registry
 
 const MAX_ICON_COUNT = 4;
 
-/** What starts the macro, in one line below its name. */
+/** What starts the macro, below its name. */
 export function TriggerLine({ macro }: { macro: MacroListItem }): JSX.Element {
   const translate = useTranslate();
+  const lineCount = useIsLargeText() ? 2 : 1;
   const triggers = macro.triggers.filter(({ enabled }) => enabled);
   const icons = uniq(triggers.map(({ type }) => getTriggerTile(type).icon)).slice(
     0,
@@ -37,7 +39,7 @@ export function TriggerLine({ macro }: { macro: MacroListItem }): JSX.Element {
       {(icons.length > 0 ? icons : ['hand' as const]).map((icon) => (
         <Icon key={icon} name={icon} color="muted" size={13} />
       ))}
-      <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
+      <Text variant="caption" color="muted" numberOfLines={lineCount} className="shrink">
         {describeStart()}
       </Text>
     </View>

@@ -1,4 +1,5 @@
 import { Fragment, useCallback, type JSX } from 'react';
+import { View } from 'react-native';
 import { AsyncContent } from '../../components/AsyncContent';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -9,7 +10,9 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useSnackbar } from '../../components/Snackbar';
+import { Text } from '../../components/Text';
 import { useAsyncData } from '../../hooks/useAsyncData';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { getErrorMessage } from '../../i18n/user-error';
@@ -32,20 +35,23 @@ function PermissionRow({ name, status, macroNames }: PermissionRowProps): JSX.El
   const translate = useTranslate();
   const requestPermissions = useRequestPermissions();
   const permission = translate(`permission.${name}`);
+  const isStacked = useIsLargeText();
+  // The title has the row's whole width, because the names of some permissions are one long word.
   return (
     <ListRow
       icon={PERMISSION_TRAITS[name].icon}
       title={permission}
-      subtitle={
-        macroNames
-          ? translate('permissions.usedBy', { names: truncateText(macroNames.join(', '), 100) })
-          : translate(`permissions.reason.${name}`)
-      }
       value={
         status === 'granted' && <Badge tone="success" label={translate('permissions.allowed')} />
       }
-      button={
-        status !== 'granted' && (
+    >
+      <View className={`gap-2.5 pt-0.5 ${isStacked ? '' : 'flex-row items-start'}`}>
+        <Text variant="caption" color="muted" className={isStacked ? '' : 'flex-1'}>
+          {macroNames
+            ? translate('permissions.usedBy', { names: truncateText(macroNames.join(', '), 100) })
+            : translate(`permissions.reason.${name}`)}
+        </Text>
+        {status !== 'granted' && (
           <Button
             variant={macroNames ? 'primary' : 'soft'}
             size="compact"
@@ -53,9 +59,9 @@ function PermissionRow({ name, status, macroNames }: PermissionRowProps): JSX.El
             accessibilityLabel={translate('permissions.allowNamed', { permission })}
             onPress={() => requestPermissions([name])}
           />
-        )
-      }
-    />
+        )}
+      </View>
+    </ListRow>
   );
 }
 

@@ -7,11 +7,14 @@ import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import { useSnackbar } from '../../components/Snackbar';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { PALETTES } from '../../theme/tokens';
 
 const QR_CODE_SIZE = 240;
+/** Keeps an address on one line, where it is easy to type off. */
+const MAX_ADDRESS_FONT_SCALE = 1.4;
 
 /** Dark on light in both themes, because some scanners cannot read an inverted code. */
 function QrCode({ text, label }: { text: string; label: string }): JSX.Element {
@@ -34,6 +37,7 @@ export function AddressField({ url }: { url: string }): JSX.Element {
   const showSnackbar = useSnackbar();
   const { textCopier } = useRuntime().platform;
   const [isQrCodeOpen, setIsQrCodeOpen] = useState(false);
+  const isStacked = useIsLargeText();
 
   function copyAddress(): void {
     textCopier.copyText(url);
@@ -42,8 +46,14 @@ export function AddressField({ url }: { url: string }): JSX.Element {
 
   return (
     <Field label={translate('server.address')}>
-      <FieldBox>
-        <Text weight="mono" variant="caption" selectable className="min-w-0 flex-1 py-2 pl-3">
+      <FieldBox className={isStacked ? 'flex-wrap justify-end' : ''}>
+        <Text
+          weight="mono"
+          variant="caption"
+          selectable
+          maxFontSizeMultiplier={MAX_ADDRESS_FONT_SCALE}
+          className={`pl-3 ${isStacked ? 'w-full pt-3' : 'min-w-0 flex-1 py-2'}`}
+        >
           {url}
         </Text>
         <IconButton
@@ -67,7 +77,7 @@ export function AddressField({ url }: { url: string }): JSX.Element {
         title={translate('server.qrCode.title')}
       >
         <QrCode text={url} label={translate('server.qrCode.label', { address: url })} />
-        <Text weight="mono" className="text-center">
+        <Text weight="mono" maxFontSizeMultiplier={MAX_ADDRESS_FONT_SCALE} className="text-center">
           {url}
         </Text>
         <Text variant="caption" color="muted" className="text-center">

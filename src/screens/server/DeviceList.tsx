@@ -92,7 +92,7 @@ export function DeviceList(): JSX.Element | null {
           status.type === 'active' && (
             <View className="flex-row items-center gap-1.5">
               <Icon name="radar" color="muted" size={14} />
-              <Text variant="caption" color="muted">
+              <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
                 {translate('lan.searching')}
               </Text>
             </View>

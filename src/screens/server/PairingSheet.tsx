@@ -27,27 +27,27 @@ export function PairingSheet(): JSX.Element | null {
   const closeSheet = (): void => runCommand(() => lanPairing.closePairing());
   const footer =
     stage === 'paired' ? (
-      <Button label={translate('common.done')} onPress={closeSheet} className="flex-1" />
+      <Button label={translate('common.done')} onPress={closeSheet} className="shrink grow" />
     ) : (
       <>
         <Button
           variant="neutral"
           label={translate('common.cancel')}
           onPress={closeSheet}
-          className="flex-1"
+          className="shrink grow"
         />
         {stage === 'failed' ? (
           <Button
             label={translate('common.retry')}
             onPress={() => runCommand(() => lanPairing.startPairing(deviceId))}
-            className="flex-1"
+            className="shrink grow"
           />
         ) : (
           <Button
             label={translate('lan.pairing.confirm')}
             isBusy={stage !== 'comparing'}
             onPress={() => runCommand(() => lanPairing.confirmCode())}
-            className="flex-1"
+            className="shrink grow"
           />
         )}
       </>

@@ -21,6 +21,7 @@ export function PurchaseSection(props: SectionProps): JSX.Element {
         title={translate(
           license.status === 'purchased' ? 'billing.yourPurchase' : 'billing.unlockOrRestore',
         )}
+        hasChevron
         onPress={() => navigation.navigate('Unlock')}
       />
     </SettingsSection>

@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { FirstLine } from '../../components/FirstLine';
 import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -49,7 +50,9 @@ export function AccessibilityDisclosureSheet({
       <Text>{translate('setup.disclosure.intro')}</Text>
       {DISCLOSURES.map(({ key, icon }) => (
         <View key={key} className="flex-row gap-3 py-0.5">
-          <Icon name={icon} color="link" size={22} />
+          <FirstLine>
+            <Icon name={icon} color="link" size={22} />
+          </FirstLine>
           <View className="flex-1 gap-0.5">
             <Text weight="semibold">{translate(`setup.disclosure.${key}Title`)}</Text>
             <Text color="muted">{translate(`setup.disclosure.${key}`)}</Text>

@@ -5,6 +5,7 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslate } from '../../hooks/useTranslate';
 import type { BackendName } from '../../macro/run';
 import { BACKEND_TILES, type BackendState } from './useBackendStates';
@@ -28,6 +29,9 @@ export function BackendCard({
 }: BackendCardProps): JSX.Element {
   const translate = useTranslate();
   const isPending = state === 'checking' || state === 'connecting';
+  const hasButton = state !== 'ready' && !isPending;
+  const isButtonBelow = useIsLargeText() || state === 'notRunning';
+  const button = <Button {...action} variant="soft" size="compact" />;
   return (
     <Card>
       <View className="gap-2.5">
@@ -36,7 +40,7 @@ export function BackendCard({
           <Text variant="title" role="heading" className="shrink grow">
             {translate(`setup.${name}.title`)}
           </Text>
-          {state === 'ready' || isPending ? (
+          {!hasButton && (
             <View>
               <Badge
                 label={translate(`setup.state.${state}`)}
@@ -44,12 +48,12 @@ export function BackendCard({
                 hasDot
               />
             </View>
-          ) : (
-            <Button {...action} variant="soft" size="compact" />
           )}
+          {hasButton && !isButtonBelow && button}
         </View>
         <Text color="muted">{description ?? translate(`setup.${name}.description`)}</Text>
         {children}
+        {hasButton && isButtonBelow && button}
       </View>
     </Card>
   );

@@ -9,6 +9,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { BACKEND_NAMES, type BackendName } from '../../macro/run';
@@ -58,6 +59,8 @@ export function BackendOrderRow({
 }: BackendOrderRowProps): JSX.Element {
   const translate = useTranslate();
   const { haptics } = useRuntime().platform;
+  // The subtitle says the same as the check mark, which leaves large text too little room.
+  const hasCheckMark = !useIsLargeText() && isInUse;
   const height = useSharedValue(1);
   const playTick = (): void => haptics.playFeedback('tick');
   const title = translate(`setup.${name}.title`);
@@ -96,7 +99,7 @@ export function BackendOrderRow({
             tileColor={BACKEND_TILES[name].color}
             title={title}
             subtitle={translate(isInUse ? 'setup.order.inUse' : `setup.state.${state}`)}
-            trailing={isInUse ? <Icon name="check" color="success" /> : null}
+            trailing={hasCheckMark ? <Icon name="check" color="success" /> : null}
             onPress={onPress}
           />
         </View>

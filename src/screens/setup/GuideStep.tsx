@@ -1,5 +1,6 @@
 import type { JSX, ReactNode } from 'react';
 import { View } from 'react-native';
+import { FirstLine } from '../../components/FirstLine';
 import { Text } from '../../components/Text';
 
 export interface GuideStepProps {
@@ -12,11 +13,13 @@ export interface GuideStepProps {
 export function GuideStep({ stepNumber, title, text, children }: GuideStepProps): JSX.Element {
   return (
     <View className="flex-row items-start gap-3">
-      <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-primary-soft">
-        <Text variant="caption" weight="semibold" color="link">
-          {stepNumber}
-        </Text>
-      </View>
+      <FirstLine>
+        <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-primary-soft">
+          <Text variant="caption" weight="semibold" color="link" maxFontSizeMultiplier={1.4}>
+            {stepNumber}
+          </Text>
+        </View>
+      </FirstLine>
       <View className="flex-1 gap-0.5 pt-[3px]">
         {title ? <Text weight="semibold">{title}</Text> : null}
         <Text color={title ? 'muted' : 'text'}>{text}</Text>

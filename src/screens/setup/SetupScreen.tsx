@@ -2,6 +2,7 @@ import { useState, type JSX } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmDialog';
+import { FirstLine } from '../../components/FirstLine';
 import { Header } from '../../components/Header';
 import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
@@ -69,7 +70,9 @@ export function SetupScreen({ navigation }: RouteProps<'Setup'>): JSX.Element {
       <AdbCard state={states.adb} />
       <RootCard state={states.root} />
       <View className="flex-row gap-2.5 px-1 pt-1.5">
-        <Icon name="shield-check" color="success" />
+        <FirstLine>
+          <Icon name="shield-check" color="success" />
+        </FirstLine>
         <Text variant="caption" color="muted" className="flex-1">
           {translate('setup.privacy')}
         </Text>

@@ -1,5 +1,4 @@
 import type { JSX, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmDialog';
@@ -59,26 +58,24 @@ function StartupFailure({
   }
 
   return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
-      <EmptyState
-        icon="circle-exclamation-point"
-        tone="danger"
-        title={translate('startup.failedTitle')}
-        message={message}
-        action={{
-          label: translate('common.retry'),
-          icon: 'rotate-cw',
-          onPress: runtimeLoader.retryStartup,
-        }}
-      >
-        {isDatabaseCorrupt && (
-          <Button
-            label={translate('startup.startEmpty')}
-            variant="neutral"
-            onPress={confirmEmptyStart}
-          />
-        )}
-      </EmptyState>
-    </ScrollView>
+    <EmptyState
+      icon="circle-exclamation-point"
+      tone="danger"
+      title={translate('startup.failedTitle')}
+      message={message}
+      action={{
+        label: translate('common.retry'),
+        icon: 'rotate-cw',
+        onPress: runtimeLoader.retryStartup,
+      }}
+    >
+      {isDatabaseCorrupt && (
+        <Button
+          label={translate('startup.startEmpty')}
+          variant="neutral"
+          onPress={confirmEmptyStart}
+        />
+      )}
+    </EmptyState>
   );
 }

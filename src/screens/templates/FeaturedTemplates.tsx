@@ -5,6 +5,7 @@ import { IconTile } from '../../components/IconTile';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslate } from '../../hooks/useTranslate';
 import { findTemplate } from '../../templates/template-catalog';
 import type { TemplateId } from '../../templates/template-definition';
@@ -16,6 +17,7 @@ const FEATURED_IDS: TemplateId[] = ['meetingMode', 'autoClicker'];
 export function FeaturedTemplates(): JSX.Element {
   const translate = useTranslate();
   const navigation = useAppNavigation();
+  const isStacked = useIsLargeText();
   return (
     <>
       <SectionHeading
@@ -25,14 +27,14 @@ export function FeaturedTemplates(): JSX.Element {
           onPress: () => navigation.navigate('Templates'),
         }}
       />
-      <View className="flex-row gap-2.5">
+      <View className={`gap-2.5 ${isStacked ? '' : 'flex-row'}`}>
         {FEATURED_IDS.map((templateId) => {
           const { name, icon, color, graph } = buildTemplateDraft(findTemplate(templateId)!, {});
           return (
             <Card
               key={templateId}
               onPress={() => navigation.navigate('Template', { templateId })}
-              className="flex-1"
+              className={isStacked ? '' : 'flex-1'}
             >
               <IconTile icon={icon} color={color} size="small" />
               <Text weight="medium" className="mt-2">

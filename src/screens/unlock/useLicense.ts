@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { getLicense, type License } from '../../billing/billing';
+import { getLicense, TRIAL_WARNING_DAYS, type License } from '../../billing/billing';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { Translate } from '../../i18n/translation-key';
@@ -40,4 +40,11 @@ export function useUnlockRequests(): void {
       }),
     [runs, billing],
   );
+}
+
+/** True in the last days of the trial and after it. */
+export function isTrialNoticeDue(license: License): boolean {
+  return license.status === 'trial'
+    ? license.remainingDays <= TRIAL_WARNING_DAYS
+    : license.status === 'expired';
 }

@@ -45,19 +45,15 @@ function VariableRow({ name, value }: NamedValue): JSX.Element {
       icon={VALUE_TYPE_ICONS[type]}
       tileColor={TYPE_COLORS[type]}
       title={name}
-      subtitle={translate(`valueType.${type}`)}
       onPress={() => navigation.navigate('Variable', { name })}
-      value={
-        <Text
-          variant="caption"
-          weight={typeof value === 'object' ? 'regular' : 'mono'}
-          color={typeof value === 'object' ? 'muted' : 'link'}
-          numberOfLines={2}
-        >
+    >
+      <Text variant="caption" color="muted" numberOfLines={2}>
+        {`${translate(`valueType.${type}`)} · `}
+        <Text variant="caption" color={typeof value === 'object' ? 'muted' : 'link'}>
           {summarizeValue(value)}
         </Text>
-      }
-    />
+      </Text>
+    </ListRow>
   );
 }
 
@@ -175,7 +171,11 @@ export function VariablesScreen(): JSX.Element {
             )}
             ListEmptyComponent={
               secretsSection ? null : (
-                <EmptyState icon="search-x" title={translate('common.noMatches', { query })} />
+                <EmptyState
+                  icon="search-x"
+                  title={translate('common.noMatches', { query })}
+                  message={translate('macros.noMatchesHint')}
+                />
               )
             }
             ListFooterComponent={secretsSection || null}

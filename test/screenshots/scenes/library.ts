@@ -62,7 +62,8 @@ async function openSampleRun(page: Page, name: string, request = {}): Promise<vo
 function failMacroList(page: Page): Promise<unknown> {
   return page.evaluate(() => {
     const { runtime, saveMacro } = window.tapwren;
-    runtime.macroRepository.listSummaries = () => Promise.reject({ code: 'DATABASE_CORRUPT' });
+    runtime.macroRepository.listSummaries = () =>
+      Promise.reject(Object.assign(new Error('SQLITE_CORRUPT'), { code: 'DATABASE_CORRUPT' }));
     return saveMacro('Tea timer', []);
   });
 }

@@ -45,7 +45,8 @@ export const scenes: Scene[] = [
   { name: 'variables-list', prepare: openFilledTab },
   {
     name: 'variables-no-matches',
-    prepare: (page) => openFilledTab(page).then(() => page.getByLabel('Search variables').fill('taxi')),
+    prepare: (page) =>
+      openFilledTab(page).then(() => page.getByLabel('Search variables').fill('taxi')),
   },
   { name: 'variables-new', prepare: openEntry('New variable') },
   { name: 'variables-edit-list', prepare: openEntry('shopping') },
