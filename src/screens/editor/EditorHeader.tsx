@@ -1,4 +1,5 @@
 import type { JSX } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -6,6 +7,9 @@ import { hasUnsavedChanges } from '../../editor/editor-store';
 import { getStepEntries } from '../../editor/step-entries';
 import { useTranslate } from '../../hooks/useTranslate';
 import { useEditorState } from './editor-context';
+
+/** In a narrower window, Save is an icon so that the macro's name stays readable. */
+const MIN_WIDTH_FOR_SAVE_LABEL = 380;
 
 export interface EditorHeaderProps {
   onTitlePress: () => void;
@@ -20,6 +24,12 @@ export function EditorHeader({ onTitlePress, onSave }: EditorHeaderProps): JSX.E
   const stepCount = translate(isEdited ? 'editor.editedStepCount' : 'editor.stepCount', {
     count: getStepEntries(tree).size,
   });
+  const { width, fontScale } = useWindowDimensions();
+  const saveProps = {
+    label: translate('common.save'),
+    isDisabled: !isEdited && !state.isNew,
+    onPress: onSave,
+  };
   return (
     <Header
       title={name || translate('editor.newMacro')}
@@ -41,12 +51,11 @@ export function EditorHeader({ onTitlePress, onSave }: EditorHeaderProps): JSX.E
             isDisabled={state.redoStack.length === 0}
             onPress={state.redo}
           />
-          <Button
-            label={translate('common.save')}
-            variant="plain"
-            isDisabled={!isEdited && !state.isNew}
-            onPress={onSave}
-          />
+          {width / fontScale < MIN_WIDTH_FOR_SAVE_LABEL ? (
+            <IconButton icon="save" color="link" iconSize={20} {...saveProps} />
+          ) : (
+            <Button variant="plain" {...saveProps} />
+          )}
         </>
       }
     />
