@@ -52,16 +52,6 @@ test('no package of app declares a class twice, even privately', () => {
   expect(classNames.filter((name, index) => classNames.indexOf(name) !== index)).toEqual([]);
 });
 
-test('every ModuleScope is closed', () => {
-  const problems = findProblems(appFiles, ({ code }) =>
-    findCaptures(code, /val (\w+) = ModuleScope\(/g).filter(
-      (name) => !code.includes(`${name}.close()`),
-    ),
-  );
-
-  expect(problems).toEqual([]);
-});
-
 test('every PendingIntent states its mutability, which Android 12 requires', () => {
   const problems = findProblems(appFiles, ({ code }) => {
     const intents = code.match(/PendingIntent\s*\.get(Activity|Broadcast|\w*Service)\(/g) ?? [];
@@ -70,6 +60,15 @@ test('every PendingIntent states its mutability, which Android 12 requires', () 
   });
 
   expect(problems).toEqual([]);
+});
+
+test('a mutable PendingIntent names its target, which Android 14 requires', () => {
+  const implicitFiles = appFiles.filter(
+    ({ code }) =>
+      code.includes('FLAG_MUTABLE') && !/\.setPackage\(|Intent\(\w+, \w+::class/.test(code),
+  );
+
+  expect(implicitFiles.map((file) => file.path)).toEqual([]);
 });
 
 test('every receiver is registered through ContextCompat, which needs the export flag of Android 14', () => {

@@ -1,7 +1,7 @@
 import { getPermissionMappings } from '../../src/native/core/permission-mapping';
 import { findElements, getAndroidName, isRemoval, MANIFEST_PATH } from './android-xml';
 import { appFiles, declaredNames } from './kotlin-source';
-import { findCaptures, readProjectFile } from './project-files';
+import { findCaptures, listLibraryManifests, readProjectFile } from './project-files';
 
 const SUPPORTED_API_LEVELS = [30, 31, 32, 33, 34, 35, 36];
 
@@ -54,12 +54,25 @@ test('only MainActivity has an intent filter among the activities, as assertInte
   expect(filteredActivities.map(getAndroidName)).toEqual(['.MainActivity']);
 });
 
-test('every exported service requires a permission', () => {
-  const openServices = findElements(MANIFEST_PATH, 'service')
+test('only the Bluetooth receiver and MainActivity are exported without a permission', () => {
+  const openComponents = components
     .filter((element) => element.getAttribute('android:exported') === 'true')
     .filter((element) => !element.hasAttribute('android:permission'));
 
-  expect(openServices.map(getAndroidName)).toEqual([]);
+  expect(openComponents.map(getAndroidName)).toEqual([
+    '.MainActivity',
+    '.triggers.BluetoothReceiver',
+  ]);
+});
+
+test('every permission that an npm library adds is declared or removed', () => {
+  const decidedNames = findElements(MANIFEST_PATH, 'uses-permission').map(getAndroidName);
+  const addedNames = listLibraryManifests().flatMap((manifestPath) =>
+    findCaptures(readProjectFile(manifestPath), /<uses-permission\s+android:name="(.+?)"/g),
+  );
+
+  expect(addedNames).not.toHaveLength(0);
+  expect(addedNames.filter((name) => !decidedNames.includes(name))).toEqual([]);
 });
 
 test('every foreground service type has its permission', () => {

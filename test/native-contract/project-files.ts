@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -25,6 +25,13 @@ export function readProjectFiles(directory: string, suffix: string): ProjectFile
     path: filePath,
     text: readProjectFile(filePath),
   }));
+}
+
+/** Lists the manifests of the npm dependencies, which the build merges into the app's. */
+export function listLibraryManifests(): string[] {
+  return Object.keys(JSON.parse(readProjectFile('package.json')).dependencies)
+    .map((packageName) => `node_modules/${packageName}/android/src/main/AndroidManifest.xml`)
+    .filter((manifestPath) => existsSync(path.join(PROJECT_DIRECTORY, manifestPath)));
 }
 
 /** Returns the first capture group of each match of a global pattern. */
