@@ -16,7 +16,7 @@ export const ANDROID_LIBRARIES: AndroidLibrary[] = [
       'androidx.core:core-splashscreen',
     ],
   },
-  { name: 'Bouncy Castle', license: 'MIT', modules: [] },
+  { name: 'Bouncy Castle', license: 'MIT', modules: ['org.bouncycastle:bcprov-jdk15to18'] },
   {
     name: 'CameraX',
     license: 'Apache-2.0',

@@ -1,4 +1,5 @@
 import { createAiHost, type AiHost } from './ai/ai-host';
+import { createCoreHost, type CoreHost } from './core/core-host';
 import { createFilesHost, type FilesHost } from './files/files-host';
 import { createIntegrationsHost, type IntegrationsHost } from './integrations/integrations-host';
 import { createNetworkHost, type NetworkHost } from './network/network-host';
@@ -18,7 +19,8 @@ export interface HostOptions {
  * The services that need Node, by name. Each is an object of asynchronous methods, so that the
  * preview can call them through its development server.
  */
-export type HostStandIns = FilesHost &
+export type HostStandIns = CoreHost &
+  FilesHost &
   NetworkHost &
   ShellHost &
   VisionHost &
@@ -29,6 +31,7 @@ export type HostStandIns = FilesHost &
 
 export function createHostStandIns(options: HostOptions): HostStandIns {
   return {
+    ...createCoreHost(),
     ...createFilesHost(options),
     ...createNetworkHost(),
     ...createShellHost(options),

@@ -7,6 +7,7 @@ const ALLOWED_SERVICE_NAMES = [
   'clock',
   'database',
   'random',
+  'keyDerivation',
   'keystore',
   'keyValueStorage',
   'permissions',

@@ -45,6 +45,7 @@ export interface Capability {
 const EFFECT_CAPABILITIES: Partial<Record<keyof EffectServices, CapabilityType | null>> = {
   stepState: null,
   macroReader: null,
+  keyDerivation: null,
   macroControl: 'macros',
   macroBackup: 'files',
   serverControl: 'device',

@@ -83,6 +83,12 @@ export interface RandomSource {
   getRandomBytes(byteCount: number): Uint8Array;
 }
 
+/** Native, because scrypt in Hermes would block the JavaScript thread for seconds. */
+export interface KeyDerivation {
+  /** Returns 32 bytes of scrypt with N=16384, r=8 and p=1. */
+  deriveKey(passphrase: Uint8Array, salt: Uint8Array): Promise<Uint8Array>;
+}
+
 export interface CorePlatform {
   clock: Clock;
   database: Database;
@@ -94,4 +100,5 @@ export interface CorePlatform {
   haptics: Haptics;
   permissions: Permissions;
   random: RandomSource;
+  keyDerivation: KeyDerivation;
 }

@@ -55,6 +55,11 @@ import {
 } from '../vision/vision-feature';
 import type { CoreServices } from './core-services';
 import {
+  createKeyDerivationFeature,
+  type KeyDerivationEffects,
+  type KeyDerivationFeature,
+} from './key-derivation-feature';
+import {
   createMacroControlFeature,
   type MacroControlEffects,
   type MacroControlFeature,
@@ -63,6 +68,7 @@ import {
 export interface Features {
   billing: BillingFeature;
   macroControl: MacroControlFeature;
+  keyDerivation: KeyDerivationFeature;
   files: FilesFeature;
   network: NetworkFeature;
   shell: ShellFeature;
@@ -81,6 +87,7 @@ export interface Features {
 
 /** The services that an action can declare as its `effects`, by name. */
 export type EffectServices = MacroControlEffects &
+  KeyDerivationEffects &
   FilesEffects &
   NetworkEffects &
   ShellEffects &
@@ -117,6 +124,7 @@ export function createFeatures(core: CoreServices): Features {
     // First, so that its guard is set before another feature starts a run.
     billing: createBillingFeature(core),
     macroControl,
+    keyDerivation: createKeyDerivationFeature(core),
     files,
     network,
     shell,

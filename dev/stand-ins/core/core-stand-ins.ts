@@ -59,7 +59,7 @@ function createPermissions({ conditions }: StandInEnvironment): Permissions {
 }
 
 export function createCoreStandIns(environment: StandInEnvironment): CoreStandIns {
-  const { clock, database, storage, conditions } = environment;
+  const { clock, database, storage, host, conditions } = environment;
   const state: CoreStandIns['simulatedSystem']['state'] = createStore(() => ({
     serviceStatus: null,
     alerts: [],
@@ -72,6 +72,7 @@ export function createCoreStandIns(environment: StandInEnvironment): CoreStandIn
     keystore: createKeystore(storage),
     permissions: createPermissions(environment),
     random: { getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)) },
+    keyDerivation: host.keyDerivation,
     haptics: { playFeedback: () => undefined },
     foregroundService: {
       setStatus: async (serviceStatus) => state.setState({ serviceStatus }),

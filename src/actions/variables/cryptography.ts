@@ -1,13 +1,12 @@
 import { gcm } from '@noble/ciphers/aes.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { md5, sha1 } from '@noble/hashes/legacy.js';
-import { scrypt } from '@noble/hashes/scrypt.js';
 import { sha256, sha384, sha512 } from '@noble/hashes/sha2.js';
 import { sha3_256 } from '@noble/hashes/sha3.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { StepClock } from '../../engine/step-context';
 import { UserError } from '../../i18n/user-error';
-import type { RandomSource } from '../../platform/core';
+import type { KeyDerivation, RandomSource } from '../../platform/core';
 import { decodeBytes, decodeUtf8, encodeBytes, encodeUtf8 } from './byte-encoding';
 
 const HASHES = {
@@ -24,8 +23,6 @@ const HASH_CHUNK_SIZE = 16_384;
 const MESSAGE_PREFIX = 'tw1.';
 const SALT_SIZE = 16;
 const NONCE_SIZE = 12;
-/** The parameters for interactive use from the scrypt paper. Changing them needs a new MESSAGE_PREFIX. */
-const SCRYPT_OPTIONS = { N: 2 ** 14, r: 8, p: 1, dkLen: 32 };
 
 /** Returns the hash of bytes, or their HMAC when key is given. */
 export async function computeDigest(
@@ -42,26 +39,38 @@ export async function computeDigest(
   return hasher.digest();
 }
 
-/** scryptAsync waits on a JavaScript timer, which stalls while the app is in the background. */
-function deriveKey(passphrase: string, salt: Uint8Array): Uint8Array {
-  return scrypt(encodeUtf8(passphrase.normalize('NFC')), salt, SCRYPT_OPTIONS);
+function encodePassphrase(passphrase: string): Uint8Array {
+  return encodeUtf8(passphrase.normalize('NFC'));
 }
 
 /** Returns MESSAGE_PREFIX followed by the Base64url of salt, nonce and AES-256-GCM ciphertext. */
-export function encryptMessage(text: string, passphrase: string, random: RandomSource): string {
+export async function encryptMessage(
+  text: string,
+  passphrase: string,
+  keyDerivation: KeyDerivation,
+  random: RandomSource,
+): Promise<string> {
   const salt = random.getRandomBytes(SALT_SIZE);
   const nonce = random.getRandomBytes(NONCE_SIZE);
-  const ciphertext = gcm(deriveKey(passphrase, salt), nonce).encrypt(encodeUtf8(text));
+  const key = await keyDerivation.deriveKey(encodePassphrase(passphrase), salt);
+  const ciphertext = gcm(key, nonce).encrypt(encodeUtf8(text));
   return MESSAGE_PREFIX + encodeBytes(concatBytes(salt, nonce, ciphertext), 'base64Url');
 }
 
-export function decryptMessage(message: string, passphrase: string): string {
+export async function decryptMessage(
+  message: string,
+  passphrase: string,
+  keyDerivation: KeyDerivation,
+): Promise<string> {
   if (!message.trim().startsWith(MESSAGE_PREFIX)) {
     throw new UserError('dataError.notEncrypted');
   }
   try {
     const bytes = decodeBytes(message.trim().slice(MESSAGE_PREFIX.length), 'base64Url');
-    const key = deriveKey(passphrase, bytes.subarray(0, SALT_SIZE));
+    const key = await keyDerivation.deriveKey(
+      encodePassphrase(passphrase),
+      bytes.subarray(0, SALT_SIZE),
+    );
     return decodeUtf8(
       gcm(key, bytes.subarray(SALT_SIZE, SALT_SIZE + NONCE_SIZE)).decrypt(
         bytes.subarray(SALT_SIZE + NONCE_SIZE),

@@ -151,10 +151,16 @@ const encryptText = defineAction({
   type: 'encryptText',
   icon: 'lock',
   params: { text: TEXT_PARAM, passphrase: PASSPHRASE_PARAM },
+  effects: ['keyDerivation'],
   output: { type: 'text', defaultName: 'encrypted', mock: 'tw1.q83vEjRWeJCrze8SNFZ4kA' },
   example: { text: 'Hello', passphrase: '{{secret.passphrase}}' },
-  executeStep: async ({ text, passphrase }, { random }) =>
-    (await import('./cryptography')).encryptMessage(text, assertPassphrase(passphrase), random),
+  executeStep: async ({ text, passphrase }, { keyDerivation, random }) =>
+    (await import('./cryptography')).encryptMessage(
+      text,
+      assertPassphrase(passphrase),
+      keyDerivation,
+      random,
+    ),
 });
 
 const decryptText = defineAction({
@@ -165,10 +171,12 @@ const decryptText = defineAction({
     passphrase: PASSPHRASE_PARAM,
     isHiddenFromLog: defineBooleanParam({ defaultValue: true, isAdvanced: true }),
   },
+  effects: ['keyDerivation'],
   output: { type: 'text', defaultName: 'decrypted', mock: 'Hello' },
   example: { text: '{{encrypted}}', passphrase: '{{secret.passphrase}}' },
-  async executeStep({ text, passphrase, isHiddenFromLog }, { run }) {
-    const plainText = (await import('./cryptography')).decryptMessage(text, passphrase);
+  async executeStep({ text, passphrase, isHiddenFromLog }, { keyDerivation, run }) {
+    const { decryptMessage } = await import('./cryptography');
+    const plainText = await decryptMessage(text, passphrase, keyDerivation);
     if (isHiddenFromLog) {
       run.registerSecret(plainText);
     }

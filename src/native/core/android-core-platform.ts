@@ -8,6 +8,7 @@ import { androidAppLifecycle } from './android-app-lifecycle';
 import { androidClock } from './android-clock';
 import { androidDatabase } from './android-database';
 import { androidForegroundService } from './android-foreground-service';
+import { androidKeyDerivation } from './android-key-derivation';
 import { createAndroidPermissions } from './android-permissions';
 import { androidRandom } from './android-random';
 
@@ -25,5 +26,6 @@ export function createAndroidCorePlatform(): CorePlatform {
     haptics: NativeHaptics,
     permissions: createAndroidPermissions(Number(Platform.Version)),
     random: androidRandom,
+    keyDerivation: androidKeyDerivation,
   };
 }
