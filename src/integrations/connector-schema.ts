@@ -69,6 +69,8 @@ const errorRules = z.strictObject({
   when: z.array(responseRule).optional(),
   /** A response of any status has succeeded when any rule matches. */
   unless: z.array(responseRule).optional(),
+  /** Statuses from 300 up that are no failure. */
+  successStatusCodes: z.array(z.int()).optional(),
   /** The credentials were refused, as with status 401. */
   unauthorized: z.array(responseRule).optional(),
   /** The credentials are valid but lack a permission, although the status is 401. */
@@ -103,6 +105,8 @@ const request = z.strictObject({
   response: z.enum(['text', 'xml', 'csv', 'jsonLines', 'webDav', 'file']).optional(),
   charset: z.string().optional(),
   errors: errorRules.optional(),
+  /** Further origins of the service to which a saved address may carry the credentials. */
+  trustedOrigins: z.array(httpsUrl).optional(),
   /** The request changes nothing and may be repeated. True by default for GET, HEAD and PROPFIND. */
   isReadOnly: z.boolean().optional(),
 });
@@ -121,7 +125,12 @@ const paging = z.discriminatedUnion('type', [
   }),
   z.strictObject({ type: z.literal('page'), pageSize: z.int(), start: z.int().optional() }),
   z.strictObject({ type: z.literal('offset'), pageSize: z.int(), start: z.int().optional() }),
-  z.strictObject({ type: z.literal('url'), next: path }),
+  z.strictObject({
+    type: z.literal('url'),
+    next: path,
+    /** The service names a next page even after the last row. */
+    endsWithEmptyPage: z.boolean().optional(),
+  }),
   z.strictObject({ type: z.literal('linkHeader') }),
 ]);
 

@@ -271,7 +271,8 @@ export class ConnectorSession {
     const isUnauthorized =
       (statusCode === 401 && !matchesAnyRule(body, rules.forbidden)) ||
       matchesAnyRule(body, rules.unauthorized);
-    if (statusCode < 300 && !isUnauthorized && !matchesAnyRule(body, rules.when)) {
+    const hasSuccessStatus = statusCode < 300 || rules.successStatusCodes?.includes(statusCode);
+    if (hasSuccessStatus && !isUnauthorized && !matchesAnyRule(body, rules.when)) {
       return;
     }
     let kind: FailureKind = statusCode === 429 ? 'rateLimited' : 'refused';

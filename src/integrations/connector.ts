@@ -31,7 +31,7 @@ export interface CatalogConnector extends Connector {
 export type Credentials = Record<string, string>;
 
 const READ_ONLY_METHODS = ['GET', 'HEAD', 'PROPFIND'];
-const DEFAULT_MAX_ITEM_COUNT = 100;
+export const DEFAULT_MAX_ITEM_COUNT = 100;
 
 /** Expands `'text?'` to `{ type: 'text', isOptional: true }`. */
 function expandShorthand<Options>(declaration: string | Options): Options {

@@ -70,6 +70,9 @@ function findNextPage(
     const increment = paging.type === 'page' ? 1 : rowCount;
     return rowCount < paging.pageSize ? undefined : { $page: Number($page) + increment };
   }
+  if (paging.type === 'url' && paging.endsWithEmptyPage && rowCount === 0) {
+    return undefined;
+  }
   const next =
     paging.type === 'linkHeader'
       ? findNextLink(response.headers)

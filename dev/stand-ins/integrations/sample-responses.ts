@@ -8,7 +8,7 @@ import type {
   Operation,
   RequestTemplate,
 } from '../../../src/integrations/connector-schema';
-import { parsePath } from '../../../src/integrations/responses/response-path';
+import { listAlternativePaths, parsePath } from '../../../src/integrations/responses/response-path';
 import { isValueObject, type Value, type ValueObject } from '../../../src/macro/values/value';
 
 export interface SampleResponse {
@@ -65,7 +65,7 @@ function setPath(target: Value | undefined, [key, ...remaining]: string[], value
 
 function addMocks(response: SampleResponse, output: Endpoint['output'] = {}): SampleResponse {
   for (const [path, mock] of Array.isArray(output) ? [output] : Object.values(output)) {
-    const keys = parsePath(path).map(({ key }) => key);
+    const keys = parsePath(listAlternativePaths(path)[0]!).map(({ key }) => key);
     if (keys[0] === '$headers') {
       response.headers[keys[1]!] = String(mock);
     } else {

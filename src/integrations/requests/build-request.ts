@@ -120,11 +120,14 @@ function appendMissingQuery(url: string, query: ValueObject): string {
 export function buildRequest(input: RequestInput): { request: ServiceRequest; isOwnHost: boolean } {
   const { connector, template, connectionScope, pageUrl } = input;
   const { auth } = connector;
+  const { trustedOrigins = [] } = template;
   const scope = template.mime
     ? extendScope(input.scope, { $mime: buildMimeMessage(template.mime, input.scope) })
     : input.scope;
   const { method, target } = splitRequestLine(template);
-  const { url, isOwnHost } = resolveTarget(connector.baseUrl, target, connectionScope, scope);
+  const address = resolveTarget(connector.baseUrl, target, connectionScope, scope);
+  const { url } = address;
+  const isOwnHost = address.isOwnHost || trustedOrigins.includes(parseUrl(url).origin);
   if (pageUrl && parseUrl(pageUrl).origin !== parseUrl(url).origin) {
     throw new UserError('integrations.error.unexpectedResponse', { service: connector.name });
   }

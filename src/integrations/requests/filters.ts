@@ -53,6 +53,15 @@ function requireFileName(path: Value): Value {
   return path;
 }
 
+/** For an integer in a JSON text body, which may be too large for a JavaScript number. */
+function requireDigits(id: Value): string {
+  const text = convertToText(id);
+  if (!/^[1-9]\d*$/.test(text)) {
+    throw createValueError('integrations.error.invalidId', id);
+  }
+  return text;
+}
+
 /** Excel reads a cell as if it were typed, so a formula or an id needs the apostrophe of text. */
 function protectCells(value: Value): Value {
   if (Array.isArray(value)) {
@@ -94,8 +103,10 @@ const VALUE_FILTERS: Record<string, Filter> = {
   path: (value) => convertToText(value).replace(/^\/+/, ''),
   directory: (value) => convertToText(value).replace(/\/*$/, '/').replace(/^\/+/, ''),
   requireName: requireFileName,
+  requireDigits,
   urlDecode: (value) => decodeURIComponent(convertToText(value)),
   html: (value) => escapeMarkup(convertToText(value)),
+  lineBreaks: (value) => convertToText(value).replace(/\r\n?|\n/g, '<br>'),
   quote: (value) => convertToText(value).replaceAll("'", "''"),
   backslash: (value) => convertToText(value).replace(/['"\\]/g, '\\$&'),
   grid: (value) => convertTableToGrid(convertToTable(value)),

@@ -7,7 +7,7 @@ import { findHeader } from '../../network/headers';
 import type { ClientResponse } from '../../network/http-client';
 import type { Extraction, RequestTemplate, ResponseRule } from '../connector-schema';
 import { isEmpty, type TemplateScope } from '../requests/template';
-import { readPath } from './response-path';
+import { readPath, readPathMatches } from './response-path';
 import { listWebDavEntries } from './web-dav';
 
 export interface ServiceResponse extends ClientResponse {
@@ -73,11 +73,7 @@ export async function parseBody(
   }
 }
 
-function matchesRule(body: Value, { path, equals, notEquals, oneOf }: ResponseRule): boolean {
-  const value = readPath(body, path);
-  if (value === undefined) {
-    return false;
-  }
+function matchesRule(value: Value, { equals, notEquals, oneOf }: ResponseRule): boolean {
   if (notEquals !== undefined) {
     return !isEqual(value, notEquals);
   }
@@ -86,13 +82,15 @@ function matchesRule(body: Value, { path, equals, notEquals, oneOf }: ResponseRu
 }
 
 export function matchesAnyRule(body: Value, rules: ResponseRule[] = []): boolean {
-  return rules.some((rule) => matchesRule(body, rule));
+  return rules.some((rule) =>
+    readPathMatches(body, rule.path).some((value) => matchesRule(value, rule)),
+  );
 }
 
 /** The service's own explanation of a failure. Empty for an HTML page. */
 export function findReason(body: Value, messagePaths: string[] = []): string {
   const message = [...messagePaths, ...USUAL_MESSAGE_PATHS]
-    .map((path) => readPath(body, path))
+    .flatMap((path) => readPathMatches(body, path))
     .find((value) => typeof value === 'string' && value !== '');
   const reason = convertToText(message ?? body).trim();
   return reason.startsWith('<') ? '' : reason;

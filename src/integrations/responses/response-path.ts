@@ -8,6 +8,11 @@ export interface PathSegment {
   isLiteral: boolean;
 }
 
+/** `url ?? uri` names two paths, of which the first with a value counts. */
+export function listAlternativePaths(path: string): string[] {
+  return path.split(' ?? ');
+}
+
 export function parsePath(path: string, scope?: TemplateScope): PathSegment[] {
   return [...path.matchAll(/\["([^"]*)"\]|(?:\{[^{}]*\}|[^.[\]])+/g)].map(([source, quotedKey]) => {
     const key = quotedKey ?? source;
@@ -57,5 +62,16 @@ function readSegments(value: Value | undefined, segments: PathSegment[]): Value 
 
 /** Returns undefined when value has nothing at path. docs/connectors.md has the syntax. */
 export function readPath(value: Value, path: string, scope?: TemplateScope): Value | undefined {
-  return readSegments(value, parsePath(path, scope));
+  return listAlternativePaths(path)
+    .map((alternative) => readSegments(value, parsePath(alternative, scope)))
+    .find((result) => result !== undefined);
+}
+
+/** Lists each value that a `*` in path selects, or else the one value at path. */
+export function readPathMatches(value: Value, path: string): Value[] {
+  const result = readPath(value, path);
+  if (result === undefined) {
+    return [];
+  }
+  return path.split('.').includes('*') && Array.isArray(result) ? result : [result];
 }

@@ -291,3 +291,26 @@ test.each(['dropbox', 'yandexDisk', 'nextcloudFiles', 'webDav', 'amazonS3', 'koo
     ).rejects.toThrow('cannot be used as an ID or a path');
   },
 );
+
+test.each([
+  ['https://downloader.disk.yandex.ru/disk/1', 'OAuth token-secret'],
+  ['https://other.example/disk/1', undefined],
+  ['http://downloader.disk.yandex.ru/disk/1', undefined],
+])('Yandex Disk downloads from %s with the authorization %s', async (href, expected) => {
+  const { request } = await callOperation('yandexDisk.downloadFile', {
+    responses: [{ body: { href } }, { body: 'Picture' }],
+  });
+  expect([request.url, request.headers.authorization]).toEqual([href, expected]);
+});
+
+test('Yandex Disk keeps the token from the storage host that a download redirects to', async () => {
+  const location = 'https://s1.storage.yandex.net/rdisk/1';
+  const { request } = await callOperation('yandexDisk.downloadFile', {
+    responses: [
+      { body: { href: 'https://downloader.disk.yandex.ru/disk/1' } },
+      { status: 302, headers: { location } },
+      { body: 'Picture' },
+    ],
+  });
+  expect([request.url, request.headers.authorization]).toEqual([location, undefined]);
+});

@@ -62,6 +62,8 @@ export const yandexDisk: Connector = {
         },
       ],
       request: 'GET {downloadUrl}',
+      // Unlike the upload link, the download link needs the token.
+      trustedOrigins: ['https://downloader.disk.yandex.ru', 'https://downloader.dst.yandex.ru'],
       response: 'file',
       downloadName: '{path}',
     },

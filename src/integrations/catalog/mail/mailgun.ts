@@ -1,5 +1,7 @@
-import type { Connector } from '../../connector-schema';
+import type { Connector, Paging } from '../../connector-schema';
 import { EMAIL_ADDRESS, SENDER, EMAIL_PARAMS, SEND_EMAIL } from './shared';
+
+const PAGING: Paging = { type: 'url', next: 'paging.next', endsWithEmptyPage: true };
 
 export const mailgun: Connector = {
   id: 'mailgun',
@@ -33,11 +35,13 @@ export const mailgun: Connector = {
     listEvents: {
       request: 'GET /v3/{domain}/events',
       items: 'items',
+      paging: PAGING,
       output: { type: ['event', 'delivered'], to: ['recipient', 'ada@example.com'] },
     },
     listBounces: {
       request: 'GET /v3/{domain}/bounces',
       items: 'items',
+      paging: PAGING,
       output: { email: ['address', 'ada@example.com'], reason: ['error', 'No such mailbox'] },
     },
     addSubscriber: {

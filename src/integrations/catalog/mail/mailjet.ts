@@ -33,8 +33,9 @@ export const mailjet: Connector = {
     },
     listTemplates: {
       request: 'GET /v3/REST/template',
-      query: { Limit: 200 },
+      query: { Limit: 200, Offset: '{$page}' },
       items: 'Data',
+      paging: { type: 'offset', pageSize: 200 },
       output: { id: ['ID', '42'], name: ['Name', 'Welcome'] },
     },
     getAccount: {

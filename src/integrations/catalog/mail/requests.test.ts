@@ -1,4 +1,6 @@
 import { callOperation } from '../../../../test/support/connector-harness';
+import { buildRequest } from '../../requests/build-request';
+import { zohoMail } from './zoho-mail';
 
 const params = { to: ['ada@example.com'], subject: 'Invoice', text: 'Hello' };
 const credentials = { apiKey: 'key', from: 'me@example.com' };
@@ -157,4 +159,34 @@ test('SendPulse requests another page of lists after a full one', async () => {
     responses: [{ body: { access_token: 'abc', expires_in: 3600 } }, { body: lists }],
   });
   expect(request.query).toEqual({ limit: '100', offset: '100' });
+});
+
+test('SendPulse keeps line breaks and escapes markup in the HTML part', async () => {
+  const { request } = await callOperation('sendPulse.sendEmail', {
+    params: { text: 'a < b\r\nc\nd' },
+  });
+  expect(atob(request.body.email.html)).toBe('a &lt; b<br>c<br>d');
+});
+
+describe('Zoho Mail', () => {
+  // The stand-in parses JSON bodies, which would round the id.
+  test('sends a message id above 2^53 as an exact JSON number', () => {
+    const scope = {
+      timeZone: 'UTC',
+      values: { domain: 'zoho.com', accountId: '1', messageId: '1709876190693100009' },
+    };
+    const { request } = buildRequest({
+      connector: zohoMail,
+      template: zohoMail.operations.clearUnread,
+      connectionScope: scope,
+      scope,
+    });
+    expect(request.body.text).toBe('{"mode":"markAsRead","messageId":[1709876190693100009]}');
+  });
+
+  test('refuses a message id that is not an integer', async () => {
+    await expect(
+      callOperation('zohoMail.clearUnread', { params: { messageId: '1,2' } }),
+    ).rejects.toThrow('cannot be used as an ID');
+  });
 });

@@ -36,7 +36,7 @@ export const sendPulse: Connector = {
           to: EMAIL_OBJECTS,
           subject: '{subject}',
           text: '{text}',
-          html: '{text|html|base64}',
+          html: '{text|html|lineBreaks|base64}',
         },
       },
       output: { messageId: ['id', 'pzkic9'] },

@@ -40,7 +40,6 @@ export const zohoMail: Connector = {
         content: '{text}',
         mailFormat: 'plaintext',
       },
-      output: { messageId: ['data.messageId', '1709876543210'] },
     },
     listEmails: {
       before: [FIND_ACCOUNT],
@@ -66,7 +65,9 @@ export const zohoMail: Connector = {
       before: [FIND_ACCOUNT],
       request: 'PUT /accounts/{accountId}/updatemessage',
       params: { messageId: 'id' },
-      json: { mode: 'markAsRead', messageId: ['{messageId}'] },
+      // messageId is a 64-bit JSON number, which a JavaScript number would round.
+      text: '{"mode":"markAsRead","messageId":[{messageId|requireDigits}]}',
+      contentType: 'application/json',
     },
   },
 };

@@ -1,4 +1,5 @@
 import type { Connector } from '../../connector-schema';
+import { defineItemLimit } from '../item-limit';
 import { CRYPTO_PAIR, defineCandle, defineOrderBook } from './shared';
 
 export const binance: Connector = {
@@ -38,9 +39,10 @@ export const binance: Connector = {
       params: {
         symbol: CRYPTO_PAIR,
         interval: { type: 'choice', options: ['1d', '1m', '5m', '15m', '1h', '4h', '1w'] },
+        maxItems: defineItemLimit(1000),
       },
       sentence: 'for {symbol}',
-      query: { symbol: '{symbol|upper}', interval: '{interval}', limit: 100 },
+      query: { symbol: '{symbol|upper}', interval: '{interval}', limit: '{maxItems}' },
       items: '',
       output: defineCandle(['0', 1767258000000], ['1', '2', '3', '4']),
     },

@@ -1,4 +1,5 @@
 import type { Connector, ParamOptions } from '../../connector-schema';
+import { defineItemLimit } from '../item-limit';
 import { CRYPTO_PAIR, defineCandle, defineOrderBook } from './shared';
 
 const MARKET: ParamOptions = { type: 'choice', options: ['spot', 'linear', 'inverse'] };
@@ -31,9 +32,15 @@ export const bybit: Connector = {
         symbol: CRYPTO_PAIR,
         market: MARKET,
         interval: { type: 'choice', options: { day: 'D', minute: '1', hour: '60', week: 'W' } },
+        maxItems: defineItemLimit(200),
       },
       sentence: 'for {symbol}',
-      query: { category: '{market}', symbol: '{symbol|upper}', interval: '{interval}' },
+      query: {
+        category: '{market}',
+        symbol: '{symbol|upper}',
+        interval: '{interval}',
+        limit: '{maxItems}',
+      },
       items: 'result.list',
       output: defineCandle(['0', 1767258000000], ['1', '2', '3', '4']),
     },

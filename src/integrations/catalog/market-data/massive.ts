@@ -1,5 +1,7 @@
-import type { Connector } from '../../connector-schema';
+import type { Connector, Paging } from '../../connector-schema';
 import { DATE_RANGE, STOCK, defineCandle } from './shared';
+
+const PAGING: Paging = { type: 'url', next: 'next_url' };
 
 export const massive: Connector = {
   id: 'massive',
@@ -25,7 +27,7 @@ export const massive: Connector = {
       },
       sentence: 'for {symbol}',
       items: 'results',
-      paging: { type: 'url', next: 'next_url' },
+      paging: PAGING,
       output: defineCandle(['t', 1767258000000], ['o', 'h', 'l', 'c']),
     },
     getDetails: {
@@ -42,16 +44,18 @@ export const massive: Connector = {
       request: 'GET /v3/reference/tickers',
       params: { query: 'text' },
       sentence: '{query}',
-      query: { search: '{query}', limit: 50 },
+      query: { search: '{query}', limit: 1000 },
       items: 'results',
+      paging: PAGING,
       output: { symbol: ['ticker', 'IBM'], name: ['name', 'International Business Machines'] },
     },
     searchNews: {
       request: 'GET /v2/reference/news',
       params: { symbol: STOCK },
       sentence: 'for {symbol}',
-      query: { ticker: '{symbol|upper}', limit: 50 },
+      query: { ticker: '{symbol|upper}', limit: 1000 },
       items: 'results',
+      paging: PAGING,
       output: {
         title: ['title', 'Results beat forecasts'],
         url: ['article_url', 'https://example.com/news'],

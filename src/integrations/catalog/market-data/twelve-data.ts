@@ -1,4 +1,5 @@
 import type { Connector } from '../../connector-schema';
+import { defineItemLimit } from '../item-limit';
 import { CURRENCY, STOCK, defineCandle } from './shared';
 
 export const twelveData: Connector = {
@@ -43,9 +44,10 @@ export const twelveData: Connector = {
           type: 'choice',
           options: { day: '1day', minute: '1min', hour: '1h', week: '1week' },
         },
+        maxItems: defineItemLimit(5000),
       },
       sentence: 'for {symbol}',
-      query: { symbol: '{symbol}', interval: '{interval}' },
+      query: { symbol: '{symbol}', interval: '{interval}', outputsize: '{maxItems}' },
       items: 'values',
       output: defineCandle(['datetime', '2027-01-08'], ['open', 'high', 'low', 'close']),
     },

@@ -43,7 +43,9 @@ export const discord: Connector = {
     },
     listServers: {
       request: 'GET /users/@me/guilds',
+      query: { limit: 200, after: '{$page}' },
       items: '',
+      paging: { type: 'cursor', next: '-1.id' },
       output: { id: ['id', '1323456789012345678'], name: ['name', 'Home'] },
     },
     listChannels: {

@@ -1,4 +1,5 @@
 import type { Connector } from '../../connector-schema';
+import { defineItemLimit } from '../item-limit';
 
 export const maxMessenger: Connector = {
   id: 'maxMessenger',
@@ -26,8 +27,8 @@ export const maxMessenger: Connector = {
     },
     listMessages: {
       request: 'GET /messages',
-      params: { chatId: 'id' },
-      query: { chat_id: '{chatId}', count: 100 },
+      params: { chatId: 'id', maxItems: defineItemLimit(100) },
+      query: { chat_id: '{chatId}', count: '{maxItems}' },
       items: 'messages',
       output: {
         id: ['body.mid', 'mid.01'],

@@ -1,5 +1,7 @@
-import type { Connector } from '../../connector-schema';
+import type { Connector, Paging } from '../../connector-schema';
 import { MICROSOFT_CREDENTIALS_URL, defineMicrosoftAuth } from '../oauth-providers';
+
+const PAGING: Paging = { type: 'url', next: '["@odata.nextLink"]' };
 
 export const microsoftTeams: Connector = {
   id: 'microsoftTeams',
@@ -30,18 +32,20 @@ export const microsoftTeams: Connector = {
     listChats: {
       request: 'GET /me/chats',
       items: 'value',
-      paging: { type: 'url', next: '["@odata.nextLink"]' },
+      paging: PAGING,
       output: { id: ['id', '19:abc@thread.v2'], topic: ['topic', 'Planning'] },
     },
     listTeams: {
       request: 'GET /me/joinedTeams',
       items: 'value',
+      paging: PAGING,
       output: { id: ['id', '172b0cce'], name: ['displayName', 'Sales'] },
     },
     listChannels: {
       request: 'GET /teams/{teamId}/channels',
       params: { teamId: 'id' },
       items: 'value',
+      paging: PAGING,
       output: { id: ['id', '19:abc@thread.tacv2'], name: ['displayName', 'General'] },
     },
   },

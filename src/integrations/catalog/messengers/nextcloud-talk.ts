@@ -23,8 +23,16 @@ export const nextcloudTalk: Connector = {
     listMessages: {
       request: 'GET /v1/chat/{roomId}',
       params: { roomId: 'id' },
-      query: { lookIntoFuture: 0, setReadMarker: 0, markNotificationsAsRead: 0 },
+      query: {
+        lookIntoFuture: 0,
+        setReadMarker: 0,
+        markNotificationsAsRead: 0,
+        lastKnownMessageId: '{$page}',
+      },
+      // Status 304 means that there are no older messages.
+      errors: { successStatusCodes: [304] },
       items: 'ocs.data',
+      paging: { type: 'cursor', next: '$headers.x-chat-last-given' },
       output: { id: ['id', 412], sender: ['actorDisplayName', 'Ada'], text: ['message', 'Hello'] },
     },
     listRooms: {

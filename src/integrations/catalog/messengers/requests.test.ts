@@ -261,3 +261,21 @@ test('Zulip reads the address of an upload from url', async () => {
   const { output } = await callOperation('zulip.uploadFile', { responses });
   expect(output).toEqual({ url: '/user_uploads/1/sample.txt' });
 });
+
+test('Zulip reads the address of an upload from uri on a server before 9.0', async () => {
+  const responses = [{ body: { result: 'success', uri: '/user_uploads/1/sample.txt' } }];
+  const { output } = await callOperation('zulip.uploadFile', { responses });
+  expect(output).toEqual({ url: '/user_uploads/1/sample.txt' });
+});
+
+test('Vonage fails when a later part of a long SMS fails', async () => {
+  const messages = [{ status: '0' }, { status: '9', 'error-text': 'Quota exceeded' }];
+  await expect(
+    callOperation('vonage.sendSms', { responses: [{ body: { messages } }] }),
+  ).rejects.toThrow('Quota exceeded');
+});
+
+test('Nextcloud Talk returns no messages for the status 304 of an empty room', async () => {
+  const responses = [{ status: 304 }];
+  expect((await callOperation('nextcloudTalk.listMessages', { responses })).output).toEqual([]);
+});

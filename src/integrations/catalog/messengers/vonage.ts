@@ -14,10 +14,11 @@ export const vonage: Connector = {
     sender: { type: 'text', example: '15555550100' },
   },
   auth: { type: 'basic', username: '{apiKey}', password: '{apiSecret}' },
+  // A long SMS has a status for each of its parts.
   errors: {
-    when: [{ path: 'messages.0.status', notEquals: '0' }],
-    unauthorized: [{ path: 'messages.0.status', equals: '4' }],
-    message: ['messages.0.error-text'],
+    when: [{ path: 'messages.*.status', notEquals: '0' }],
+    unauthorized: [{ path: 'messages.*.status', equals: '4' }],
+    message: ['messages.*.error-text'],
   },
   test: { request: 'GET /account/get-balance' },
   operations: {

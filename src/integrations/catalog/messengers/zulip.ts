@@ -41,7 +41,8 @@ export const zulip: Connector = {
       params: { file: 'file' },
       sentence: '{file}',
       multipart: { filename: '{file}' },
-      output: { url: ['url', '/user_uploads/1/report.pdf'] },
+      // Servers before Zulip 9.0 send only uri.
+      output: { url: ['url ?? uri', '/user_uploads/1/report.pdf'] },
     },
   },
 };

@@ -28,8 +28,9 @@ export const pushbullet: Connector = {
     deleteMessage: { request: 'DELETE /pushes/{messageId}', params: { messageId: 'id' } },
     listDevices: {
       request: 'GET /devices',
-      query: { active: true },
+      query: { active: true, cursor: '{$page}' },
       items: 'devices',
+      paging: { type: 'cursor', next: 'cursor' },
       output: { id: ['iden', 'ujpah72o0'], name: ['nickname', 'Laptop'] },
     },
   },

@@ -1,4 +1,5 @@
 import type { Connector } from '../../connector-schema';
+import { defineItemLimit } from '../item-limit';
 
 export const adafruitIo: Connector = {
   id: 'adafruitIo',
@@ -26,9 +27,9 @@ export const adafruitIo: Connector = {
     },
     getHistory: {
       request: 'GET /{username}/feeds/{feed}/data',
-      params: { feed: 'id' },
+      params: { feed: 'id', maxItems: defineItemLimit(1000) },
       sentence: 'for {feed}',
-      query: { limit: 100 },
+      query: { limit: '{maxItems}' },
       items: '',
       output: { value: ['value', '21.5'], createdAt: ['created_at', '2027-01-11T09:00:00Z'] },
     },

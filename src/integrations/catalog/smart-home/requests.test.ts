@@ -175,3 +175,10 @@ test('WLED omits the empty preset 0 that the firmware always stores', async () =
   });
   expect(output).toEqual([{ id: '3', name: 'Reading' }]);
 });
+
+test('Sensibo fails on a state change whose status is not Success', async () => {
+  const responses = [{ body: { result: { status: 'Failed', failureReason: 'PodNotConnected' } } }];
+  await expect(callOperation('sensibo.setDeviceState', { responses })).rejects.toThrow(
+    'PodNotConnected',
+  );
+});

@@ -11,7 +11,7 @@ export const sensibo: Connector = {
   fields: { apiKey: 'secret' },
   auth: { type: 'query', query: { apiKey: '{apiKey}' } },
   errors: {
-    when: [{ path: 'result.status', equals: 'Failed' }],
+    when: [{ path: 'result.status', notEquals: 'Success' }],
     message: ['result.failureReason'],
   },
   test: { request: 'GET /users/me/pods' },

@@ -41,7 +41,7 @@ export const yandexSmartHome: Connector = {
     listScenes: {
       request: 'GET /user/info',
       items: 'scenarios',
-      output: { id: ['id', '7b4e'], name: ['name', 'Good night'] },
+      output: ['', { id: '7b4e', name: 'Good night' }],
     },
     runScene: { request: 'POST /scenarios/{sceneId}/actions', params: { sceneId: 'id' } },
   },

@@ -28,7 +28,9 @@ export const microsoftExcel: Connector = {
         table: { type: 'id', default: 'Table1' },
       },
       sentence: 'in {path}',
+      query: { $top: 500, $skip: '{$page}' },
       items: 'value',
+      paging: { type: 'offset', pageSize: 500 },
       output: ['values.0', ['Coffee', 3.5]],
     },
     getCells: {

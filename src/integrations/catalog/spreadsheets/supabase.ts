@@ -35,7 +35,9 @@ export const supabase: Connector = {
       request: 'GET /{table}?{column}=eq.{value}',
       params: { table: 'id', ...ROW_MATCH },
       sentence: 'in {table}',
+      query: { limit: 1000, offset: '{$page}' },
       items: '',
+      paging: { type: 'offset', pageSize: 1000 },
       output: ['', SAMPLE_FIELDS],
     },
     updateRows: {

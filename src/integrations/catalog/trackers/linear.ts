@@ -129,8 +129,17 @@ export const linear: Connector = {
     listTeams: {
       request: 'POST /graphql',
       isReadOnly: true,
-      graphql: { query: 'query { teams(first: 250) { nodes { id name } } }' },
+      graphql: {
+        query:
+          'query ($after: String) { teams(first: 250, after: $after) { nodes { id name } pageInfo { endCursor hasNextPage } } }',
+        variables: { after: '{$page}' },
+      },
       items: 'data.teams.nodes',
+      paging: {
+        type: 'cursor',
+        next: 'data.teams.pageInfo.endCursor',
+        hasMore: 'data.teams.pageInfo.hasNextPage',
+      },
       output: { id: ['id', '0c7a41de-52b9-4f06-8d13-6e9b2a7f5c48'], name: ['name', 'Home'] },
     },
   },

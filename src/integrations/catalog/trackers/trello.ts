@@ -34,7 +34,7 @@ export const trello: Connector = {
         isCompleted: 'boolean?',
       },
       sentence: '{cardId}',
-      json: {
+      form: {
         name: '{title}',
         desc: '{description}',
         idList: '{listId}',
@@ -46,7 +46,7 @@ export const trello: Connector = {
       request: 'POST /cards/{cardId}/actions/comments',
       params: { comment: 'multiline', cardId: 'id' },
       sentence: '{comment} to {cardId}',
-      json: { text: '{comment}' },
+      form: { text: '{comment}' },
       output: { id: ['id', '65f1c2a4e8b7d90012ab77e0'] },
     },
     listLists: {
@@ -61,7 +61,6 @@ export const trello: Connector = {
       request: 'GET /lists/{listId}/cards',
       params: { listId: 'id' },
       sentence: 'in {listId}',
-      query: { fields: 'name,desc,due,shortUrl' },
       items: '',
       output: {
         id: ['id', '65f1c2a4e8b7d90012ab34cd'],

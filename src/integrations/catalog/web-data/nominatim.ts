@@ -1,4 +1,5 @@
 import type { Connector } from '../../connector-schema';
+import { defineItemLimit } from '../item-limit';
 import { COORDINATES } from './shared';
 
 export const nominatim: Connector = {
@@ -14,9 +15,9 @@ export const nominatim: Connector = {
   operations: {
     findLocation: {
       request: 'GET /search',
-      params: { query: 'text' },
+      params: { query: 'text', maxItems: defineItemLimit(40, 5) },
       sentence: '{query}',
-      query: { q: '{query}', format: 'jsonv2', limit: 5 },
+      query: { q: '{query}', format: 'jsonv2', limit: '{maxItems}' },
       items: '',
       output: {
         address: ['display_name', 'Berlin, Germany'],
