@@ -1,4 +1,4 @@
-import { countBy, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { CONNECTORS } from '../../../src/integrations/catalog';
 import {
   CONNECTOR_CATEGORIES,
@@ -8,7 +8,6 @@ import {
 import type { Auth, Connector } from '../../../src/integrations/connector-schema';
 import { getCategoryTitle, getOperationTitle } from '../../../src/integrations/connector-texts';
 import { formatTable } from './action-pages';
-import { CHECKED_CONNECTOR_IDS, PARTLY_CHECKED_CONNECTOR_IDS } from './checked-connectors';
 
 const AUTH_TITLES: Partial<Record<Auth['type'], string>> = {
   none: 'Server address',
@@ -18,15 +17,7 @@ const AUTH_TITLES: Partial<Record<Auth['type'], string>> = {
   awsSigV4: 'Access key',
 };
 
-function getCheckStatus({ id }: Connector): 'Yes' | 'Partly' | 'No' {
-  if (CHECKED_CONNECTOR_IDS.includes(id)) {
-    return 'Yes';
-  }
-  return PARTLY_CHECKED_CONNECTOR_IDS.includes(id) ? 'Partly' : 'No';
-}
-
 function buildGuide(): string {
-  const statusCounts = countBy(CONNECTORS, getCheckStatus);
   const operationCount = sumBy(CONNECTORS, ({ operations }) => Object.keys(operations).length);
   return `# Integrations
 
@@ -36,13 +27,7 @@ Tapwren has ${CONNECTORS.length} connectors with ${operationCount} operations. E
 
 **No live service was called.** The connectors were tested only against a loopback stand-in. The sign-in WebView and the hand-over to the system browser have not run on a device.
 
-The **Checked** column below says whether a connector was compared with an official source: the service's own documentation, API description, client library or server code. A source may be older than the live service.
-
-| Checked | Connectors | Meaning |
-| --- | --- | --- |
-| Yes | ${statusCounts.Yes} | Every operation's request was compared with it. Response fields were compared for some services only, and often by name alone. |
-| Partly | ${statusCounts.Partly ?? 0} | The source confirmed only a part, such as some operations or the sign-in. |
-| No | ${statusCounts.No ?? 0} | It rests on third-party clients and general knowledge of the API. Try a step before you rely on it. |
+Each operation's request and the response fields that it reads were compared with the service's own documentation, OpenAPI file, client library or server code. Some sources were stored copies, quotations or code generated from the OpenAPI file, and where a service documents no response, an answer that someone recorded from it. Any of them may be older than the live service.
 
 ## Connect a service
 
@@ -70,6 +55,7 @@ The step fails with the service's reason, and its else block can read \`error.me
 | The same, or no answer, to a request that changes something | It is not repeated |
 | An expired token | It is renewed once, however many steps wait for it. A request that the service turned away with 401 is then sent with the new token. |
 | A long list | Pages are joined up to **Most items to get**: 100 by default, at most 10,000 |
+| A list that the service caps | The step returns one response, such as the latest candles, a bot's waiting messages or monobank's newest 500 transactions. A SeaTable query needs its own \`LIMIT\`. |
 
 In the preview and the command-line runner, a loopback server answers in place of every service. The preview's Integrations panel makes it return 200, 401, 429 or nothing. To add a service, see [Writing a connector](connectors.md).`;
 }
@@ -79,7 +65,6 @@ function describeConnector(connector: Connector): string[] {
     `[${connector.name}](${connector.docsUrl})`,
     needsConnection(connector) ? (AUTH_TITLES[connector.auth.type] ?? 'Key or token') : 'Nothing',
     Object.keys(connector.operations).map(getOperationTitle).join(', '),
-    getCheckStatus(connector),
   ];
 }
 
@@ -87,7 +72,7 @@ function buildCategorySection(category: ConnectorCategory): string {
   const rows = CONNECTORS.filter((connector) => connector.category === category).map(
     describeConnector,
   );
-  return `## ${getCategoryTitle(category)}\n\n${formatTable(['API documentation', 'Needs', 'Operations', 'Checked'], rows)}`;
+  return `## ${getCategoryTitle(category)}\n\n${formatTable(['API documentation', 'Needs', 'Operations'], rows)}`;
 }
 
 export function buildIntegrationPages(): Map<string, string> {
