@@ -70,7 +70,7 @@ function OpenSheet({
   return (
     <ModalLayer onClose={onClose} className="justify-end">
       <Animated.View
-        style={[{ width: '100%', maxWidth: 640, flexShrink: 1, flexGrow }, slideStyle]}
+        style={[{ width: '100%', maxWidth: 720, flexShrink: 1, flexGrow }, slideStyle]}
       >
         <View
           className="shrink rounded-t-3xl bg-card"
