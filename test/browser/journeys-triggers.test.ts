@@ -11,7 +11,7 @@ import {
   waitForEventSource,
   waitForSuccessfulRuns,
 } from './harness/journeys';
-import { openNewTriggerForm } from './harness/triggers';
+import { moveClockToAlarm, openNewTriggerForm } from './harness/triggers';
 
 // Each test operates only the app's screens and the stand-ins' controls.
 
@@ -47,18 +47,6 @@ function connectAdb(page) {
     platform.simulatedShell.conditions.setState({ isUsbPortOpen: true });
     return runtime.shell.adb.setUpTransport('usb');
   });
-}
-
-async function moveClockToAlarm(page) {
-  const alarm = await page.waitForFunction(
-    () => window.tapwren.platform.simulatedTriggers.state.getState().alarmEpochMs,
-  );
-  await page.evaluate((alarmEpochMs) => {
-    const { clock, simulatedTriggers } = window.tapwren.platform;
-    const offsetMs = alarmEpochMs - Date.now();
-    clock.getEpochMs = () => Date.now() + offsetMs;
-    simulatedTriggers.deliverDueAlarm();
-  }, alarm);
 }
 
 describe('a scheduled macro from a template', () => {

@@ -1,44 +1,43 @@
+import { findButton } from './editor-fixtures';
 import { openApp } from './harness/open-app';
 import {
   denyPermissions,
   openNewTriggerForm,
   openTriggers,
   saveTriggeredMacro,
+  waitForAlarm,
 } from './harness/triggers';
 
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' });
-
-/** Stops the stand-in clock at a local time of today. */
-function setClock(page, hour, minute) {
-  return page.evaluate(
-    (time) => {
-      const epochMs = new Date().setHours(...time, 0, 0);
-      window.tapwren.platform.clock.getEpochMs = () => epochMs;
-    },
-    [hour, minute],
-  );
+/** Stops the stand-in clock at a local time of a fixed day. */
+function setClock(page, time) {
+  return page.evaluate((localTime) => {
+    window.tapwren.platform.clock.getEpochMs = () => Date.parse(localTime);
+  }, `2027-01-11T${time}`);
 }
 
 test('acceptance check 7: a schedule one minute ahead logs a run with the cause "schedule"', async () => {
   const page = await openApp();
-  await setClock(page, 7, 59);
+  await setClock(page, '07:59');
   await saveTriggeredMacro(page, 'Morning', []);
-  await getButton(page, /^Morning/)
+  // By keyboard, because a click that a busy machine delays becomes a long press on this row.
+  await findButton(page, /^Morning/)
     .first()
-    .click();
-  await getButton(page, 'Triggers').click();
+    .press('Enter');
+  await findButton(page, 'Triggers').click();
   await openNewTriggerForm(page, 'Schedule');
   await page.getByText('in 1 min').waitFor();
-  await getButton(page, 'Add trigger').click();
+  await findButton(page, 'Add trigger').click();
   await page.getByText('Next: Today, 08:00').waitFor();
 
-  await setClock(page, 8, 0);
+  // The card computes its own time. A scheduler that first read the clock at 08:00 would skip today.
+  await waitForAlarm(page);
+  await setClock(page, '08:00');
   await page.getByText('Last fired: Today, 08:00').waitFor();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
+  await findButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Canvas' }).waitFor();
+  await findButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Logs' }).click();
-  await getButton(page, /Morning.*Schedule/).waitFor();
+  await findButton(page, /Morning.*OK · Schedule/).waitFor();
   const runs = await page.evaluate(() =>
     window.tapwren.runtime.runRepository.listRuns({ limit: 5 }),
   );
@@ -50,12 +49,12 @@ test('a location trigger is saved turned off, with a warning, when the permissio
   await denyPermissions(page, ['location']);
   await openTriggers(page);
   await openNewTriggerForm(page, 'Location');
-  await getButton(page, 'Find an address').click();
+  await findButton(page, 'Find an address').click();
   await page.getByRole('textbox', { name: 'Address or place' }).fill('alexander');
-  await getButton(page, 'Search').click();
-  await getButton(page, /Alexanderplatz/).click();
-  await getButton(page, 'Add trigger').click();
-  await getButton(page, 'Continue').click();
+  await findButton(page, 'Search').click();
+  await findButton(page, /Alexanderplatz/).click();
+  await findButton(page, 'Add trigger').click();
+  await findButton(page, 'Continue').click();
   await page.getByText(/^Off until you allow/).waitFor();
   expect(await page.getByRole('switch', { name: 'Location' }).isChecked()).toBe(false);
 });
@@ -67,9 +66,9 @@ test('Home leads from a revoked permission to its fix', async () => {
     window.tapwren.environment.conditions.setState({ permissionAnswer: 'granted' }),
   );
   await saveTriggeredMacro(page, 'Bank', [{ type: 'notification', config: {} }]);
-  await getButton(page, /^Not allowed/).click();
-  await getButton(page, 'Allow').click();
-  await getButton(page, 'Continue').click();
+  await findButton(page, /^Not allowed/).click();
+  await findButton(page, 'Allow').click();
+  await findButton(page, 'Continue').click();
   await page.getByText('Everything is ready').waitFor();
   expect(await page.evaluate(() => window.tapwren.runtime.triggers.health.listProblems())).toEqual(
     [],

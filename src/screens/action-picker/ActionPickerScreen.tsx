@@ -122,7 +122,8 @@ function PickerOverview({
               horizontal
               showsHorizontalScrollIndicator={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ gap: 8 }}
+              className="-mx-4"
+              contentContainerClassName="gap-2 px-4"
             >
               {recentActions.map(({ type, icon, getTexts }) => (
                 <Chip

@@ -1,13 +1,12 @@
 import { chunk, countBy } from 'es-toolkit';
 import type { JSX } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { CATEGORY_STYLES } from '../../actions/categories';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { CATEGORIES, type ActionRegistry, type Category } from '../../engine/action-definition';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslate } from '../../hooks/useTranslate';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 export interface CategoryGridProps {
   actions: ActionRegistry;
@@ -17,7 +16,7 @@ export interface CategoryGridProps {
 /** The categories that have actions, with their counts. */
 export function CategoryGrid({ actions, onSelect }: CategoryGridProps): JSX.Element {
   const translate = useTranslate();
-  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = useIsLargeText() ? 1 : 2;
   const actionCounts = countBy([...actions.values()], ({ category }) => category);
 
   function renderCategory(category: Category): JSX.Element {

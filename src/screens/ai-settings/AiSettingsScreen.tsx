@@ -27,7 +27,7 @@ function ProviderRow({ providerId }: { providerId: ProviderId }): JSX.Element {
       {...PROVIDER_TILES[providerId]}
       title={translate(`ai.provider.${providerId}`)}
       subtitle={provider?.model ?? translate(isLocal ? 'aiSettings.addFile' : 'aiSettings.addKey')}
-      trailing={
+      value={
         provider && (
           <Badge
             label={translate(provider.enabled ? 'aiSettings.ready' : 'aiSettings.off')}

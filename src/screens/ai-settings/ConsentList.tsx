@@ -36,7 +36,7 @@ export function ConsentList(): JSX.Element | null {
             subtitle={consents[id]!.map((providerId) =>
               translate(`ai.provider.${providerId}`),
             ).join(', ')}
-            action={
+            button={
               <Button
                 variant="danger"
                 size="compact"

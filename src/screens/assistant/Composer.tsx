@@ -2,6 +2,7 @@ import type { JSX, Ref } from 'react';
 import { View, type TextInput } from 'react-native';
 import { BareTextInput } from '../../components/BareTextInput';
 import { IconButton } from '../../components/IconButton';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslate } from '../../hooks/useTranslate';
 
 /** Leaves most of the prompt's token budget to the definitions. */
@@ -27,6 +28,7 @@ export function Composer({
   onStop,
 }: ComposerProps): JSX.Element {
   const translate = useTranslate();
+  const placeholderLineCount = useIsLargeText() ? 2 : 1;
   const label = translate(isRefining ? 'assistant.changePlaceholder' : 'assistant.placeholder');
   return (
     <View className="flex-1 flex-row items-end gap-2">
@@ -36,7 +38,7 @@ export function Composer({
           aria-label={label}
           placeholder={label}
           multiline
-          numberOfLines={text === '' ? 1 : MAX_LINE_COUNT}
+          numberOfLines={text === '' ? placeholderLineCount : MAX_LINE_COUNT}
           maxLength={MAX_MESSAGE_LENGTH}
           editable={!onStop}
           value={text}

@@ -37,7 +37,7 @@ function ConnectorRow({ connector, record }: ConnectorRowProps): JSX.Element {
     <ListRow
       leading={<BrandTile connectorId={connector.id} />}
       title={connector.name}
-      trailing={<ConnectionBadge connector={connector} record={record} />}
+      value={<ConnectionBadge connector={connector} record={record} />}
       onPress={() => navigation.navigate('Connector', { connectorId: connector.id })}
     >
       <Text variant="caption" color="muted" numberOfLines={1}>

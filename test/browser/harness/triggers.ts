@@ -54,3 +54,23 @@ export function denyPermissions(page: Page, names: string[]): Promise<void> {
     });
   }, names);
 }
+
+/** Waits until the scheduler has set its alarm, and returns the alarm's epoch time. */
+export async function waitForAlarm(page: Page): Promise<number> {
+  const alarm = await page.waitForFunction(
+    () => window.tapwren.platform.simulatedTriggers.state.getState().alarmEpochMs,
+  );
+  return Number(await alarm.jsonValue());
+}
+
+export async function moveClockToAlarm(page: Page): Promise<void> {
+  await page.evaluate(
+    (alarmEpochMs) => {
+      const { clock, simulatedTriggers } = window.tapwren.platform;
+      const offsetMs = alarmEpochMs - Date.now();
+      clock.getEpochMs = () => Date.now() + offsetMs;
+      simulatedTriggers.deliverDueAlarm();
+    },
+    await waitForAlarm(page),
+  );
+}

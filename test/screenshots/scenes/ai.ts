@@ -80,6 +80,7 @@ export const scenes: Scene[] = [
     sendDescription,
     waitForText(/unreachable/),
   ),
+  defineScene('assistant-providers', openAssistant, (page) => pressButton(page, /: OpenAI$/)),
   defineScene('assistant-draft', openAssistant, requestFirstDraft),
   defineScene('assistant-refined', openAssistant, requestFirstDraft, (page) =>
     requestDraft(page, 'Darker, no vibrate, and text Anna if it is locked', {
@@ -97,6 +98,7 @@ export const scenes: Scene[] = [
       }),
     (page) => openAiSettings(page),
   ),
+  defineScene('settings-empty', (page) => openAiSettings(page)),
   defineScene(
     'provider-bad-key',
     (page) => openAiSettings(page, /^Gemini/),
@@ -118,6 +120,7 @@ export const scenes: Scene[] = [
     (page) => openAiSettings(page, /^OpenAI/),
     waitForText(/unreachable/),
   ),
+  defineScene('local-empty', (page) => openAiSettings(page, /^Local model/)),
   defineScene('local-too-large', (page) => chooseModelFile(page, 12, 0), waitForText(/too much/)),
   defineScene(
     'local-copying',

@@ -41,6 +41,14 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'integrations-no-matches',
+    async prepare(page) {
+      await page.getByRole('tab', { name: 'Integrations' }).click();
+      await findButton(page, 'Messengers').click();
+      await page.getByRole('searchbox').fill('Notion');
+    },
+  },
+  {
     name: 'integrations-refused',
     async prepare(page) {
       await page.evaluate(() =>

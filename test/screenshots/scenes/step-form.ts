@@ -76,6 +76,13 @@ export const scenes: Scene[] = [
       await pressButton(page, /^Logic, /);
     },
   },
+  {
+    name: 'picker-connectors',
+    async prepare(page) {
+      await openPicker(page);
+      await pressButton(page, /^Integrations, /);
+    },
+  },
   defineFormScene('element', 'tapElement', { element: ELEMENT, timeoutSeconds: 900 }, (page) =>
     pressButton(page, 'Done'),
   ),
@@ -97,6 +104,16 @@ export const scenes: Scene[] = [
   }),
   defineFormScene('weekdays', 'matchDayOfWeek'),
   defineFormScene('date', 'formatDate', { date: '2027-01-11T09:30' }),
+  defineFormScene('calendar', 'formatDate', { date: '2027-01-11T09:30' }, (page) =>
+    pressButton(page, /2027/),
+  ),
+  defineFormScene('http', 'sendHttpRequest'),
+  defineFormScene('not-connected', 'telegram.sendMessage'),
+  defineFormScene('test-risky', 'sendSms', {}, (page) => pressButton(page, 'Test this step')),
+  defineFormScene('test-running', 'tapText', {}, async (page) => {
+    await pressButton(page, 'Test this step');
+    await pressButton(page, /^Run/);
+  }),
   defineFormScene('pattern', 'matchAllRegex', { text: '{{message}}', pattern: '\\d+' }),
   defineFormScene('rows', 'sortTable'),
   defineFormScene('code', 'runShellCommand', {

@@ -1,6 +1,8 @@
 import type { Page } from 'playwright-core';
+import { findButton, openEditor } from '../../browser/editor-fixtures';
 import {
   denyPermissions,
+  moveClockToAlarm,
   openNewTriggerForm,
   openTriggers,
   saveTriggeredMacro,
@@ -55,6 +57,12 @@ async function prepareHome(page: Page): Promise<void> {
   }
 }
 
+const searchAddress = (query: string) => async (page: Page) => {
+  await findButton(page, 'Find an address').click();
+  await page.getByRole('textbox', { name: 'Address or place' }).fill(query);
+  await findButton(page, 'Search').click();
+};
+
 export const scenes: Scene[] = [
   {
     name: 'triggers-list',
@@ -88,6 +96,32 @@ export const scenes: Scene[] = [
   defineFormScene('location', 'Location'),
   defineFormScene('conditions', 'Bluetooth device', (page) => openSection(page, 'Only if')),
   defineFormScene('sample', 'Notification', (page) => openSection(page, 'Event data')),
+  defineFormScene('address', 'Location', searchAddress('Berlin')),
+  defineFormScene('address-no-matches', 'Location', searchAddress('Atlantis')),
+  defineFormScene('webhook', 'Webhook'),
+  {
+    name: 'triggers-form-lock',
+    async prepare(page) {
+      await openEditor(page, [{ actionType: 'tapText', params: { text: 'Check in' } }]);
+      await findButton(page, 'Triggers').click();
+      await openNewTriggerForm(page, 'Schedule');
+    },
+  },
+  {
+    name: 'triggers-deferred',
+    async prepare(page) {
+      await page.evaluate(() =>
+        window.tapwren.platform.simulatedPhone.state.setState({ isLocked: true }),
+      );
+      await openTriggers(page, [{ type: 'schedule', config: { deferUntil: 'unlocked' } }]);
+      await moveClockToAlarm(page);
+      await page.getByText('1 run is waiting').waitFor();
+    },
+  },
+  {
+    name: 'triggers-health-fine',
+    prepare: (page) => page.evaluate(() => window.tapwren.navigation.navigate('TriggerHealth')),
+  },
   { name: 'triggers-home', prepare: prepareHome },
   {
     name: 'triggers-health',
