@@ -16,6 +16,10 @@ test.each([
   expect(listTypes(query).slice(0, 3)).toContain(actionType);
 });
 
+test('a word with one wrong letter finds that word before less similar ones', () => {
+  expect(searchActions('delte')[0].getTexts().title).toMatch(/^Delete /);
+});
+
 test('the title of a built-in action finds that title first', () => {
   const titles = ALL_ACTIONS.filter(({ category }) => category !== 'integrations').map(
     (action) => action.getTexts().title,

@@ -46,6 +46,7 @@ function getMaxEditCount(word: string): number {
 /** Each attempt is used only when the stricter ones before it find nothing. */
 const ATTEMPTS: SearchOptions[] = [
   { combineWith: 'AND' },
+  { combineWith: 'AND', fuzzy: (word) => Math.min(getMaxEditCount(word), 1) },
   { combineWith: 'AND', fuzzy: getMaxEditCount },
   { combineWith: 'OR', tokenize: splitLongWords, prefix: true, fuzzy: getMaxEditCount },
 ];
