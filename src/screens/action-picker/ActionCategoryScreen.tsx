@@ -71,6 +71,7 @@ function GroupList({
   groups: ActionGroup[];
   onSelect(name: string): void;
 }): JSX.Element {
+  const translate = useTranslate();
   const sortedGroups = [...groups].sort((left, right) =>
     left.title.toLowerCase() < right.title.toLowerCase() ? -1 : 1,
   );
@@ -85,7 +86,7 @@ function GroupList({
           <ListRow
             leading={<StepTile actionType={actions[0]?.type ?? ''} />}
             title={title}
-            value={String(actions.length)}
+            value={translate('picker.actionCount', { count: actions.length })}
             hasChevron
             onPress={() => onSelect(name)}
           />

@@ -2,6 +2,7 @@ import type { JSX } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import type { MacroDraft } from '../../ai/assistant/macro-draft';
 import { Button } from '../../components/Button';
+import { FirstLine } from '../../components/FirstLine';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useTranslate } from '../../hooks/useTranslate';
@@ -58,7 +59,9 @@ export function PendingAnswer({ pending, onRetry, onEdit }: PendingAnswerProps):
   return (
     <View className={`gap-3 ${ANSWER_CLASS_NAME}`}>
       <View role="alert" className="flex-row gap-2.5">
-        <Icon name="circle-x" color="danger" size={20} />
+        <FirstLine>
+          <Icon name="circle-x" color="danger" size={20} />
+        </FirstLine>
         <Text className="flex-1">{pending.error}</Text>
       </View>
       <View className="flex-row gap-2">

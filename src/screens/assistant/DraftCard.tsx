@@ -4,6 +4,7 @@ import { listDraftTriggerPermissions } from '../../ai/assistant/assistant';
 import { listDraftRows } from '../../ai/assistant/draft-rows';
 import { countMissingValues, type MacroDraft } from '../../ai/assistant/macro-draft';
 import { Button } from '../../components/Button';
+import { FirstLine } from '../../components/FirstLine';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Divider } from '../../components/RowGroup';
@@ -49,10 +50,10 @@ function Capabilities({ draft }: { draft: MacroDraft }): JSX.Element {
         {translate('import.can')}
       </Text>
       {lines.map(({ icon, color, text }) => (
-        <View key={text} className="flex-row gap-2">
-          <View className="pt-px">
+        <View key={text} className="flex-row items-center gap-2">
+          <FirstLine>
             <Icon name={icon} color={color} size={16} />
-          </View>
+          </FirstLine>
           <Text variant="caption" color="muted" className="flex-1">
             {text}
           </Text>

@@ -6,6 +6,7 @@ import { IconTile } from '../../components/IconTile';
 import { StepSentence } from '../../components/StepSentence';
 import { StepTile } from '../../components/StepTile';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslate } from '../../hooks/useTranslate';
 import { formatSentence } from '../../macro/sentence';
 import { TRIGGER_REGISTRY } from '../../triggers/trigger-registry';
@@ -16,12 +17,16 @@ const CHANGE_TONES = { added: 'success', changed: 'info', removed: 'danger' } as
 
 export function DraftRowView({ row }: { row: DraftRow }): JSX.Element {
   const translate = useTranslate();
+  const isStacked = useIsLargeText();
   const { type, sentence, depth, blockLabel, missingLabels, change } = row;
   const trigger = row.isTrigger ? TRIGGER_REGISTRY.get(type) : undefined;
   const warnings = [
     ...missingLabels.map((label) => translate('assistant.missingValue', { label })),
     ...row.warnings,
   ];
+  const badge = change && (
+    <Badge label={translate(`assistant.change.${change}`)} tone={CHANGE_TONES[change]} />
+  );
   return (
     <View
       className="gap-1.5"
@@ -53,10 +58,9 @@ export function DraftRowView({ row }: { row: DraftRow }): JSX.Element {
               {warning}
             </Text>
           ))}
+          {isStacked && badge}
         </View>
-        {change && (
-          <Badge label={translate(`assistant.change.${change}`)} tone={CHANGE_TONES[change]} />
-        )}
+        {!isStacked && badge}
       </View>
     </View>
   );

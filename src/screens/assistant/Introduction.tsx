@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
 import type { ProviderId } from '../../ai/provider-settings';
+import { FirstLine } from '../../components/FirstLine';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -48,12 +49,14 @@ export function Introduction({ providerId, onPickExample }: IntroductionProps): 
           );
         })}
       </RowGroup>
-      <View className="flex-row gap-2 px-1">
-        <Icon
-          name={isLocal ? 'shield-check' : 'cloud-upload'}
-          color={isLocal ? 'success' : 'muted'}
-          size={16}
-        />
+      <View className="flex-row items-center gap-2 px-1">
+        <FirstLine>
+          <Icon
+            name={isLocal ? 'shield-check' : 'cloud-upload'}
+            color={isLocal ? 'success' : 'muted'}
+            size={16}
+          />
+        </FirstLine>
         <Text variant="caption" color="muted" className="flex-1">
           {translate(isLocal ? 'assistant.privacy.local' : 'assistant.privacy.cloud', {
             provider: translate(`ai.provider.${providerId}`),

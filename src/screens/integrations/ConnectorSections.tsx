@@ -8,6 +8,7 @@ import { RowContent, RowGroup } from '../../components/RowGroup';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { useCommandRunner } from '../../hooks/useCommandRunner';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslate } from '../../hooks/useTranslate';
 import type { ConnectionRecord } from '../../integrations/connection-store';
 import type { CatalogConnector } from '../../integrations/connector';
@@ -25,6 +26,8 @@ export function ConnectorCard({
   connector: CatalogConnector;
   record?: ConnectionRecord;
 }): JSX.Element {
+  const isStacked = useIsLargeText();
+  const badge = <ConnectionBadge connector={connector} record={record} />;
   return (
     <Card>
       <View className="flex-row items-center gap-3">
@@ -34,10 +37,9 @@ export function ConnectorCard({
           <Text variant="caption" color="muted" numberOfLines={2}>
             {record?.accountName ?? getCategoryTitle(connector.category)}
           </Text>
+          {isStacked && badge}
         </View>
-        <View>
-          <ConnectionBadge connector={connector} record={record} />
-        </View>
+        {!isStacked && <View>{badge}</View>}
       </View>
     </Card>
   );
@@ -59,11 +61,13 @@ export function LinkRow({
       icon={icon}
       title={title}
       titleColor="link"
-      subtitle={parseUrl(url).host}
-      hasChevron={false}
       trailing={<Icon name="external-link" color="faint" size={17} />}
       onPress={() => runCommand(() => Linking.openURL(url))}
-    />
+    >
+      <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {parseUrl(url).host}
+      </Text>
+    </ListRow>
   );
 }
 

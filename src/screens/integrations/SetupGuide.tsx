@@ -1,5 +1,6 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
+import { FirstLine } from '../../components/FirstLine';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { RowContent, RowGroup } from '../../components/RowGroup';
@@ -34,7 +35,7 @@ export function CopyRow({ title, text }: { title: string; text: string }): JSX.E
         />
       }
     >
-      <Text variant="caption" weight="mono" color="muted">
+      <Text variant="caption" weight="mono" color="muted" maxFontSizeMultiplier={1.3}>
         {text}
       </Text>
     </ListRow>
@@ -65,11 +66,13 @@ export function SetupGuide({ connector, usesServiceAccount }: SetupGuideProps): 
             {steps.map((step, index) => (
               <View key={step} className="flex-row items-start gap-3">
                 {steps.length > 1 && (
-                  <View className="min-h-[22px] min-w-[22px] items-center justify-center rounded-full bg-primary-soft">
-                    <Text variant="label" color="link">
-                      {index + 1}
-                    </Text>
-                  </View>
+                  <FirstLine>
+                    <View className="h-[22px] w-[22px] items-center justify-center rounded-full bg-primary-soft">
+                      <Text variant="label" color="link" maxFontSizeMultiplier={1.3}>
+                        {index + 1}
+                      </Text>
+                    </View>
+                  </FirstLine>
                 )}
                 <Text className="flex-1">{step}</Text>
               </View>

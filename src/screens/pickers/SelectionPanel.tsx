@@ -113,10 +113,10 @@ export function SelectionPanel(props: SelectionPanelProps): JSX.Element {
           />
         )}
         <View className="flex-1">
-          <Text weight="semibold" numberOfLines={1}>
+          <Text weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {color ?? describeSelection(capture.tree, kind, selection)}
           </Text>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
             {translate(`picker.hint.${PICK_SHAPES[kind]}`)}
           </Text>
         </View>

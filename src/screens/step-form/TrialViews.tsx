@@ -48,7 +48,11 @@ export function TrialOutcomeView({ outcome }: { outcome: TrialOutcome }): JSX.El
   const hasNewMessage = message !== '' && message !== previewValue(output ?? '');
   return (
     <View aria-live="polite" className="gap-2">
-      {output !== undefined && <ValueViewer value={output} />}
+      {typeof output === 'boolean' ? (
+        <Text weight="semibold">{translate(output ? 'overlay.yes' : 'overlay.no')}</Text>
+      ) : (
+        output !== undefined && <ValueViewer value={output} />
+      )}
       {changes.map(([name, value]) => (
         <View key={name} className="gap-1.5">
           <View className="flex-row">

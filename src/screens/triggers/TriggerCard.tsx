@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { formatDateTime } from '../../i18n/format';
@@ -57,11 +58,15 @@ function TriggerStatus({ trigger, schedule }: TriggerStatusProps): JSX.Element {
           {translate('triggers.deferredCount', { count: deferredCount })}
         </Text>
       )}
-      <Text variant="caption" color="muted">
-        {trigger.lastFiredAt === null
-          ? translate('triggers.neverFired')
-          : translate('triggers.lastFired', { time: formatEpoch(Date.parse(trigger.lastFiredAt)) })}
-      </Text>
+      {(trigger.lastFiredAt !== null || deferredCount === 0) && (
+        <Text variant="caption" color="muted">
+          {trigger.lastFiredAt === null
+            ? translate('triggers.neverFired')
+            : translate('triggers.lastFired', {
+                time: formatEpoch(Date.parse(trigger.lastFiredAt)),
+              })}
+        </Text>
+      )}
     </View>
   );
 }
@@ -77,6 +82,7 @@ export function TriggerCard({ trigger, canFire }: TriggerCardProps): JSX.Element
   const navigation = useAppNavigation();
   const { triggerRepository, triggers, globals } = useRuntime();
   const runCommand = useCommandRunner();
+  const isLargeText = useIsLargeText();
   const deleteTrigger = useTriggerDeletion();
   const requestPermissions = useRequestPermissions();
   const { data: statuses } = usePermissionStatuses();
@@ -124,7 +130,7 @@ export function TriggerCard({ trigger, canFire }: TriggerCardProps): JSX.Element
   return (
     <Card isPadded={false}>
       <ListRow
-        leading={<IconTile {...getTriggerTile(trigger.type)} size="large" />}
+        leading={!isLargeText && <IconTile {...getTriggerTile(trigger.type)} size="large" />}
         title={title}
         subtitle={
           definition &&

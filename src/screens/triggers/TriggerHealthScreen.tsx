@@ -4,6 +4,7 @@ import { AsyncContent } from '../../components/AsyncContent';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { FirstLine } from '../../components/FirstLine';
 import { Header } from '../../components/Header';
 import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
@@ -47,7 +48,9 @@ function ProblemCard({ title, message, macroNames, fix }: HealthProblem): JSX.El
   return (
     <Card className="gap-3">
       <View accessible className="flex-row gap-3">
-        <Icon name="triangle-exclamation-point" color="warning" size={20} />
+        <FirstLine>
+          <Icon name="triangle-exclamation-point" color="warning" size={20} />
+        </FirstLine>
         <View className="flex-1 gap-1">
           <Text weight="semibold">{title}</Text>
           <Text variant="caption" color="muted">

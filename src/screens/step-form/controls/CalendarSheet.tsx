@@ -44,7 +44,9 @@ export function CalendarSheet({ title, date, onSelect, onClose }: CalendarSheetP
         }}
         className={`min-h-12 flex-1 items-center justify-center rounded-control active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-transparent'}`}
       >
-        <Text color={isSelected ? 'on-primary' : unselectedColor}>{day.getUTCDate()}</Text>
+        <Text color={isSelected ? 'on-primary' : unselectedColor} maxFontSizeMultiplier={1.4}>
+          {day.getUTCDate()}
+        </Text>
       </Pressable>
     );
   }
@@ -74,7 +76,13 @@ export function CalendarSheet({ title, date, onSelect, onClose }: CalendarSheetP
         {translate('form.shortWeekdays')
           .split(' ')
           .map((label, index) => (
-            <Text key={index} variant="label" color="muted" className="flex-1 text-center">
+            <Text
+              key={index}
+              variant="label"
+              color="muted"
+              maxFontSizeMultiplier={1.4}
+              className="flex-1 text-center"
+            >
               {label}
             </Text>
           ))}

@@ -1,12 +1,10 @@
 import { upperFirst } from 'es-toolkit';
 import type { JSX } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { getOptionLabel, type ChoiceSettings } from '../../../actions/params';
 import { Chip } from '../../../components/Chip';
 import { SwitchRow } from '../../../components/Switch';
-import { Text } from '../../../components/Text';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { useTranslate } from '../../../hooks/useTranslate';
 import { convertToText, readBoolean } from '../../../macro/values/conversion';
 import { describeGlobals, useFormVariables } from '../form-variables';
 import { isTemplateText } from '../templates/template-editing';
@@ -14,6 +12,7 @@ import { VariableButton } from '../templates/VariableButton';
 import { FixedOrVariableField, VariableField } from './ControlField';
 import type { ParamControlProps } from './param-control';
 import { SelectField } from './SelectField';
+import { WeekdayToggles } from './WeekdayToggles';
 
 /** Labels are written for the step's sentence, so most start in lower case. */
 function formatOptionLabel(
@@ -112,32 +111,11 @@ export function MultiChoiceControl(control: ParamControlProps<ChoiceSettings>): 
   );
 }
 
-export function WeekdaysControl(control: ParamControlProps<ChoiceSettings>): JSX.Element {
-  const translate = useTranslate();
-  const shortLabels = translate('form.shortWeekdays').split(' ');
+export function WeekdaysControl(control: ParamControlProps): JSX.Element {
+  const { value, onChange } = control;
   return (
     <FixedOrVariableField control={control}>
-      <View className="flex-row gap-1">
-        {listToggleOptions(control).map(({ option, label, isSelected, toggle }, index) => (
-          <Pressable
-            key={option}
-            role="checkbox"
-            aria-label={label}
-            aria-checked={isSelected}
-            onPress={toggle}
-            className={`min-h-12 flex-1 items-center justify-center rounded-control active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-field'}`}
-          >
-            <Text
-              variant="caption"
-              weight="semibold"
-              color={isSelected ? 'on-primary' : 'text'}
-              maxFontSizeMultiplier={1.4}
-            >
-              {shortLabels[index]}
-            </Text>
-          </Pressable>
-        ))}
-      </View>
+      <WeekdayToggles days={Array.isArray(value) ? value : []} onChange={onChange} />
     </FixedOrVariableField>
   );
 }

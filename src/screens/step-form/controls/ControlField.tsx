@@ -27,13 +27,13 @@ export function ControlField({ control, actions, children }: ControlFieldProps):
   return (
     <RowContent>
       <Field hint={hint} error={error}>
-        <View className={`flex-row items-center ${actions ? '-my-2.5 -mr-2.5' : ''}`}>
+        <View className="flex-row items-center">
           <Text variant="caption" color="muted" className="flex-1">
             {param.isOptional && !label.includes('(')
               ? translate('form.optionalLabel', { label })
               : label}
           </Text>
-          {actions}
+          {actions ? <View className="-my-2.5 -mr-2.5 flex-row">{actions}</View> : null}
         </View>
         {children}
       </Field>

@@ -1,6 +1,5 @@
 import { omit } from 'es-toolkit';
 import type { JSX } from 'react';
-import { View } from 'react-native';
 import { Field } from '../../../components/Field';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { ItemInputContext, ScalarInput } from '../../../components/values/ScalarInput';
@@ -8,6 +7,7 @@ import { useTranslate } from '../../../hooks/useTranslate';
 import { isValueObject, type Value } from '../../../macro/values/value';
 import { TemplateInput } from '../templates/TemplateInput';
 import { changeUnit } from './coordinate-units';
+import { FieldRow } from './FieldRow';
 import type { ParamControlProps } from './param-control';
 
 type CoordinateName = 'x' | 'y' | 'width' | 'height';
@@ -37,9 +37,9 @@ export function CoordinateFields({ control, lines }: CoordinateFieldsProps): JSX
         onChange={(unit) => control.onChange(changeUnit(coordinates, unit))}
       />
       {lines.map((names) => (
-        <View key={names[0]} className="flex-row gap-2">
+        <FieldRow key={names[0]}>
           {names.map((name) => (
-            <Field key={name} label={translate(`screenControl.${name}`)} className="flex-1">
+            <Field key={name} label={translate(`screenControl.${name}`)}>
               <ScalarInput
                 label={`${control.label}, ${translate(`screenControl.${name}`)}`}
                 value={coordinates[name] ?? ''}
@@ -49,7 +49,7 @@ export function CoordinateFields({ control, lines }: CoordinateFieldsProps): JSX
               />
             </Field>
           ))}
-        </View>
+        </FieldRow>
       ))}
     </ItemInputContext>
   );

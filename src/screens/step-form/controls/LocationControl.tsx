@@ -1,6 +1,5 @@
 import { round } from 'es-toolkit';
 import { useEffect, useRef, useState, type JSX } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Field } from '../../../components/Field';
 import { ItemInputContext, ScalarInput } from '../../../components/values/ScalarInput';
@@ -11,6 +10,7 @@ import { getErrorMessage, UserError } from '../../../i18n/user-error';
 import { isValueObject } from '../../../macro/values/value';
 import { TemplateInput } from '../templates/TemplateInput';
 import { FixedOrVariableField } from './ControlField';
+import { FieldRow } from './FieldRow';
 import type { ParamControlProps } from './param-control';
 
 const LOCATION_REQUEST = { maxAccuracyMeters: 100, maxAgeMs: 30_000, timeoutMs: 30_000 };
@@ -53,9 +53,9 @@ export function LocationControl(control: ParamControlProps): JSX.Element {
   return (
     <FixedOrVariableField control={{ ...control, error: locationError ?? control.error }}>
       <ItemInputContext value={TemplateInput}>
-        <View className="flex-row gap-2">
+        <FieldRow>
           {(['latitude', 'longitude'] as const).map((name) => (
-            <Field key={name} label={translate(`device.param.${name}`)} className="flex-1">
+            <Field key={name} label={translate(`device.param.${name}`)}>
               <ScalarInput
                 label={translate(`device.param.${name}`)}
                 value={coordinates[name] ?? ''}
@@ -68,7 +68,7 @@ export function LocationControl(control: ParamControlProps): JSX.Element {
               />
             </Field>
           ))}
-        </View>
+        </FieldRow>
       </ItemInputContext>
       <Button
         label={translate('device.place.useCurrent')}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/TextField';
 import { formatTypedTime } from '../../../components/values/value-editing';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useTranslate } from '../../../hooks/useTranslate';
 import { formatDate } from '../../../i18n/format';
@@ -51,6 +52,7 @@ export function TimeOfDayControl(control: ParamControlProps): JSX.Element {
 export function DateTimeControl(control: ParamControlProps): JSX.Element {
   const translate = useTranslate();
   const { clock } = useRuntime().platform;
+  const isStacked = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
   const [typedTime, setTypedTime] = useState<string>();
   const { label, value, onChange } = control;
@@ -72,19 +74,19 @@ export function DateTimeControl(control: ParamControlProps): JSX.Element {
 
   return (
     <FixedOrVariableField control={control}>
-      <View className="flex-row gap-2">
+      <View className={isStacked ? 'gap-2' : 'flex-row gap-2'}>
         <Button
           variant="neutral"
           icon="calendar"
           label={date ? formatDate(dateMs, { timeZone: 'UTC' }) : translate('form.chooseDate')}
           onPress={() => setIsOpen(true)}
-          className="flex-[2]"
+          className={isStacked ? '' : 'flex-[2]'}
         />
         <TimeInput
           label={translate('form.timeOf', { label })}
           value={time}
           onChange={(newTime) => changeDateTime(date ?? today, newTime)}
-          className="flex-1"
+          className={isStacked ? '' : 'flex-1'}
         />
       </View>
       {isOpen && (

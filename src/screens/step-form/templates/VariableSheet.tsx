@@ -90,14 +90,14 @@ export function VariableSheet({ onInsert, onClose }: VariableSheetProps): JSX.El
             icon="key-round"
             label={translate('secrets.new')}
             onPress={() => setPage('secret')}
-            className="flex-1"
+            className="shrink grow"
           />
           <Button
             variant="soft"
             icon="sigma"
             label={translate('form.formula')}
             onPress={() => setPage('formula')}
-            className="flex-1"
+            className="shrink grow"
           />
         </>
       }
