@@ -64,11 +64,6 @@ export const ANDROID_LIBRARIES: AndroidLibrary[] = [
   { name: 'react-android', license: 'MIT', modules: ['com.facebook.react:react-android'] },
   { name: 'Rhino', license: 'MPL-2.0', modules: ['org.mozilla:rhino'] },
   { name: 'spake2-java', license: 'LGPL-3.0', modules: [] },
-  {
-    name: 'sun-security-android',
-    license: 'GPL-2.0 + Classpath',
-    modules: ['com.github.MuntashirAkon:sun-security-android'],
-  },
   { name: 'Tesseract tessdata', license: 'Apache-2.0', modules: [] },
   {
     name: 'Tesseract4Android',
