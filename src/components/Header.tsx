@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { JSX, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTranslate } from '../hooks/useTranslate';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -29,7 +28,7 @@ export function Header({
   const translate = useTranslate();
   const navigation = useNavigation();
   const isLarge = variant === 'large';
-  const titleLineCount = useIsLargeText() && !onTitlePress ? 2 : 1;
+  const titleLineCount = onTitlePress ? 1 : 2;
   const titles = (
     <>
       <Text

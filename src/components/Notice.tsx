@@ -24,7 +24,7 @@ export function Notice({
   className = '',
 }: NoticeProps): JSX.Element {
   const { color, tintClassName, icon: toneIcon } = TONES[tone];
-  const isStacked = useIsLargeText();
+  const isStacked = useIsLargeText() || Boolean(title);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

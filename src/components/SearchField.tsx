@@ -34,6 +34,7 @@ export function SearchField({
         placeholder={label}
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={1.4}
         enterKeyHint="search"
         {...inputProps}
       />

@@ -8,7 +8,8 @@ const LIMIT_SCRIPT = `
     for (const element of document.querySelectorAll('[style*="font-size"]')) {
       let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))]?.return;
       for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
-        const limit = fiber.memoizedProps?.maxFontSizeMultiplier;
+        const props = fiber.memoizedProps;
+        const limit = props?.allowFontScaling === false ? 1 : props?.maxFontSizeMultiplier;
         if (limit) element.style.setProperty('--max-font-scale', limit);
       }
     }

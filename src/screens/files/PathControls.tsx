@@ -91,7 +91,7 @@ export function PathListControl(control: ParamControlProps<PathSettings>): JSX.E
           <View key={index}>
             {paths.length > 1 && (
               <View className="-mt-1.5 flex-row items-center justify-between">
-                <Text variant="label" color="muted" className="uppercase tracking-wide">
+                <Text variant="label" color="muted">
                   {translate('form.rowOfCount', { number: index + 1, total: paths.length })}
                 </Text>
                 <IconButton

@@ -10,6 +10,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Sheet } from '../../components/Sheet';
 import { useSnackbar } from '../../components/Snackbar';
+import { Text } from '../../components/Text';
 import { ValueViewer } from '../../components/values/ValueViewer';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncData } from '../../hooks/useAsyncData';
@@ -118,15 +119,8 @@ export function InboxList(): JSX.Element | null {
             tileColor={entry.kind === 'macro' ? 'blue' : 'orange'}
             title={entry.name}
             subtitle={translate(`lan.inbox.${entry.kind}`, { name: entry.deviceName })}
-            button={
-              <Button
-                size="compact"
-                variant="soft"
-                label={translate('lan.inbox.review')}
-                accessibilityLabel={translate('lan.inbox.reviewItem', { name: entry.name })}
-                onPress={() => runCommand(() => reviewEntry(entry))}
-              />
-            }
+            accessibilityLabel={translate('lan.inbox.reviewItem', { name: entry.name })}
+            onPress={() => runCommand(() => reviewEntry(entry))}
             action={
               <IconButton
                 icon="x"
@@ -137,7 +131,11 @@ export function InboxList(): JSX.Element | null {
                 className="-mr-3"
               />
             }
-          />
+          >
+            <Text variant="caption" weight="semibold" color="link" className="pt-0.5">
+              {translate('lan.inbox.review')}
+            </Text>
+          </ListRow>
         ))}
       </RowGroup>
       {variableEntry && (
