@@ -25,7 +25,10 @@ export interface MacroNotifications {
   showNotification(content: NotificationContent): Promise<void>;
   /** The ids of the macros' notifications that are showing. */
   listNotificationIds(): Promise<string[]>;
-  /** Posts content at epochMs without JavaScript, also after a reboot. Replaces the same id. */
+  /**
+   * Posts content at epochMs without JavaScript, also after a reboot, and again later if Android's
+   * notification limit drops it. Replaces the same id.
+   */
   scheduleReminder(content: NotificationContent, epochMs: number): Promise<void>;
   /** Also cancels the pending reminder with that id. */
   cancelNotification(id: string): Promise<void>;

@@ -9,6 +9,7 @@ import type { DeviceSimulator } from './device-simulator';
 
 /** Android drops further notifications of an app without an error. */
 const MAX_NOTIFICATION_COUNT = 50;
+const REMINDER_RETRY_DELAY_MS = 5 * 60_000;
 
 /** Reminders last until the preview reloads. */
 export function createMacroNotifications(device: DeviceSimulator): MacroNotifications {
@@ -43,20 +44,25 @@ export function createMacroNotifications(device: DeviceSimulator): MacroNotifica
     }));
   }
 
+  function scheduleReminder(content: NotificationContent, epochMs: number): void {
+    const reminder = { content, epochMs };
+    deleteReminder(content.id);
+    state.setState(({ reminders }) => ({ reminders: [...reminders, reminder] }));
+    void environment.clock.sleep(epochMs - environment.clock.getEpochMs()).then(() => {
+      if (state.getState().reminders.includes(reminder)) {
+        deleteReminder(content.id);
+        postContent(content);
+        if (!state.getState().macroNotifications.includes(content)) {
+          scheduleReminder(content, epochMs + REMINDER_RETRY_DELAY_MS);
+        }
+      }
+    });
+  }
+
   return {
     showNotification: async (content) => postContent(content),
     listNotificationIds: async () => state.getState().macroNotifications.map(({ id }) => id),
-    async scheduleReminder(content, epochMs) {
-      const reminder = { content, epochMs };
-      deleteReminder(content.id);
-      state.setState(({ reminders }) => ({ reminders: [...reminders, reminder] }));
-      void environment.clock.sleep(epochMs - environment.clock.getEpochMs()).then(() => {
-        if (state.getState().reminders.includes(reminder)) {
-          deleteReminder(content.id);
-          postContent(content);
-        }
-      });
-    },
+    scheduleReminder: async (content, epochMs) => scheduleReminder(content, epochMs),
     async cancelNotification(id) {
       deleteReminder(id);
       state.setState(({ macroNotifications }) => ({
