@@ -173,6 +173,10 @@ const connectToWifi = defineAction({
         .runCommand(['cmd', 'wifi', 'connect-network', ssid, security, ...passwords])
         .catch(ignoreDisconnection);
     } else {
+      // WifiNetworkSuggestion throws for a passphrase that is not ASCII.
+      if (passwords.some((secret) => /[^ -~]/.test(secret))) {
+        throw new UserError('device.error.wifiPasswordCharacters');
+      }
       await deviceSettings.openWifiPrompt(ssid, security, passwords[0] ?? '');
       log.addMessage(translate('device.log.promptOpened'));
       timeoutMs += PROMPT_TIMEOUT_MS;

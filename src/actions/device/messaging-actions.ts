@@ -31,7 +31,8 @@ const sendSms = defineAction({
     sim: defineChoiceParam({ options: ['default', 'sim1', 'sim2'], isAdvanced: true }),
   },
   effects: ['communication'],
-  permissions: ({ sim }) => (sim === 'default' ? ['sendSms'] : ['sendSms', 'phoneState']),
+  // Without phoneState, Android throws when it divides a long text outside the GSM alphabet.
+  permissions: ['sendSms', 'phoneState'],
   risks: ['cost', 'sendsData'],
   example: { phoneNumber: '+1 202 555 0123', text: 'On my way' },
   async executeStep({ phoneNumber, text, sim }, { communication, signal }) {

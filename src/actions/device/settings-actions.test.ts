@@ -101,6 +101,12 @@ test('an unanswered system panel fails the step', async () => {
   );
 });
 
+test('connectToWifi refuses a password that Android’s prompt cannot take', async () => {
+  await expect(
+    phone.runAction('connectToWifi', { ssid: 'Cafe', password: 'süßes Café' }),
+  ).rejects.toThrow('Join this network once in Android’s settings');
+});
+
 test('turning Wi-Fi off succeeds although it ends the shell connection', async () => {
   phone = await createDeviceTestRuntime({ hasRoot: true });
   phone.platform.simulatedShell.addCommandHandler(() => {
