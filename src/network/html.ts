@@ -1,7 +1,8 @@
 import { selectAll, selectOne } from 'css-select';
 import { isTag, type AnyNode, type Document, type Element } from 'domhandler';
 import { getInnerHTML, getOuterHTML, textContent } from 'domutils';
-import { convert } from 'html-to-text';
+import { memoize } from 'es-toolkit';
+import { compile } from 'html-to-text';
 import { parseDocument, parseFeed } from 'htmlparser2';
 import { convertGridToTable } from '../formats/table-grid';
 import { UserError } from '../i18n/user-error';
@@ -58,15 +59,17 @@ function getElementText(element: Element): string {
     .trim();
 }
 
-export function convertHtmlToText(
-  html: string,
-  { keepsLinks = false, skippedSelectors = [] as string[] } = {},
-): string {
-  return convert(html, {
+/** Compiling the selectors takes longer than converting a short text, so each converter is kept. */
+const getTextConverter = memoize((style: 'plain' | 'withLinks' | 'withoutPageChrome') => {
+  const skippedSelectors = style === 'withoutPageChrome' ? PAGE_CHROME_SELECTORS : [];
+  return compile({
     wordwrap: false,
-    limits: { maxInputLength: html.length + 1 },
+    limits: { maxInputLength: Infinity },
     selectors: [
-      { selector: 'a', options: { ignoreHref: !keepsLinks, hideLinkHrefIfSameAsText: true } },
+      {
+        selector: 'a',
+        options: { ignoreHref: style !== 'withLinks', hideLinkHrefIfSameAsText: true },
+      },
       { selector: 'table', format: 'block' },
       { selector: 'tr', format: 'block', options: { leadingLineBreaks: 1, trailingLineBreaks: 1 } },
       ...['td', 'th'].map((selector) => ({
@@ -80,7 +83,11 @@ export function convertHtmlToText(
         format: 'skip',
       })),
     ],
-  }).trim();
+  });
+});
+
+export function convertHtmlToText(html: string, { keepsLinks = false } = {}): string {
+  return getTextConverter(keepsLinks ? 'withLinks' : 'plain')(html).trim();
 }
 
 /** The text of a page's only article, else of its main element, else of all but its navigation. */
@@ -91,9 +98,7 @@ export function extractMainText(html: string): string {
     articles.length === 1
       ? articles[0]
       : selectOne<AnyNode, Element>('main, [role=main]', document);
-  return convertHtmlToText(main ? getOuterHTML(main) : html, {
-    skippedSelectors: PAGE_CHROME_SELECTORS,
-  });
+  return getTextConverter('withoutPageChrome')(main ? getOuterHTML(main) : html).trim();
 }
 
 export type ElementPart = 'text' | 'html' | 'attribute';
@@ -126,7 +131,9 @@ function readTableGrid(table: Element): string[][] {
   let cellCount = 0;
   rows.forEach((row, rowIndex) => {
     let columnIndex = 0;
-    for (const cell of selectElements(':scope > td, :scope > th', row)) {
+    for (const cell of row.children
+      .filter(isTag)
+      .filter(({ name }) => name === 'td' || name === 'th')) {
       while (grid[rowIndex]?.[columnIndex] !== undefined) {
         columnIndex++;
       }
@@ -208,16 +215,26 @@ export interface FeedItem {
   publishedAtMs: number | undefined;
 }
 
-export function readFeedItems(xml: string, feedUrl: string): FeedItem[] {
+/** Returns the first maxItemCount items whose id is not in skippedIds. */
+export function readFeedItems(
+  xml: string,
+  feedUrl: string,
+  skippedIds: ReadonlySet<unknown>,
+  maxItemCount: number,
+): FeedItem[] {
   const feed = parseFeed(xml, { xmlMode: true });
   if (!feed) {
     throw new UserError('network.error.notFeed');
   }
-  return feed.items.map(({ id, title = '', link = '', description = '', pubDate }) => ({
-    id: id ?? `${link} ${title}`,
-    title,
-    url: link && resolveUrl(link, feedUrl),
-    summary: convertHtmlToText(description),
-    publishedAtMs: pubDate?.getTime() || undefined,
-  }));
+  return feed.items
+    .map((item) => ({ ...item, id: item.id ?? `${item.link ?? ''} ${item.title ?? ''}` }))
+    .filter(({ id }) => !skippedIds.has(id))
+    .slice(0, maxItemCount)
+    .map(({ id, title = '', link = '', description = '', pubDate }) => ({
+      id,
+      title,
+      url: link && resolveUrl(link, feedUrl),
+      summary: convertHtmlToText(description),
+      publishedAtMs: pubDate?.getTime() || undefined,
+    }));
 }

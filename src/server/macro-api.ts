@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { groupBy, omit } from 'es-toolkit';
 import { runWithTimeout } from '../device/device-waits';
 import { translate } from '../i18n/i18n';
 import { isSecretName } from '../macro/file-format/secret-patterns';
@@ -44,16 +44,16 @@ export class MacroApi {
       this.triggers.listActiveTriggers('localServer'),
       this.triggers.listActiveTriggers('webhook'),
     ]);
+    const runnableIds = new Set(runTriggers.map(({ trigger }) => trigger.macroId));
+    const webhooksByMacroId = groupBy(webhookTriggers, ({ trigger }) => trigger.macroId);
     const macros = summaries
       .map(({ id, name, icon, color }) => ({
         id,
         name,
         icon,
         color,
-        canRun: runTriggers.some(({ trigger }) => trigger.macroId === id),
-        webhooks: webhookTriggers
-          .filter(({ trigger }) => trigger.macroId === id)
-          .map(({ params }) => params.name),
+        canRun: runnableIds.has(id),
+        webhooks: (webhooksByMacroId[id] ?? []).map(({ params }) => params.name),
       }))
       .filter(({ canRun, webhooks }) => canRun || webhooks.length > 0);
     return buildJsonResponse(200, { macros });

@@ -232,10 +232,12 @@ const readRssFeed = defineAction({
     const { bodyText, url } = await fetchDocument(params, context);
     const storedIds = params.isNewOnly ? await stepState.loadState() : null;
     const seenIds = new Set(Array.isArray(storedIds) ? storedIds : []);
-    const items = (await loadHtmlModule())
-      .readFeedItems(bodyText, url)
-      .filter(({ id }) => !seenIds.has(id))
-      .slice(0, params.maxItemCount);
+    const items = (await loadHtmlModule()).readFeedItems(
+      bodyText,
+      url,
+      seenIds,
+      params.maxItemCount,
+    );
     if (params.isNewOnly) {
       await stepState.saveState(
         [...items.map(({ id }) => id), ...seenIds].slice(0, MAX_SEEN_ID_COUNT),

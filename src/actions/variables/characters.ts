@@ -1,11 +1,18 @@
 import type { StepClock } from '../../engine/step-context';
 import { BATCH_SIZE } from './iteration';
 
-/** Splits text into user-perceived characters: an emoji or an accented letter is one. */
-export async function splitCharacters(text: string, clock: StepClock): Promise<string[]> {
+/** Splits text into user-perceived characters: an emoji or an accented letter is one. Stops after maxCount. */
+export async function splitCharacters(
+  text: string,
+  clock: StepClock,
+  maxCount = Infinity,
+): Promise<string[]> {
   const { splitGraphemes } = await import('unicode-segmenter/grapheme');
   const characters: string[] = [];
   for (const character of splitGraphemes(text)) {
+    if (characters.length >= maxCount) {
+      break;
+    }
     if (characters.push(character) % BATCH_SIZE === 0) {
       await clock.yieldControl();
     }

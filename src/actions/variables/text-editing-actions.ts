@@ -132,8 +132,15 @@ const sliceText = defineAction({
   params: { text: TEXT_PARAM, ...RANGE_PARAMS },
   output: TEXT_OUTPUT,
   example: { text: 'Hello world', startPosition: 1, endPosition: 5 },
-  executeStep: async ({ text, ...range }, { clock }) =>
-    sliceRange(await splitCharacters(text, clock), range).join(''),
+  async executeStep({ text, ...range }, { clock }) {
+    const countsFromEnd = range.startPosition < 0 || range.endPosition < 0;
+    const characters = await splitCharacters(
+      text,
+      clock,
+      countsFromEnd ? Infinity : range.endPosition,
+    );
+    return sliceRange(characters, range).join('');
+  },
 });
 
 const trimText = defineAction({
@@ -181,7 +188,7 @@ const padText = defineAction({
   example: { text: '7', length: 3 },
   async executeStep({ text, length, padding, side }, { clock }) {
     const unit = await splitCharacters(padding || ' ', clock);
-    const missingCount = Math.max(0, length - (await splitCharacters(text, clock)).length);
+    const missingCount = Math.max(0, length - (await splitCharacters(text, clock, length)).length);
     assertSize((missingCount * unit.join('').length) / unit.length);
     const createPadding = (count: number): string =>
       unit.join('').repeat(Math.floor(count / unit.length)) +
@@ -203,7 +210,7 @@ const truncateText = defineAction({
   output: { ...TEXT_OUTPUT, mock: 'Hello…' },
   example: { text: 'Hello wonderful world', length: 10 },
   async executeStep({ text, length, ending, areWordsKept }, { clock }) {
-    const characters = await splitCharacters(text, clock);
+    const characters = await splitCharacters(text, clock, length + 1);
     if (characters.length <= length) {
       return text;
     }

@@ -36,7 +36,10 @@ export function listExpressionSources(stored: Value): string[] {
 }
 
 export function hasTemplate(stored: Value): boolean {
-  return listExpressionSources(stored).length > 0;
+  if (typeof stored === 'string') {
+    return stored.search(EXPRESSION_PATTERN) >= 0;
+  }
+  return typeof stored === 'object' && stored !== null && Object.values(stored).some(hasTemplate);
 }
 
 export function compileExpressions(stored: Value): CompiledExpression[] {
@@ -57,6 +60,9 @@ export function compileSegments(template: string): Resolver<ResolvedSegment[]> {
 
 /** A template that is exactly one expression keeps the type of its value; any other gives text. */
 export function compileTemplate(template: string): Resolver {
+  if (!hasTemplate(template)) {
+    return () => template;
+  }
   const resolvers = parseTemplate(template).map((segment): Resolver =>
     segment.type === 'literal' ? () => segment.text : compileExpression(segment.source).resolve,
   );
