@@ -1,31 +1,19 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { mapValues } from 'es-toolkit';
+import { createSampleConnection } from '../../dev/stand-ins/integrations/sample-connection';
 import {
   replyWithSample,
   startServiceServer,
 } from '../../dev/stand-ins/integrations/service-server';
 import { nodeHttpTransport } from '../../dev/stand-ins/network/node-http';
 import { findConnector } from '../../src/integrations/catalog';
-import { getConnectorId, getFields } from '../../src/integrations/connector';
+import { getConnectorId } from '../../src/integrations/connector';
 import { createTestRuntime } from './test-runtime';
+
+export { createSampleCredentials } from '../../dev/stand-ins/integrations/sample-connection';
 
 const servers = [];
 afterAll(() => servers.forEach((server) => server.close()));
-
-/** A value for every field. A secret's is `<name>-secret`. */
-export function createSampleCredentials(connector) {
-  return mapValues(getFields(connector), (field, name) => {
-    const samples = {
-      secret: `${name}-secret`,
-      text: name === 'port' ? '8080' : `${name.toLowerCase()}-1`,
-      host: 'device.example',
-      url: 'https://server.example',
-    };
-    // A numeric example marks a field that a request converts to a number.
-    return field.default ?? field.example?.match(/^\d+$/)?.[0] ?? samples[field.type];
-  });
-}
 
 async function parseBody({ headers, body }) {
   const contentType = headers['content-type'] ?? '';
@@ -79,13 +67,10 @@ export async function createConnectorRuntime(overrides = {}) {
   async function saveConnection(connectorId, credentials = {}, token = {}) {
     const connector = findConnector(connectorId);
     Object.assign(service, { requests: [], respond: () => undefined });
-    await integrations.connections.saveConnection(connectorId, {
-      credentials: { ...createSampleCredentials(connector), ...credentials },
-      token:
-        connector.auth.type === 'oauth2'
-          ? { values: { accessToken: 'access-token' }, refreshToken: 'refresh-token', ...token }
-          : undefined,
-    });
+    await integrations.connections.saveConnection(
+      connectorId,
+      createSampleConnection(connector, credentials, token),
+    );
   }
 
   return { ...testRuntime, service, saveConnection };
