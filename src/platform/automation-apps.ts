@@ -55,6 +55,9 @@ export interface Apps {
   launchApp(packageName: string, isRestarted: boolean): Promise<void>;
   /** Rejects with NO_MATCHING_APP or INTENT_REFUSED. */
   sendIntent(request: IntentRequest): Promise<void>;
-  /** Returns false from Android 14, where an app may end only its own processes. */
+  /**
+   * Returns false where an app may end only its own processes: from Android 14, and with a security
+   * update from 2023 or later.
+   */
   endBackgroundProcess(packageName: string): Promise<boolean>;
 }
