@@ -1,7 +1,12 @@
-/** Builds the release bundle, compiles it with hermesc and fails if it holds development code. */
+/**
+ * Builds the release bundle, compiles it with hermesc and fails if it holds development code
+ * or reads a global that the phone lacks.
+ */
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import type { SourceMapPayload } from 'node:module';
 import path from 'node:path';
+import { listUnreviewedGlobals } from './bundle-globals';
 
 const OUTPUT_DIRECTORY = '.cache/bundle';
 const bundlePath = path.join(OUTPUT_DIRECTORY, 'index.android.bundle');
@@ -25,7 +30,8 @@ execFileSync(
   { stdio: 'inherit' },
 );
 
-const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
+const sourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as SourceMapPayload;
+const { sources } = sourceMap;
 const forbiddenPaths = sources
   .map((source) => path.relative('.', source))
   .filter((source) =>
@@ -33,6 +39,13 @@ const forbiddenPaths = sources
   );
 if (forbiddenPaths.length > 0) {
   throw new Error(`The release bundle holds development code: ${forbiddenPaths.join(', ')}`);
+}
+
+const unreviewedGlobals = listUnreviewedGlobals(readFileSync(bundlePath, 'utf8'), sourceMap);
+if (unreviewedGlobals.length > 0) {
+  throw new Error(
+    `Hermes lacks these globals. Add a polyfill, or list a guarded use in bundle-globals.ts: ${unreviewedGlobals.join(', ')}`,
+  );
 }
 
 execFileSync(

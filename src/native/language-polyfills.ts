@@ -13,4 +13,19 @@ import structuredClone from '@ungap/structured-clone';
 // React Native's URL cannot set `hash` or resolve a reference, and the JSON Schema validator does both.
 import { URL, URLSearchParams } from 'whatwg-url-minimum';
 
-Object.assign(globalThis, { TextDecoder, structuredClone, URL, URLSearchParams });
+/** The language never guarantees a cleanup callback. The PDF reader registers one to prune a cache. */
+class FinalizationRegistry {
+  register(): void {}
+
+  unregister(): boolean {
+    return false;
+  }
+}
+
+Object.assign(globalThis, {
+  FinalizationRegistry,
+  TextDecoder,
+  structuredClone,
+  URL,
+  URLSearchParams,
+});

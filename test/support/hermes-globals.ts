@@ -4,7 +4,7 @@
 import path from 'node:path';
 
 const MISSING_MEMBERS: [owner: object, names: string[]][] = [
-  [globalThis, ['structuredClone', 'Iterator']],
+  [globalThis, ['structuredClone', 'Iterator', 'FinalizationRegistry']],
   [Array.prototype, ['toSorted']],
   [Object, ['groupBy']],
   [Intl, ['PluralRules', 'RelativeTimeFormat', 'Segmenter', 'ListFormat', 'DisplayNames']],
