@@ -92,14 +92,16 @@ export function ScreenshotPicker({
               />
             }
           >
-            {failure && <Notice tone="danger" message={failure} className="mx-4 mb-1" />}
-            {!screenshot && (
-              <Notice
-                icon="eye-off"
-                message={translate('picker.protectedNotice')}
-                className="mx-4 mb-1"
-              />
-            )}
+            <View className="w-full max-w-[720px] self-center">
+              {failure && <Notice tone="danger" message={failure} className="mx-4 mb-1" />}
+              {!screenshot && (
+                <Notice
+                  icon="eye-off"
+                  message={translate('picker.protectedNotice')}
+                  className="mx-4 mb-1"
+                />
+              )}
+            </View>
             <View
               className="flex-1 overflow-hidden"
               onLayout={({ nativeEvent: { layout } }) =>

@@ -45,6 +45,7 @@ export function LockScreenNotice({
   return (
     <Notice
       icon="lock"
+      title={translate('triggers.lockTitle')}
       message={translate('triggers.lockHint')}
       action={{
         label: translate('triggers.waitForUnlock'),

@@ -8,6 +8,7 @@ import { IconTile } from '../../components/IconTile';
 import { Screen } from '../../components/Screen';
 import { useSnackbar } from '../../components/Snackbar';
 import { StepSentence } from '../../components/StepSentence';
+import { Text } from '../../components/Text';
 import { getParamLabel } from '../../engine/step-sentence';
 import { validateParams } from '../../engine/step-validation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -116,7 +117,6 @@ export function TriggerFormScreen({ route }: RouteProps<'TriggerForm'>): JSX.Ele
         <Header
           variant={isNew ? 'back' : 'close'}
           title={title}
-          subtitle={description}
           actions={
             !isNew && (
               <IconButton
@@ -137,6 +137,9 @@ export function TriggerFormScreen({ route }: RouteProps<'TriggerForm'>): JSX.Ele
         />
       }
     >
+      <Text variant="caption" color="muted" className="px-0.5">
+        {description}
+      </Text>
       <Card className="flex-row items-center gap-3">
         <IconTile icon={definition.icon} color={definition.color} size="large" />
         <View className="flex-1">

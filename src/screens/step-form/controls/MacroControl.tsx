@@ -2,6 +2,7 @@ import { useCallback, type JSX } from 'react';
 import { useAsyncData } from '../../../hooks/useAsyncData';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useTranslate } from '../../../hooks/useTranslate';
+import { getErrorMessage } from '../../../i18n/user-error';
 import { convertToText } from '../../../macro/values/conversion';
 import { isValueObject } from '../../../macro/values/value';
 import type { ParamControlProps } from './param-control';
@@ -24,7 +25,7 @@ export function MacroControl(control: ParamControlProps): JSX.Element {
       control={{
         ...control,
         hint: isMissing && isValueObject(value) ? translate('form.macroMissing') : control.hint,
-        error: control.error ?? error?.message,
+        error: control.error ?? (error && getErrorMessage(error)),
       }}
       options={(macros ?? []).map(({ id, name, icon, color }) => ({
         value: id,

@@ -14,7 +14,7 @@ export function NestedFormCard<Item>({
   return (
     <View className="rounded-card border border-border">
       <View className="z-10 -mb-3 flex-row items-center px-3.5">
-        <Text variant="label" color="muted" className="flex-1 uppercase">
+        <Text variant="label" color="muted" className="flex-1">
           {menuProps.label}
         </Text>
         <ItemMenuButton {...menuProps} />
