@@ -7,6 +7,16 @@ test('about.json is current; if not, run `npm run generate-about-data`', () => {
   expect(JSON.parse(readFileSync(ABOUT_DATA_PATH, 'utf8'))).toEqual(buildAboutData());
 });
 
+test('an Android library shows its notice and the text of its licence', () => {
+  const { packages, paragraphs } = buildAboutData();
+  const { paragraphIndexes } = packages.find(({ name }) => name === 'Chaquopy');
+  expect(paragraphIndexes.slice(0, 3).map((index) => paragraphs[index])).toEqual([
+    'Copyright Chaquo Ltd and contributors',
+    'MIT License',
+    expect.stringMatching(/^Permission is hereby granted/),
+  ]);
+});
+
 test.each(['app/build.gradle', 'core/build.gradle.kts'])(
   'every dependency that %s ships has a licence entry',
   (buildFile) => {

@@ -1,9 +1,14 @@
 export interface AndroidLibrary {
   name: string;
+  /** An SPDX identifier, or the name of proprietary terms. */
   license: string;
+  /** Shown before the licence text: the copyright holder, or where the source is. */
+  notice?: string;
   /** The `group:artifact` coordinates in the Gradle files. Empty for a plugin, an asset or a transitive dependency. */
   modules: string[];
 }
+
+const META_COPYRIGHT = 'Copyright Meta Platforms, Inc. and affiliates';
 
 /** What the Android build adds to the npm packages. Run `npm run generate-about-data` after a change. */
 export const ANDROID_LIBRARIES: AndroidLibrary[] = [
@@ -16,20 +21,35 @@ export const ANDROID_LIBRARIES: AndroidLibrary[] = [
       'androidx.core:core-splashscreen',
     ],
   },
-  { name: 'Bouncy Castle', license: 'MIT', modules: ['org.bouncycastle:bcprov-jdk15to18'] },
+  {
+    name: 'Bouncy Castle',
+    license: 'MIT',
+    notice: 'Copyright The Legion of the Bouncy Castle Inc.',
+    modules: ['org.bouncycastle:bcprov-jdk15to18'],
+  },
   {
     name: 'CameraX',
     license: 'Apache-2.0',
     modules: ['androidx.camera:camera-camera2', 'androidx.camera:camera-lifecycle'],
   },
-  { name: 'Chaquopy', license: 'MIT', modules: [] },
+  {
+    name: 'Chaquopy',
+    license: 'MIT',
+    notice: 'Copyright Chaquo Ltd and contributors',
+    modules: [],
+  },
   { name: 'Conscrypt', license: 'Apache-2.0', modules: ['org.conscrypt:conscrypt-android'] },
   {
     name: 'Google Play Billing',
     license: 'Android SDK License',
     modules: ['com.android.billingclient:billing'],
   },
-  { name: 'Hermes', license: 'MIT', modules: ['com.facebook.react:hermes-android'] },
+  {
+    name: 'Hermes',
+    license: 'MIT',
+    notice: META_COPYRIGHT,
+    modules: ['com.facebook.react:hermes-android'],
+  },
   {
     name: 'Kotlin',
     license: 'Apache-2.0',
@@ -44,7 +64,7 @@ export const ANDROID_LIBRARIES: AndroidLibrary[] = [
     license: 'Apache-2.0',
     modules: ['io.ktor:ktor-http-cio', 'io.ktor:ktor-network'],
   },
-  { name: 'Leptonica', license: 'BSD-2-Clause', modules: [] },
+  { name: 'Leptonica', license: 'BSD-2-Clause', notice: 'Copyright Leptonica', modules: [] },
   {
     name: 'libadb-android',
     license: 'Apache-2.0',
@@ -60,10 +80,30 @@ export const ANDROID_LIBRARIES: AndroidLibrary[] = [
     license: 'Apache-2.0',
     modules: ['com.squareup.okhttp3:okhttp', 'com.squareup.okhttp3:okhttp-tls'],
   },
-  { name: 'Python', license: 'PSF-2.0', modules: [] },
-  { name: 'react-android', license: 'MIT', modules: ['com.facebook.react:react-android'] },
-  { name: 'Rhino', license: 'MPL-2.0', modules: ['org.mozilla:rhino'] },
-  { name: 'spake2-java', license: 'LGPL-3.0', modules: [] },
+  {
+    name: 'Python',
+    license: 'PSF-2.0',
+    notice: 'Copyright Python Software Foundation',
+    modules: [],
+  },
+  {
+    name: 'react-android',
+    license: 'MIT',
+    notice: META_COPYRIGHT,
+    modules: ['com.facebook.react:react-android'],
+  },
+  {
+    name: 'Rhino',
+    license: 'MPL-2.0',
+    notice: 'Source: https://github.com/mozilla/rhino',
+    modules: ['org.mozilla:rhino'],
+  },
+  {
+    name: 'spake2-java',
+    license: 'LGPL-3.0',
+    notice: 'Source: https://github.com/MuntashirAkon/spake2-java',
+    modules: [],
+  },
   { name: 'Tesseract tessdata', license: 'Apache-2.0', modules: [] },
   {
     name: 'Tesseract4Android',
