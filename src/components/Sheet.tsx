@@ -102,7 +102,7 @@ function OpenSheet({
           {body === 'fixed' ? (
             <View className="flex-1">{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled">
+            <ScrollView keyboardShouldPersistTaps="handled" persistentScrollbar>
               <View className={body === 'scroll' ? 'gap-3 px-4 pb-2' : 'px-0.5'}>{children}</View>
             </ScrollView>
           )}

@@ -154,3 +154,11 @@ test('a shorter log retention is saved only after a confirmation', async () => {
   await getButton(page, 'Delete').click();
   await page.getByText('Kept for 3 days').waitFor();
 });
+
+test('a settings section at the bottom scrolls into view when it opens', async () => {
+  const page = await openApp({ viewport: { width: 360, height: 640 } });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /^Privacy/ }).click();
+  const firstRow = await page.getByText('No account, ads or tracking').elementHandle();
+  await page.waitForFunction((row) => row!.getBoundingClientRect().top < 200, firstRow);
+});
