@@ -1,9 +1,9 @@
-import iconNodes from 'lucide-static/icon-nodes.json';
 import type { ParamDefinition } from '../../engine/param-definition';
 import { convertToText, createValueError } from '../../macro/values/conversion';
 import { POSITION_NAMES, type PositionName } from '../../overlay/overlay-positions';
 import type { PanelSize } from '../../overlay/panels';
 import type { OverlayRequest } from '../../overlay/step-overlays';
+import { isIconName } from '../../theme/icon-names';
 import type { IconName } from '../../theme/tokens';
 import {
   defineChoiceParam,
@@ -21,10 +21,10 @@ export function defineIconParam(options: KindOptions = {}): ParamDefinition<Icon
     {
       parseValue(value) {
         const name = convertToText(value);
-        if (!Object.hasOwn(iconNodes, name)) {
+        if (!isIconName(name)) {
           throw createValueError('overlay.error.unknownIcon', value);
         }
-        return name as IconName;
+        return name;
       },
     },
   );
