@@ -4,7 +4,7 @@ import { UserError } from '../i18n/user-error';
 import type { Value } from '../macro/values/value';
 import type { InputNode, OverlayNode } from '../platform/overlay';
 import { buildCalendar } from './calendar';
-import { buildColumn, buildIcon, buildRow, buildText } from './overlay-parts';
+import { buildColumn, buildIcon, buildRow, buildText, FULL_FONT_SCALE } from './overlay-parts';
 
 export interface FieldView {
   /** The field's label, or the dialog's title when it has none. */
@@ -127,7 +127,7 @@ function buildOption(
     },
     [
       buildIcon(isChecked ? onIcon : offIcon, isChecked ? 'link' : 'muted'),
-      buildText('body', label, { isFlexible: true, maxLineCount: 3 }),
+      buildText('body', label, { ...FULL_FONT_SCALE, isFlexible: true, maxLineCount: 3 }),
     ],
   );
 }
@@ -213,7 +213,7 @@ export function createTimeField(initialTime: string): DialogField<string> {
       initialParts[index]!,
       (text) => (parts[index] = text.trim()),
     ),
-    width: 56,
+    width: 68,
   });
   return {
     buildNode: (view) =>

@@ -3,7 +3,14 @@ import { UserError } from '../i18n/user-error';
 import type { Value } from '../macro/values/value';
 import type { StackNode } from '../platform/overlay';
 import type { DialogField } from './dialog-fields';
-import { buildButtons, buildColumn, buildScroll, buildText, CARD_STYLE } from './overlay-parts';
+import {
+  buildButtons,
+  buildColumn,
+  buildScroll,
+  buildText,
+  CARD_STYLE,
+  FULL_FONT_SCALE,
+} from './overlay-parts';
 
 const DIALOG_WIDTH = 328;
 const MAX_MESSAGE_LENGTH = 10_000;
@@ -57,21 +64,24 @@ export function buildDialog(content: DialogContent, view: DialogView): StackNode
     const error = view.areErrorsShown ? findFieldError(field) : undefined;
     const label = field.label ?? title ?? message ?? '';
     return buildColumn({ gap: 6 }, [
-      field.label && buildText('caption', field.label),
+      field.label && buildText('caption', field.label, FULL_FONT_SCALE),
       field.buildNode({
         label,
         isFirst: index === 0,
         isInvalid: error !== undefined,
         onChange: view.onChange,
       }),
-      error && buildText('caption', error, { color: 'danger' }),
+      error && buildText('caption', error, { ...FULL_FONT_SCALE, color: 'danger' }),
     ]);
   });
   const heading = buildColumn({ gap: 4 }, [
     macroName && buildText('caption', macroName, { maxLineCount: 1 }),
-    title && buildText('title', title.slice(0, MAX_MESSAGE_LENGTH)),
+    title && buildText('title', title.slice(0, MAX_MESSAGE_LENGTH), FULL_FONT_SCALE),
     message &&
-      buildText('body', message.slice(0, MAX_MESSAGE_LENGTH), { color: title ? 'muted' : 'text' }),
+      buildText('body', message.slice(0, MAX_MESSAGE_LENGTH), {
+        ...FULL_FONT_SCALE,
+        color: title ? 'muted' : 'text',
+      }),
   ]);
   return buildColumn(
     { ...CARD_STYLE, width: DIALOG_WIDTH, radius: 22, padding: [18, 18], gap: 16 },

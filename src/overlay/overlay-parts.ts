@@ -7,8 +7,13 @@ type StackStyle = Omit<StackNode, 'type' | 'children'>;
 /** Falsy children are left out. */
 export type Child = OverlayNode | false | '' | undefined;
 
+/** Keeps a word within a button, a cell or a title bar, whose widths are fixed. */
+const DEFAULT_MAX_FONT_SCALE = 1.3;
+/** The style of text that can wrap across the whole window. */
+export const FULL_FONT_SCALE = { maxFontScale: 2 };
+
 const TEXT_VARIANTS = {
-  clock: { font: 'mono', size: 36, color: 'text' },
+  clock: { font: 'mono', size: 36, color: 'text', maxFontScale: 1 },
   title: { font: 'semibold', size: 17, color: 'text' },
   strong: { font: 'semibold', size: 15, color: 'text' },
   body: { font: 'regular', size: 15, color: 'text' },
@@ -41,7 +46,13 @@ export function buildText(
   text: string,
   style: Partial<TextNode> = {},
 ): TextNode {
-  return { type: 'text', text, ...TEXT_VARIANTS[variant], ...style };
+  return {
+    type: 'text',
+    text,
+    maxFontScale: DEFAULT_MAX_FONT_SCALE,
+    ...TEXT_VARIANTS[variant],
+    ...style,
+  };
 }
 
 export function buildIcon(name: IconName, color: ColorToken, size = 20): OverlayNode {

@@ -9,6 +9,7 @@ import {
   buildScroll,
   buildText,
   CARD_STYLE,
+  FULL_FONT_SCALE,
 } from './overlay-parts';
 
 export const PANEL_WIDTHS = { small: 220, medium: 280, large: 360 };
@@ -16,7 +17,7 @@ export type PanelSize = keyof typeof PANEL_WIDTHS;
 
 const MAX_TEXT_LENGTH = 10_000;
 const MAX_CELL_LENGTH = 200;
-const CELL_CHARACTER_WIDTH = 8;
+const CELL_CHARACTER_WIDTH = 10;
 
 export interface TableContent {
   columnNames: string[];
@@ -125,7 +126,7 @@ export function buildPanel(content: PanelContent, { onTap, onClose }: PanelCallb
   const body = buildColumn({ gap: 10, padding: [0, 14] }, [
     remainingSeconds !== undefined &&
       buildText('clock', formatCountdown(remainingSeconds), { isCentered: true }),
-    text && buildText('body', text.slice(0, MAX_TEXT_LENGTH)),
+    text && buildText('body', text.slice(0, MAX_TEXT_LENGTH), FULL_FONT_SCALE),
     percent !== undefined && buildProgress(percent, remainingSeconds === undefined),
     media?.type === 'image' && buildColumn({ radius: 12 }, [media]),
     table && buildTable(table),
@@ -158,7 +159,11 @@ export function buildToast(text: string, tone: ToastTone, onTap?: () => void): S
   const [icon, color] = TOAST_ICONS[tone];
   return buildRow({ ...CARD_STYLE, radius: 24, padding: [14, 16], gap: 10, onTap }, [
     buildIcon(icon, color),
-    buildText('body', text.slice(0, MAX_TEXT_LENGTH), { font: 'medium', maxLineCount: 6 }),
+    buildText('body', text.slice(0, MAX_TEXT_LENGTH), {
+      ...FULL_FONT_SCALE,
+      font: 'medium',
+      maxLineCount: 6,
+    }),
   ]);
 }
 

@@ -38,6 +38,8 @@ export interface TextNode extends NodeLayout {
   text: string;
   font: 'regular' | 'medium' | 'semibold' | 'bold' | 'mono';
   size: number;
+  /** The text follows the system's font size up to this factor. */
+  maxFontScale: number;
   color: OverlayColor;
   maxLineCount?: number;
   isCentered?: boolean;

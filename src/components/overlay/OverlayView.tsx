@@ -194,6 +194,7 @@ function NodeView({ node, layout }: NodeProps): JSX.Element {
           <Text
             weight={node.font}
             numberOfLines={node.maxLineCount}
+            maxFontSizeMultiplier={node.maxFontScale}
             style={{
               color: resolveColor(node.color),
               fontSize: node.size,

@@ -92,7 +92,7 @@ export function ScreenshotPicker({
               />
             }
           >
-            <View className="w-full max-w-[720px] self-center">
+            <View className="w-full max-w-content self-center">
               {failure && <Notice tone="danger" message={failure} className="mx-4 mb-1" />}
               {!screenshot && (
                 <Notice
