@@ -62,7 +62,7 @@ export interface AdbClient {
   /** Shows the notification into which the user types the code; null removes it. */
   setPairingPrompt(prompt: PairingPrompt | null): Promise<void>;
   subscribeToPairingCodes(listener: (code: string) => void): Unsubscribe;
-  /** Opens the developer options, or "About phone" while they are switched off. */
+  /** Opens the developer options, or "About phone" when Android reports that they are off. */
   openDeveloperSettings(): Promise<void>;
 }
 
