@@ -11,7 +11,7 @@ function findMatches(files, pattern) {
 test('no Kotlin calls a JDK member that Android 11 lacks', () => {
   // With compileSdk 35 or later, removeFirst() and removeLast() of a list bind to Android 15 members.
   const newerMember =
-    /\.(removeFirst|removeLast|getFirst|getLast|readAllBytes|readNBytes|transferTo|orTimeout)\(|\b(Files\.(readString|writeString)|Path\.of|URL(En|De)coder\.\w+\(.*Charsets\.\w+\))/g;
+    /\.(removeFirst|removeLast|getFirst|getLast|readAllBytes|readNBytes|transferTo|orTimeout|(int|long)ValueExact)\(|\b(Files\.(readString|writeString)|Path\.of|URL(En|De)coder\.\w+\(.*Charsets\.\w+\))/g;
 
   expect(findMatches(allFiles, newerMember)).toEqual([]);
 });
