@@ -1,3 +1,4 @@
+import { mapValues, once, pickBy } from 'es-toolkit';
 import { i18n, translate } from '../i18n/i18n';
 import type { ActionTexts } from '../i18n/action-texts';
 import type { TranslationKey, TranslationValues } from '../i18n/translation-key';
@@ -76,35 +77,51 @@ function getOptionLabels(param: ParamOptions): Record<string, string> {
   );
 }
 
-/** Composes an operation's texts from the shared vocabulary, in the current language. */
+function buildParamTexts(
+  connector: Connector,
+  operation: Operation,
+): Required<Pick<ActionTexts, 'params' | 'hints' | 'options'>> {
+  const params = getParams(operation);
+  const fields = getFields(connector);
+  const hints = mapValues(params, (_param, name) =>
+    [findHint(connector, name), name in fields && translateTerm('defaultFromConnection')]
+      .filter(Boolean)
+      .join(' '),
+  );
+  return {
+    params: mapValues(params, (param, name) => getLabel(name, param)),
+    hints: pickBy(hints, Boolean) as typeof hints,
+    options: mapValues(params, getOptionLabels),
+  };
+}
+
+/**
+ * Composes an operation's texts from the shared vocabulary, in the current language. The search
+ * reads every operation's title, description and keywords, so the others are composed on first use.
+ */
 export function buildOperationTexts(
   connector: CatalogConnector,
   operationName: string,
   operation: Operation,
 ): ActionTexts {
   const title = getOperationTitle(operationName);
-  const fields = getFields(connector);
-  const texts = {
+  const getSentence = once(() => buildSentence(connector, operationName, operation));
+  const getParamTexts = once(() => buildParamTexts(connector, operation));
+  return {
     title,
     description: translateTerm('description', { action: title, service: connector.name }),
     keywords: [connector.name, connector.keywords, getCategoryTitle(connector.category)].join(' '),
-    sentence: buildSentence(connector, operationName, operation),
-    params: {} as Record<string, string>,
-    hints: {} as Record<string, string>,
-    options: {} as Record<string, Record<string, string>>,
+    get sentence() {
+      return getSentence();
+    },
+    get params() {
+      return getParamTexts().params;
+    },
+    get hints() {
+      return getParamTexts().hints;
+    },
+    get options() {
+      return getParamTexts().options;
+    },
   };
-  for (const [name, param] of Object.entries(getParams(operation))) {
-    const hint = [
-      findHint(connector, name),
-      name in fields && translateTerm('defaultFromConnection'),
-    ]
-      .filter(Boolean)
-      .join(' ');
-    texts.params[name] = getLabel(name, param);
-    texts.options[name] = getOptionLabels(param);
-    if (hint) {
-      texts.hints[name] = hint;
-    }
-  }
-  return texts;
 }
