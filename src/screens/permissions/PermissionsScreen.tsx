@@ -1,5 +1,5 @@
 import { Fragment, useCallback, type JSX } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AsyncContent } from '../../components/AsyncContent';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -24,6 +24,7 @@ import { usePermissionStatuses, type PermissionStatuses } from './usePermissionS
 import { useRequestPermissions } from './useRequestPermissions';
 
 const SECTIONS = ['missing', 'granted', 'unused'] as const;
+const MIN_WIDE_WIDTH = 600;
 
 interface PermissionRowProps {
   name: PermissionName;
@@ -36,30 +37,37 @@ function PermissionRow({ name, status, macroNames }: PermissionRowProps): JSX.El
   const requestPermissions = useRequestPermissions();
   const permission = translate(`permission.${name}`);
   const isStacked = useIsLargeText();
-  // The title has the row's whole width, because the names of some permissions are one long word.
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WIDTH;
+  const description = macroNames
+    ? translate('permissions.usedBy', { names: truncateText(macroNames.join(', '), 100) })
+    : translate(`permissions.reason.${name}`);
+  const button = status !== 'granted' && (
+    <Button
+      variant={macroNames ? 'primary' : 'soft'}
+      size="compact"
+      label={translate(status === 'blocked' ? 'permissions.unblock' : 'permissions.allow')}
+      accessibilityLabel={translate('permissions.allowNamed', { permission })}
+      onPress={() => requestPermissions([name])}
+    />
+  );
+  const rowProps = {
+    icon: PERMISSION_TRAITS[name].icon,
+    title: permission,
+    value: status === 'granted' && (
+      <Badge tone="success" label={translate('permissions.allowed')} />
+    ),
+  };
+  if (isWide || isStacked) {
+    return <ListRow {...rowProps} subtitle={description} button={button} />;
+  }
+  // On a phone the title needs the row's whole width: some permissions are named by one long word.
   return (
-    <ListRow
-      icon={PERMISSION_TRAITS[name].icon}
-      title={permission}
-      value={
-        status === 'granted' && <Badge tone="success" label={translate('permissions.allowed')} />
-      }
-    >
-      <View className={`gap-2.5 pt-0.5 ${isStacked ? '' : 'flex-row items-start'}`}>
-        <Text variant="caption" color="muted" className={isStacked ? '' : 'flex-1'}>
-          {macroNames
-            ? translate('permissions.usedBy', { names: truncateText(macroNames.join(', '), 100) })
-            : translate(`permissions.reason.${name}`)}
+    <ListRow {...rowProps}>
+      <View className="flex-row items-start gap-2.5 pt-0.5">
+        <Text variant="caption" color="muted" className="flex-1">
+          {description}
         </Text>
-        {status !== 'granted' && (
-          <Button
-            variant={macroNames ? 'primary' : 'soft'}
-            size="compact"
-            label={translate(status === 'blocked' ? 'permissions.unblock' : 'permissions.allow')}
-            accessibilityLabel={translate('permissions.allowNamed', { permission })}
-            onPress={() => requestPermissions([name])}
-          />
-        )}
+        {button}
       </View>
     </ListRow>
   );
