@@ -1,3 +1,5 @@
+/** @jest-environment-options {"customExportConditions": ["react-native"]} */
+import { Buffer } from 'node:buffer';
 import fs from 'node:fs';
 import path from 'node:path';
 import { pick } from 'es-toolkit';

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"customExportConditions": ["react-native"]} */
 import { splitCharacters } from './characters';
 
 const clock = { yieldControl: async () => undefined };

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"customExportConditions": ["react-native"]} */
 import { createCoreHost } from '../../../dev/stand-ins/core/core-host';
 import { decryptMessage } from './cryptography';
 

@@ -1,3 +1,4 @@
+/** @jest-environment-options {"customExportConditions": ["react-native"]} */
 import { buildStep, createTestRuntime } from '../../../test/support/test-runtime';
 import { variablesActions } from '.';
 
