@@ -1,10 +1,11 @@
-import { countBy, deburr, memoize } from 'es-toolkit';
-import MiniSearch, { type SearchOptions } from 'minisearch';
+import { countBy, deburr, memoize, uniq } from 'es-toolkit';
+import MiniSearch, { type SearchOptions, type SearchResult } from 'minisearch';
 import type { ActionDefinition } from '../engine/action-definition';
 import { getGroupTitle } from './group-title';
 
 const MAX_RESULT_COUNT = 50;
 const MAX_QUERY_LENGTH = 80;
+const MAX_CACHED_WORD_COUNT = 200;
 const FIELD_BOOSTS = { title: 4, keywords: 3, group: 1, description: 0.5 };
 /** A built-in action ranks above a connector operation that matches as well. */
 const CONNECTOR_BOOST = 0.6;
@@ -25,8 +26,7 @@ function splitIndexedWords(text: string): string[] {
 }
 
 /** Leaves out short words such as "the", which match most actions, unless there are no others. */
-function splitLongWords(text: string): string[] {
-  const words = splitWords(text);
+function selectLongWords(words: string[]): string[] {
   const longWords = words.filter((word) => word.length > 3);
   return longWords.length > 0 ? longWords : words;
 }
@@ -44,12 +44,47 @@ function getMaxEditCount(word: string): number {
 }
 
 /** Each attempt is used only when the stricter ones before it find nothing. */
-const ATTEMPTS: SearchOptions[] = [
-  { combineWith: 'AND' },
-  { combineWith: 'AND', fuzzy: (word) => Math.min(getMaxEditCount(word), 1) },
-  { combineWith: 'AND', fuzzy: getMaxEditCount },
-  { combineWith: 'OR', tokenize: splitLongWords, prefix: true, fuzzy: getMaxEditCount },
+const ATTEMPTS: { needsEveryWord: boolean; options: SearchOptions }[] = [
+  { needsEveryWord: true, options: {} },
+  { needsEveryWord: true, options: { fuzzy: (word) => Math.min(getMaxEditCount(word), 1) } },
+  { needsEveryWord: true, options: { fuzzy: getMaxEditCount } },
+  { needsEveryWord: false, options: { prefix: true, fuzzy: getMaxEditCount } },
 ];
+
+/** Ranks the actions that match at least minWordCount words, as MiniSearch would. */
+function rankIds(resultsByWord: SearchResult[][], minWordCount: number): number[] {
+  if (resultsByWord.filter(({ length }) => length > 0).length < minWordCount) {
+    return [];
+  }
+  const matches = new Map<number, { score: number; wordCount: number }>();
+  for (const results of resultsByWord) {
+    for (const { id, score } of results) {
+      const match = matches.get(id) ?? { score: 0, wordCount: 0 };
+      match.score += score;
+      match.wordCount++;
+      matches.set(id, match);
+    }
+  }
+  return [...matches]
+    .filter(([, { wordCount }]) => wordCount >= minWordCount)
+    .map(([id, { score, wordCount }]) => ({ id, rank: score * wordCount }))
+    .sort((left, right) => right.rank - left.rank)
+    .map(({ id }) => id);
+}
+
+/** A keystroke changes only the last word, so the results of recent words are kept. */
+function createWordSearch(
+  index: MiniSearch,
+  options: SearchOptions,
+): (word: string) => SearchResult[] {
+  const searchWord = memoize((word: string) => index.search(word, options));
+  return (word) => {
+    if (searchWord.cache.size > MAX_CACHED_WORD_COUNT) {
+      searchWord.cache.clear();
+    }
+    return searchWord(word);
+  };
+}
 
 /** Among equal matches, prefers actions that are often suggested and those with short titles. */
 function computeActionBoosts(actions: readonly ActionDefinition[]): number[] {
@@ -87,15 +122,22 @@ export function createActionSearch(actions: readonly ActionDefinition[]): Search
   });
   index.addAll(documents);
   const titles = documents.map(({ title }) => title.toLowerCase());
+  const attempts = ATTEMPTS.map(({ needsEveryWord, options }) => ({
+    needsEveryWord,
+    searchWord: createWordSearch(index, options),
+  }));
 
   function findIds(query: string): number[] {
     if (query.length === 1) {
       return titles.flatMap((title, id) => (title.startsWith(query) ? [id] : []));
     }
-    for (const options of ATTEMPTS) {
-      const results = index.search(query, options);
-      if (results.length > 0) {
-        return results.map(({ id }) => id as number);
+    const words = uniq(splitWords(query)).filter(normalizeWord);
+    for (const { needsEveryWord, searchWord } of attempts) {
+      const ids = needsEveryWord
+        ? rankIds(words.map(searchWord), words.length)
+        : rankIds(selectLongWords(words).map(searchWord), 1);
+      if (ids.length > 0) {
+        return ids;
       }
     }
     return [];
