@@ -1,5 +1,6 @@
-import type { JSX, ReactNode } from 'react';
+import { useContext, useEffect, useRef, type JSX, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { InvalidFieldsContext } from './ScrollBody';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -13,8 +14,18 @@ export interface FieldProps {
 
 /** Puts a label above a control, and its hint or error below. */
 export function Field({ label, hint, error, className = '', children }: FieldProps): JSX.Element {
+  const invalidFields = useContext(InvalidFieldsContext);
+  const viewRef = useRef<View>(null);
+  useEffect(() => {
+    const view = viewRef.current;
+    if (error && view) {
+      invalidFields?.add(view);
+      return () => void invalidFields?.delete(view);
+    }
+  }, [error, invalidFields]);
+
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View ref={viewRef} className={`gap-1.5 ${className}`}>
       {label ? (
         <Text variant="caption" color="muted">
           {label}

@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, type JSX, type ReactNode, type Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useContext, type JSX, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
+import { ScrollBody, type ScrollBodyProps } from './ScrollBody';
 import { SnackbarOutlet } from './Snackbar';
 
-export interface ScreenProps {
+export interface ScreenProps extends ScrollBodyProps {
   header?: ReactNode;
   /**
    * `scroll`: padded content with 10 dp gaps. `fixed`: an unpadded column, for a ScreenList.
@@ -17,9 +18,6 @@ export interface ScreenProps {
   footer?: ReactNode;
   footerVariant?: 'bar' | 'plain';
   floatingAction?: ReactNode;
-  /** Receives the ScrollView of a `scroll` body. */
-  scrollRef?: Ref<ScrollView>;
-  children?: ReactNode;
 }
 
 export function Screen({
@@ -28,8 +26,8 @@ export function Screen({
   footer,
   footerVariant = 'bar',
   floatingAction,
-  scrollRef,
   children,
+  ...scrollProps
 }: ScreenProps): JSX.Element {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
@@ -46,15 +44,12 @@ export function Screen({
         <View className={`flex-1 ${widthClassName}`}>
           {header}
           {body === 'scroll' ? (
-            <ScrollView
-              ref={scrollRef}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ flexGrow: 1 }}
+            <ScrollBody
+              {...scrollProps}
+              className={`grow gap-2.5 px-4 pt-1 ${floatingAction ? 'pb-24' : 'pb-6'}`}
             >
-              <View className={`grow gap-2.5 px-4 pt-1 ${floatingAction ? 'pb-24' : 'pb-6'}`}>
-                {children}
-              </View>
-            </ScrollView>
+              {children}
+            </ScrollBody>
           ) : (
             <View className="flex-1">{children}</View>
           )}

@@ -46,6 +46,23 @@ test('Done keeps an invalid form open and shows the error at its field', async (
     .waitFor();
 });
 
+test('Done scrolls to an invalid field that is out of view', async () => {
+  const page = await openApp({ viewport: { width: 360, height: 400 } });
+  const request = {
+    actionType: 'sendHttpRequest',
+    params: { url: 'https://example.com', outputName: '2cities' },
+  };
+  await openStepForm(page, [request]);
+  await pressButton(page, 'Done');
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[role="alert"]')].some(
+      (alert) =>
+        /start with a digit/.test(alert.textContent) &&
+        alert.getBoundingClientRect().bottom < innerHeight,
+    ),
+  );
+});
+
 test('closing a changed form asks first, and Discard leaves the step as it was', async () => {
   const page = await openApp();
   await openStepForm(page, [SET_CITY]);

@@ -50,6 +50,7 @@ export function ConnectForm({
   );
   const [input, setInput] = useState(initialInput);
   const [errors, setErrors] = useState<Record<string, string>>({});
+  const [rejectedSubmitCount, setRejectedSubmitCount] = useState(0);
   const [serviceAccount, setServiceAccount] = useState(savedConnection?.serviceAccount);
   const [usesServiceAccount, setUsesServiceAccount] = useState(serviceAccount !== undefined);
   const [pairedFingerprint, setPairedFingerprint] = useState<string>();
@@ -73,6 +74,7 @@ export function ConnectForm({
       const label = invalidName
         ? getLabel(invalidName, fields[invalidName]!)
         : translate('integrations.serviceAccount.choose');
+      setRejectedSubmitCount(rejectedSubmitCount + 1);
       showSnackbar({ message: translate('form.checkField', { label }) });
       return undefined;
     }
@@ -136,6 +138,7 @@ export function ConnectForm({
 
   return (
     <Screen
+      rejectedSubmitCount={rejectedSubmitCount}
       header={
         onCancel ? (
           <Header variant="close" title={translate('integrations.edit')} onBack={handleClose} />

@@ -69,7 +69,8 @@ function StepForm({ sessionId, session, action }: StepFormProps): JSX.Element {
       ]),
   );
   const [params, setParams] = useState(initialParams);
-  const [areErrorsShown, setAreErrorsShown] = useState(false);
+  const [rejectedSubmitCount, setRejectedSubmitCount] = useState(0);
+  const areErrorsShown = rejectedSubmitCount > 0;
   const [isSaving, setIsSaving] = useState(false);
   const [isTestOpen, setIsTestOpen] = useState(false);
   const [testOutcome, setTestOutcome] = useState<TrialOutcome>();
@@ -92,7 +93,7 @@ function StepForm({ sessionId, session, action }: StepFormProps): JSX.Element {
         firstInvalidName === 'outputName'
           ? translate('form.saveResultAs')
           : getParamLabel(action, firstInvalidName);
-      setAreErrorsShown(true);
+      setRejectedSubmitCount(rejectedSubmitCount + 1);
       showSnackbar({ message: translate('form.checkField', { label }) });
     }
     return !firstInvalidName;
@@ -138,6 +139,7 @@ function StepForm({ sessionId, session, action }: StepFormProps): JSX.Element {
   const trialProps = { macro, action, params, samples };
   return (
     <Screen
+      rejectedSubmitCount={rejectedSubmitCount}
       header={
         <Header
           variant={session.step ? 'close' : 'back'}

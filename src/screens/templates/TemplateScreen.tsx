@@ -33,7 +33,8 @@ export function TemplateScreen({ route }: RouteProps<'Template'>): JSX.Element {
   const requestPermissions = useRequestPermissions();
   const template = findTemplate(route.params.templateId)!;
   const [values, setValues] = useState<StepParams>({});
-  const [areErrorsShown, setAreErrorsShown] = useState(false);
+  const [rejectedSubmitCount, setRejectedSubmitCount] = useState(0);
+  const areErrorsShown = rejectedSubmitCount > 0;
   const [isSaving, setIsSaving] = useState(false);
   const releaseGuard = useUnsavedChangesGuard(haveParamsChanged(template.inputs, {}, values));
   const texts = getTemplateTexts(template);
@@ -54,7 +55,7 @@ export function TemplateScreen({ route }: RouteProps<'Template'>): JSX.Element {
     Keyboard.dismiss();
     const [invalidName] = Object.keys(errors);
     if (invalidName) {
-      setAreErrorsShown(true);
+      setRejectedSubmitCount(rejectedSubmitCount + 1);
       const label = texts.params?.[invalidName] ?? invalidName;
       showSnackbar({ message: translate('form.checkField', { label }) });
       return;
@@ -65,6 +66,7 @@ export function TemplateScreen({ route }: RouteProps<'Template'>): JSX.Element {
 
   return (
     <Screen
+      rejectedSubmitCount={rejectedSubmitCount}
       header={<Header title={texts.title} subtitle={translate('templates.subtitle')} />}
       footer={
         <Button

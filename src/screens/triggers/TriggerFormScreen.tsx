@@ -52,7 +52,8 @@ export function TriggerFormScreen({ route }: RouteProps<'TriggerForm'>): JSX.Ele
   const [values, setValues] = useState<StepParams>(trigger.config);
   // undefined: unchanged. null: the stored edits are discarded.
   const [sampleEdit, setSampleEdit] = useState<ValueObject | null>();
-  const [areErrorsShown, setAreErrorsShown] = useState(!isNew);
+  const [rejectedSubmitCount, setRejectedSubmitCount] = useState(0);
+  const areErrorsShown = !isNew || rejectedSubmitCount > 0;
   const [isSaving, setIsSaving] = useState(false);
   const releaseGuard = useUnsavedChangesGuard(
     haveParamsChanged(configParams, trigger.config, values) || sampleEdit !== undefined,
@@ -91,7 +92,7 @@ export function TriggerFormScreen({ route }: RouteProps<'TriggerForm'>): JSX.Ele
       const [invalidName] = Object.keys(errors);
       const label =
         invalidName && getParamLabel({ ...definition, params: configParams }, invalidName);
-      setAreErrorsShown(true);
+      setRejectedSubmitCount(rejectedSubmitCount + 1);
       showSnackbar({ message: label ? translate('form.checkField', { label }) : error });
       return;
     }
@@ -113,6 +114,7 @@ export function TriggerFormScreen({ route }: RouteProps<'TriggerForm'>): JSX.Ele
 
   return (
     <Screen
+      rejectedSubmitCount={rejectedSubmitCount}
       header={
         <Header
           variant={isNew ? 'back' : 'close'}
