@@ -11,7 +11,7 @@ const AVAILABLE_GLOBALS = new Set(
   Uint8ClampedArray WeakMap WeakRef WeakSet XMLHttpRequest __DEV__ __d __r arguments atob btoa
   cancelAnimationFrame clearImmediate clearInterval clearTimeout console crypto decodeURI
   decodeURIComponent encodeURI encodeURIComponent escape global globalThis isFinite isNaN
-  nativePerformanceNow navigator parseFloat parseInt performance queueMicrotask
+  nativePerformanceNow navigator parseFloat parseInt performance process queueMicrotask
   requestAnimationFrame self setImmediate setInterval setTimeout structuredClone undefined unescape
   window`.split(/\s+/),
 );
@@ -50,29 +50,50 @@ function getPackageName(sourcePath: string): string {
   return /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(sourcePath)?.[1] ?? sourcePath;
 }
 
+interface GlobalRead {
+  name: string;
+  /** Counted from 0. */
+  lineIndex: number;
+  column: number;
+}
+
+function listGlobalReads(code: string): GlobalRead[] {
+  const reads: GlobalRead[] = [];
+  traverse(parseSync(code, { configFile: false, sourceType: 'script' })!, {
+    Identifier(path) {
+      const { name, loc } = path.node;
+      if (
+        path.isReferenced() &&
+        !path.parentPath.isUnaryExpression({ operator: 'typeof' }) &&
+        !path.scope.hasBinding(name, true)
+      ) {
+        reads.push({ name, lineIndex: loc!.start.line - 1, column: loc!.start.column });
+      }
+    },
+  });
+  return reads;
+}
+
+function isReviewed(name: string, owner: string): boolean {
+  return NATIVE_PACKAGE_PATTERN.test(owner) || !!REVIEWED_GLOBALS[owner]?.split(' ').includes(name);
+}
+
 /** Lists each global that the phone lacks with the package or file that reads it: `Buffer in yaml`. */
 export function listUnreviewedGlobals(bundle: string, payload: SourceMapPayload): string[] {
   const sourceMap = new SourceMap(payload);
   const uses = new Set<string>();
-  traverse(parseSync(bundle, { configFile: false, sourceType: 'script' })!, {
-    Identifier(path) {
-      const { name, loc } = path.node;
-      const isGlobalRead =
-        path.isReferenced() &&
-        !path.parentPath.isUnaryExpression({ operator: 'typeof' }) &&
-        !path.scope.hasBinding(name, true);
-      if (!isGlobalRead || AVAILABLE_GLOBALS.has(name)) {
-        return;
-      }
-      const entry = sourceMap.findEntry(loc!.start.line - 1, loc!.start.column);
+  let firstLineIndex = 0;
+  // One module at a time, because the syntax tree of the whole bundle takes gigabytes.
+  for (const code of bundle.split(/^(?=__d\()/m)) {
+    const missingReads = listGlobalReads(code).filter(({ name }) => !AVAILABLE_GLOBALS.has(name));
+    for (const { name, lineIndex, column } of missingReads) {
+      const entry = sourceMap.findEntry(firstLineIndex + lineIndex, column);
       const owner = getPackageName('originalSource' in entry ? entry.originalSource : '');
-      if (
-        !NATIVE_PACKAGE_PATTERN.test(owner) &&
-        !REVIEWED_GLOBALS[owner]?.split(' ').includes(name)
-      ) {
+      if (!isReviewed(name, owner)) {
         uses.add(`${name} in ${owner}`);
       }
-    },
-  });
+    }
+    firstLineIndex += code.split('\n').length - 1;
+  }
   return [...uses];
 }
