@@ -153,6 +153,10 @@ class LayoutBuilder {
     const { step } = node;
     const columns = this.getColumns(node);
     const bottom = { x: canvasNode.x + NODE_WIDTH / 2, y: canvasNode.y + NODE_HEIGHT };
+    if (columns.length === 0) {
+      canvasNode.ports.push({ x: bottom.x, y: bottom.y, point: getPointAfter(step.id) });
+      return bottom;
+    }
     let left = bottom.x - sumColumnWidths(columns) / 2;
     const placedColumns = columns.map(({ branch, width }, index) => {
       const centerX = left + width / 2;
@@ -170,10 +174,6 @@ class LayoutBuilder {
       const exit = this.placeSequence(node.blocks[branch] ?? [], centerX, incoming)!;
       return { branch, width, centerX, start, exit };
     });
-    if (placedColumns.length === 0) {
-      canvasNode.ports.push({ ...bottom, point: getPointAfter(step.id) });
-      return bottom;
-    }
 
     const laneTop = bottom.y + BRANCH_GAP;
     const blocksBottom = Math.max(

@@ -10,6 +10,8 @@ import type { PermissionName } from '../platform/permissions';
 export interface StepFacts {
   paramErrors: string[];
   variables: StepVariables;
+  /** The variables that the step creates. An agent step also provides `ai.last`. */
+  createdNames: string[];
   permissions: PermissionName[];
 }
 
@@ -23,11 +25,13 @@ export function getStepFacts(action: ActionDefinition, { params }: Step): StepFa
   if (cachedFacts) {
     return cachedFacts;
   }
+  const variables = listStepVariables(action, params);
   const facts = {
     paramErrors: Object.entries(validateParams(action.params, params)).map(([name, message]) =>
       translate('error.invalidParam', { label: getParamLabel(action, name), message }),
     ),
-    variables: listStepVariables(action, params),
+    variables,
+    createdNames: [...variables.assigned, ...Object.keys(action.getMockVariables?.(params) ?? {})],
     permissions: getRequiredPermissions(action, applyDefaults(action.params, params)),
   };
   factsByParams.set(params, facts);

@@ -6,7 +6,7 @@ import type { StepTree } from '../macro/step-tree';
 import type { PermissionName } from '../platform/permissions';
 import { getStepEntries, listEnclosingBlocks, type StepEntry } from './step-entries';
 import { getStepFacts, type StepFacts } from './step-facts';
-import { listAssignedNames, listContextVariables } from './step-scope';
+import { listContextVariables } from './step-scope';
 
 /** The state of the phone and of the app that steps depend on. */
 export interface CheckEnvironment {
@@ -126,21 +126,36 @@ const checkConnection: StepCheck = ({ action }, { connections }) => {
   return [{ severity: 'warning', message, fix: { type: 'connection', connectorId, label } }];
 };
 
-/** Each enabled step passes through these, and shows their problems in this order. */
-const STEP_CHECKS: StepCheck[] = [
-  checkParams,
-  checkParent,
-  checkVariables,
-  checkPermissions,
-  checkBackend,
-  checkConnection,
-];
+/** Checks that depend only on a step's action and parameters. */
+const OWN_CHECKS: StepCheck[] = [checkParams, checkPermissions, checkBackend, checkConnection];
+/** Checks that also depend on the other steps. */
+const POSITION_CHECKS: StepCheck[] = [checkParent, checkVariables];
 
-/** Returns the problems of the steps that have any, in list order. */
+/** Keeps the results of OWN_CHECKS, so that after an edit they run only for the changed steps. */
+export type OwnProblemsCache = WeakMap<StepFacts, StepProblem[]>;
+
+function checkStep(
+  checkedStep: CheckedStep,
+  environment: CheckEnvironment,
+  cache: OwnProblemsCache,
+): StepProblem[] {
+  let problems = cache.get(checkedStep.facts);
+  if (!problems) {
+    problems = OWN_CHECKS.flatMap((check) => check(checkedStep, environment));
+    cache.set(checkedStep.facts, problems);
+  }
+  for (const check of POSITION_CHECKS) {
+    problems = problems.concat(check(checkedStep, environment));
+  }
+  return problems;
+}
+
+/** Returns the problems of the steps that have any, in list order. A cache serves one environment. */
 export function findProblems(
   tree: StepTree,
   registry: ActionRegistry,
   environment: CheckEnvironment,
+  cache: OwnProblemsCache = new WeakMap(),
 ): ProblemsByStepId {
   const problemsByStepId = new Map<string, StepProblem[]>();
   const assignedNames = new Set<string>();
@@ -157,15 +172,11 @@ export function findProblems(
         message: translate('editor.problem.unknownAction'),
       });
     } else if (!entry.isSkipped) {
-      const checkedStep = {
-        entry,
-        action,
-        facts: getStepFacts(action, step),
-        assignedNames,
-        registry,
-      };
-      STEP_CHECKS.forEach((checkStep) => problems.push(...checkStep(checkedStep, environment)));
-      listAssignedNames(action, step).forEach((name) => assignedNames.add(name));
+      const facts = getStepFacts(action, step);
+      problems.push(
+        ...checkStep({ entry, action, facts, assignedNames, registry }, environment, cache),
+      );
+      facts.createdNames.forEach((name) => assignedNames.add(name));
     }
     if (problems.length > 0) {
       problemsByStepId.set(step.id, problems);

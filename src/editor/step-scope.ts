@@ -38,7 +38,7 @@ export function listContextVariables(
   const loop = blocks.find(({ outlet }) => outlet === 'loop')?.entry.step;
   if (loop) {
     const action = registry.get(loop.actionType);
-    const hasItem = action && listAssignedNames(action, loop).length > 0;
+    const hasItem = action && getStepFacts(action, loop).createdNames.length > 0;
     variables.push(defineObjectVariable('loop', ['index', 'count', ...(hasItem ? ['item'] : [])]));
   }
   if (blocks.some((block) => isErrorBlock(block.entry.step, block.outlet, registry))) {
@@ -52,12 +52,6 @@ export function listContextVariables(
     variables.push(defineObjectVariable('switch', ['value']));
   }
   return variables;
-}
-
-/** Lists the variables that step creates. An agent step also provides `ai.last`. */
-export function listAssignedNames(action: ActionDefinition, step: Step): string[] {
-  const { assigned } = getStepFacts(action, step).variables;
-  return [...assigned, ...Object.keys(action.getMockVariables?.(step.params) ?? {})];
 }
 
 function describeAssignedVariable(
@@ -100,7 +94,7 @@ export function listScopeVariables(
   for (const { step, isSkipped } of earlierEntries) {
     const action = registry.get(step.actionType);
     if (action && !isSkipped) {
-      listAssignedNames(action, step).forEach((name) =>
+      getStepFacts(action, step).createdNames.forEach((name) =>
         variables.set(name, describeAssignedVariable(name, action, step, variables)),
       );
     }

@@ -16,7 +16,10 @@ export class LazyActionRegistry implements ReadonlyMap<string, ActionDefinition>
   }
 
   get(actionType: string): ActionDefinition | undefined {
-    return (getConnectorId(actionType) ? this.loadAllActions() : this.actions).get(actionType);
+    return (
+      this.actions.get(actionType) ??
+      (getConnectorId(actionType) ? this.loadAllActions().get(actionType) : undefined)
+    );
   }
 
   has(actionType: string): boolean {

@@ -17,6 +17,7 @@ import {
 import {
   findProblems,
   type CheckEnvironment,
+  type OwnProblemsCache,
   type ProblemsByStepId,
 } from '../../editor/step-problems';
 import type { ActionRegistry } from '../../engine/action-definition';
@@ -43,8 +44,9 @@ function createProblemFinder(
   environment: CheckEnvironment,
 ): ProblemFinder {
   const problemsByTree = new WeakMap<StepTree, ProblemsByStepId>();
+  const cache: OwnProblemsCache = new WeakMap();
   return (tree) => {
-    const problems = problemsByTree.get(tree) ?? findProblems(tree, registry, environment);
+    const problems = problemsByTree.get(tree) ?? findProblems(tree, registry, environment, cache);
     problemsByTree.set(tree, problems);
     return problems;
   };

@@ -46,40 +46,6 @@ export const DotGrid = memo(function DotGrid({
   );
 });
 
-export interface CanvasToolsProps {
-  onAdd(): void;
-  onFit(): void;
-  onTidy(): void;
-  onShare(): void;
-}
-
-export function CanvasTools({ onAdd, onFit, onTidy, onShare }: CanvasToolsProps): JSX.Element {
-  const translate = useTranslate();
-  return (
-    <View className="absolute right-3 top-2 rounded-card border border-border bg-card">
-      <IconButton icon="plus" color="link" label={translate('editor.addStep')} onPress={onAdd} />
-      <IconButton
-        icon="maximize"
-        iconSize={19}
-        label={translate('editor.canvas.fit')}
-        onPress={onFit}
-      />
-      <IconButton
-        icon="network"
-        iconSize={19}
-        label={translate('editor.canvas.tidy')}
-        onPress={onTidy}
-      />
-      <IconButton
-        icon="share-2"
-        iconSize={19}
-        label={translate('editor.canvas.share')}
-        onPress={onShare}
-      />
-    </View>
-  );
-}
-
 /** The full sentence, the problems and the actions of the selected node. */
 export function SelectedStepPanel({
   entry,

@@ -9,21 +9,17 @@ import {
   type CanvasPort,
   type Rect,
 } from '../../../editor/canvas-layout';
-import {
-  getEndPoint,
-  getPointAfter,
-  getStepEntries,
-  type InsertionPoint,
-} from '../../../editor/step-entries';
-import { clearPositions, storePositions, type Point } from '../../../editor/step-positions';
+import { getStepEntries, type InsertionPoint } from '../../../editor/step-entries';
+import { storePositions, type Point } from '../../../editor/step-positions';
 import { connectSteps, disconnectSteps } from '../../../editor/tree-edits';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { useEditor, useEditorState, useViewState } from '../editor-context';
 import { useProblems } from '../ProblemsProvider';
 import { CanvasGraph } from './CanvasGraph';
-import { CanvasTools, DotGrid, EdgeMenu, SelectedStepPanel } from './CanvasPanels';
-import { CanvasPicture, choosePictureArea } from './CanvasPicture';
+import { DotGrid, EdgeMenu, SelectedStepPanel } from './CanvasPanels';
+import { CanvasPicture } from './CanvasPicture';
+import { CanvasTools } from './CanvasTools';
 import { DragLayer } from './DragLayer';
 import { BRANCH_COLORS } from './EdgeLine';
 import { containsPoint, useCanvasGestures, type DragSource } from './useCanvasGestures';
@@ -153,12 +149,6 @@ function Canvas({ size }: { size: Size }): JSX.Element {
     [commands],
   );
 
-  function tidyLayout(): void {
-    const tidyTree = clearPositions(tree);
-    commands.applyEdit(() => tidyTree);
-    viewport.fitBounds(layOutCanvas(tidyTree, registry).bounds);
-  }
-
   const { transform } = viewport;
   const worldStyle = useAnimatedStyle(() => {
     const { x, y, scale } = transform.get();
@@ -215,14 +205,9 @@ function Canvas({ size }: { size: Size }): JSX.Element {
         </View>
       </GestureDetector>
       <CanvasTools
-        onAdd={() =>
-          commands.addStep(
-            selectedEntry ? getPointAfter(selectedEntry.step.id) : getEndPoint(tree.sequence),
-          )
-        }
-        onFit={() => viewport.fitBounds(layout.bounds)}
-        onTidy={tidyLayout}
-        onShare={() => setPictureArea(choosePictureArea(layout.bounds, viewport.getVisibleArea()))}
+        viewport={viewport}
+        selectedId={selectedEntry?.step.id}
+        onShare={setPictureArea}
       />
       {selectedEntry && !dragSource && (
         <SelectedStepPanel entry={selectedEntry} problems={problems.get(selectedEntry.step.id)} />

@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { useDeferredValue, useMemo, type JSX } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { getStepEntries } from '../../../editor/step-entries';
 import { useEditorState } from '../editor-context';
@@ -10,11 +10,16 @@ export interface NumberedButtonProps extends Omit<PressableProps, 'aria-label'> 
 
 /**
  * A button whose TalkBack label holds the number of a step. An insertion renumbers every later
- * step, so the button subscribes to the number and the row around it does not render again.
+ * step, so only the labels render again, and only after the edit is on the screen.
  */
-export function NumberedButton({ stepId, getLabel, ...props }: NumberedButtonProps): JSX.Element {
-  const stepNumber = useEditorState(
-    (state) => getStepEntries(state.document.tree).get(stepId)?.stepNumber ?? 0,
+export function NumberedButton(props: NumberedButtonProps): JSX.Element {
+  const stepNumber = useDeferredValue(
+    useEditorState(
+      (state) => getStepEntries(state.document.tree).get(props.stepId)?.stepNumber ?? 0,
+    ),
   );
-  return <Pressable role="button" aria-label={getLabel(stepNumber)} {...props} />;
+  return useMemo(() => {
+    const { stepId: _stepId, getLabel, ...pressableProps } = props;
+    return <Pressable role="button" aria-label={getLabel(stepNumber)} {...pressableProps} />;
+  }, [props, stepNumber]);
 }
