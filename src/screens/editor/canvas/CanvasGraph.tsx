@@ -1,28 +1,15 @@
-import { isEqual } from 'es-toolkit';
-import { memo, type JSX } from 'react';
-import { Pressable, View } from 'react-native';
+import { useDeferredValue, type JSX } from 'react';
+import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import {
-  START_SIZE,
-  type CanvasEdge,
-  type CanvasLayout,
-  type CanvasNode,
-} from '../../../editor/canvas-layout';
-import { getOutletLabel, type StepEntry } from '../../../editor/step-entries';
-import type { Point } from '../../../editor/step-positions';
-import type { ProblemsByStepId, StepProblem } from '../../../editor/step-problems';
-import { describeStep } from '../../../engine/step-sentence';
-import { useRuntime } from '../../../hooks/useRuntime';
+import { START_SIZE, type CanvasEdge, type CanvasLayout } from '../../../editor/canvas-layout';
+import type { StepEntry } from '../../../editor/step-entries';
+import type { ProblemsByStepId } from '../../../editor/step-problems';
 import { useTranslate } from '../../../hooks/useTranslate';
-import type { Step } from '../../../macro/macro';
-import { formatSentence } from '../../../macro/sentence';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { CanvasNodeCard } from './CanvasNodeCard';
+import { EdgeButton, type EdgeEnds } from './EdgeButton';
+import { NodeButton } from './NodeButton';
 import { BRANCH_COLORS, EdgeLine, LINE_WIDTH } from './EdgeLine';
-
-const EDGE_BUTTON_SIZE = 48;
-const LABEL_WIDTH = 132;
 
 export interface CanvasGraphProps {
   layout: CanvasLayout;
@@ -33,7 +20,7 @@ export interface CanvasGraphProps {
   draggedId?: string | null;
   /** Without the handlers, the graph is a picture and has no insert buttons. */
   onNodePress?: (stepId: string) => void;
-  onEdgePress?: (edge: CanvasEdge) => void;
+  onEdgePress?: (edge: EdgeEnds) => void;
 }
 
 export function isEdgeAttached(
@@ -56,6 +43,10 @@ export function CanvasGraph({
   const translate = useTranslate();
   const { colors } = useTheme();
   const edges = layout.edges.filter((edge) => !isEdgeAttached(edge, draggedId));
+  // Only TalkBack labels hold the numbers, so they change after an edit is on the screen.
+  const numberedEntries = useDeferredValue(entries);
+  const findStepNumber = (stepId: string | null = null): number | undefined =>
+    stepId === null ? undefined : (numberedEntries.get(stepId) ?? entries.get(stepId))?.stepNumber;
   return (
     <>
       {layout.loopReturns.map(({ ownerId, x, y, width, height }) => (
@@ -87,8 +78,8 @@ export function CanvasGraph({
           <EdgeButton
             key={edge.key}
             edge={edge}
-            sourceNumber={entries.get(edge.point?.anchorId ?? '')?.stepNumber}
-            targetNumber={entries.get(edge.targetId ?? '')?.stepNumber}
+            sourceNumber={findStepNumber(edge.point?.anchorId)}
+            targetNumber={findStepNumber(edge.targetId)}
             onPress={onEdgePress}
           />
         ))}
@@ -108,11 +99,12 @@ export function CanvasGraph({
         </Text>
       </View>
       {layout.nodes.map(({ step, x, y }) => {
-        const { stepNumber, isSkipped, isDetached } = entries.get(step.id)!;
+        const { isSkipped, isDetached } = entries.get(step.id)!;
         return (
           <NodeButton
             key={step.id}
-            {...{ step, x, y, stepNumber }}
+            {...{ step, x, y }}
+            stepNumber={findStepNumber(step.id)!}
             isSelected={step.id === selectedId}
             isDimmed={isSkipped || isDetached}
             isHidden={step.id === draggedId}
@@ -124,104 +116,3 @@ export function CanvasGraph({
     </>
   );
 }
-
-interface NodeButtonProps extends Pick<CanvasNode, 'x' | 'y'> {
-  step: Step;
-  stepNumber: number;
-  isSelected: boolean;
-  isDimmed: boolean;
-  isHidden: boolean;
-  problems?: StepProblem[];
-  onPress?: (stepId: string) => void;
-}
-
-const NodeButton = memo(function NodeButton({
-  x,
-  y,
-  stepNumber,
-  isHidden,
-  onPress,
-  ...cardProps
-}: NodeButtonProps): JSX.Element {
-  const translate = useTranslate();
-  const { step, problems = [] } = cardProps;
-  const sentence = formatSentence(describeStep(useRuntime().registry.get(step.actionType), step));
-  return (
-    <Pressable
-      role="button"
-      aria-label={[
-        translate('editor.step.label', { stepNumber, sentence }),
-        ...problems.map(({ message }) => message),
-      ].join('. ')}
-      onPress={() => onPress?.(step.id)}
-      className={`absolute ${isHidden ? 'opacity-0' : 'active:opacity-70'}`}
-      style={{ left: x, top: y }}
-    >
-      <CanvasNodeCard {...cardProps} />
-    </Pressable>
-  );
-}, isEqual);
-
-interface EdgeButtonProps {
-  edge: CanvasEdge;
-  /** Absent for the start of the macro. */
-  sourceNumber?: number;
-  /** Absent for the end of a block. */
-  targetNumber?: number;
-  onPress?: (edge: CanvasEdge) => void;
-}
-
-/** The label of a block's edge, or the plus of any other, at the middle of the edge's first bend. */
-const EdgeButton = memo(function EdgeButton({
-  edge,
-  sourceNumber,
-  targetNumber,
-  onPress,
-}: EdgeButtonProps): JSX.Element {
-  const translate = useTranslate();
-  const { registry } = useRuntime();
-  const { colors } = useTheme();
-  const { block, waypoints, targetId } = edge;
-  const [start, end] = (targetId === null && !block ? waypoints.slice(-2) : waypoints) as [
-    Point,
-    Point,
-  ];
-  const width = block ? LABEL_WIDTH : EDGE_BUTTON_SIZE;
-  const color = BRANCH_COLORS[block?.outlet ?? 'none'];
-  const getStepTitle = (stepNumber: number): string =>
-    translate('editor.step.title', { stepNumber });
-  const label = translate('editor.canvas.edge', {
-    source: sourceNumber ? getStepTitle(sourceNumber) : translate('editor.canvas.start'),
-    target: targetNumber ? getStepTitle(targetNumber) : translate('editor.canvas.blockEnd'),
-  });
-  const blockLabel = block && getOutletLabel(block.owner, block.outlet, registry);
-  return (
-    <Pressable
-      role="button"
-      aria-label={blockLabel ? `${blockLabel}: ${label}` : label}
-      onPress={() => onPress?.(edge)}
-      className="absolute items-center justify-center active:opacity-70"
-      style={{
-        left: (start.x + end.x - width) / 2,
-        top: (start.y + end.y - EDGE_BUTTON_SIZE) / 2,
-        width,
-        height: EDGE_BUTTON_SIZE,
-      }}
-    >
-      {blockLabel ? (
-        <View
-          className="max-w-full rounded-full border bg-background px-2 py-px"
-          style={{ borderColor: colors[color] }}
-        >
-          <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-            {blockLabel}
-          </Text>
-        </View>
-      ) : (
-        <View className="rounded-full border border-faint bg-background p-0.5">
-          <Icon name="plus" color="muted" size={11} />
-        </View>
-      )}
-    </Pressable>
-  );
-}, isEqual);

@@ -5,7 +5,6 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import {
   cullLayout,
   layOutCanvas,
-  type CanvasEdge,
   type CanvasPort,
   type Rect,
 } from '../../../editor/canvas-layout';
@@ -21,6 +20,7 @@ import { DotGrid, EdgeMenu, SelectedStepPanel } from './CanvasPanels';
 import { CanvasPicture } from './CanvasPicture';
 import { CanvasTools } from './CanvasTools';
 import { DragLayer } from './DragLayer';
+import type { EdgeEnds } from './EdgeButton';
 import { BRANCH_COLORS } from './EdgeLine';
 import { containsPoint, useCanvasGestures, type DragSource } from './useCanvasGestures';
 import { useViewport, type Size } from './useViewport';
@@ -139,7 +139,7 @@ function Canvas({ size }: { size: Size }): JSX.Element {
   );
 
   const handleEdgePress = useCallback(
-    ({ point, targetId }: CanvasEdge): void => {
+    ({ point, targetId }: EdgeEnds): void => {
       if (point && targetId === null) {
         void commands.addStep(point);
       } else {

@@ -14,7 +14,7 @@ export const MAX_SCALE = 1.6;
 const MIN_INITIAL_SCALE = 0.75;
 const PADDING = 16;
 /** The rendered area grows and moves in cells, so that panning rarely renders. */
-const CELL_SIZE = 200;
+const CELL_SIZE = 140;
 const MOVE_TIMING = { duration: 220 };
 
 export interface Size {
