@@ -1,11 +1,11 @@
-import { useMemo, type JSX } from 'react';
+import { useDeferredValue, useMemo, type JSX } from 'react';
 import { getStepEntries } from '../../editor/step-entries';
 import { ScreenConsentNotice } from '../ai-settings/ScreenConsentNotice';
 import { useEditorState } from './editor-context';
 
 export function EditorConsentNotice(): JSX.Element {
   const macroId = useEditorState((state) => state.baseMacro.id);
-  const tree = useEditorState((state) => state.document.tree);
+  const tree = useDeferredValue(useEditorState((state) => state.document.tree));
   const steps = useMemo(() => [...getStepEntries(tree).values()].map(({ step }) => step), [tree]);
   return <ScreenConsentNotice macroId={macroId} steps={steps} />;
 }

@@ -2,13 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   useContext,
+  useDeferredValue,
   useEffect,
   useMemo,
   useState,
   type JSX,
   type ReactNode,
 } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { createStore, useStore } from 'zustand';
 import {
   listRequiredPermissions,
   loadCheckEnvironment,
@@ -19,37 +20,23 @@ import {
   type CheckEnvironment,
   type OwnProblemsCache,
   type ProblemsByStepId,
+  type StepProblem,
 } from '../../editor/step-problems';
-import type { ActionRegistry } from '../../engine/action-definition';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import type { StepTree } from '../../macro/step-tree';
 import { logWarning } from '../../runtime/run-alerts';
 import { useEditorState, useViewState } from './editor-context';
 
-type ProblemFinder = (tree: StepTree) => ProblemsByStepId;
-
-const NO_PROBLEMS: ProblemsByStepId = new Map();
-
-// The context holds a function, because a new context value makes React visit the whole editor.
-const ProblemFinderContext = createContext<ProblemFinder>(() => NO_PROBLEMS);
+// The context holds a store, so that only the rows whose problems change render again.
+const ProblemsContext = createContext(createStore<ProblemsByStepId>(() => new Map()));
 
 export function useProblems(): ProblemsByStepId {
-  const findTreeProblems = useContext(ProblemFinderContext);
-  return useEditorState((state) => findTreeProblems(state.document.tree));
+  return useStore(useContext(ProblemsContext));
 }
 
-function createProblemFinder(
-  registry: ActionRegistry,
-  environment: CheckEnvironment,
-): ProblemFinder {
-  const problemsByTree = new WeakMap<StepTree, ProblemsByStepId>();
-  const cache: OwnProblemsCache = new WeakMap();
-  return (tree) => {
-    const problems = problemsByTree.get(tree) ?? findProblems(tree, registry, environment, cache);
-    problemsByTree.set(tree, problems);
-    return problems;
-  };
+export function useStepProblems(stepId: string): StepProblem[] | undefined {
+  return useStore(useContext(ProblemsContext), (problems) => problems.get(stepId));
 }
 
 export interface ProblemsProviderProps {
@@ -57,7 +44,7 @@ export interface ProblemsProviderProps {
   children: ReactNode;
 }
 
-/** Checks the steps after each edit, and again when the phone's state may have changed. */
+/** Checks the steps once an edit is on the screen, and again when the phone's state may have changed. */
 export function ProblemsProvider({
   initialEnvironment,
   children,
@@ -67,9 +54,12 @@ export function ProblemsProvider({
   const translate = useTranslate();
   const recheckCount = useViewState((state) => state.recheckCount);
   const [environment, setEnvironment] = useState(initialEnvironment);
-  const permissions = useEditorState(
-    useShallow((state) => listRequiredPermissions(state.document.tree, runtime.registry)),
+  const tree = useDeferredValue(useEditorState((state) => state.document.tree));
+  const permissions = useMemo(
+    () => listRequiredPermissions(tree, runtime.registry),
+    [tree, runtime],
   );
+  const permissionsKey = permissions.join();
 
   useEffect(() => {
     let isCurrent = true;
@@ -85,12 +75,17 @@ export function ProblemsProvider({
       isCurrent = false;
       unsubscribe();
     };
-  }, [runtime, permissions, isFocused, recheckCount]);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- permissionsKey stands for permissions.
+  }, [runtime, permissionsKey, isFocused, recheckCount]);
 
-  const findTreeProblems = useMemo(
-    () => createProblemFinder(runtime.registry, environment),
+  const findTreeProblems = useMemo(() => {
+    const cache: OwnProblemsCache = new WeakMap();
+    return (checkedTree: StepTree) =>
+      findProblems(checkedTree, runtime.registry, environment, cache);
     // eslint-disable-next-line react-hooks/exhaustive-deps -- The messages depend on the language.
-    [runtime, environment, translate],
-  );
-  return <ProblemFinderContext value={findTreeProblems}>{children}</ProblemFinderContext>;
+  }, [runtime, environment, translate]);
+  const problems = useMemo(() => findTreeProblems(tree), [findTreeProblems, tree]);
+  const [store] = useState(() => createStore(() => problems));
+  useEffect(() => store.setState(problems, true), [store, problems]);
+  return <ProblemsContext value={store}>{children}</ProblemsContext>;
 }

@@ -7,7 +7,6 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { Text } from '../../../components/Text';
 import type { StepListRow } from '../../../editor/list-rows';
 import { getOutletLabel } from '../../../editor/step-entries';
-import type { StepProblem } from '../../../editor/step-problems';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useTranslate } from '../../../hooks/useTranslate';
 import { useEditor } from '../editor-context';
@@ -19,7 +18,6 @@ import type { DragControls } from './useStepDrag';
 
 export interface ListItemProps {
   row: StepListRow;
-  problems?: StepProblem[];
   isSelecting: boolean;
   isDragged: boolean;
   dragControls: DragControls;

@@ -10,7 +10,6 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useTranslate } from '../../../hooks/useTranslate';
 import { FLOATING_SHADOW } from '../../../theme/tokens';
 import { useEditor, useEditorState, useViewState } from '../editor-context';
-import { useProblems } from '../ProblemsProvider';
 import { TriggerSummaryRow } from '../TriggerEntryPoints';
 import { ListItem, type ListItemProps } from './ListItem';
 import { StepSummary } from './StepSummary';
@@ -23,7 +22,6 @@ const DRAW_DISTANCE = 120;
 const NO_POSITION_KEEPING = { disabled: true };
 
 export function StepList(): JSX.Element {
-  const problems = useProblems();
   const { registry } = useRuntime();
   const { viewStore } = useEditor();
   const tree = useEditorState((state) => state.document.tree);
@@ -59,7 +57,6 @@ export function StepList(): JSX.Element {
         renderItem={({ item, index }) => (
           <ListItem
             row={item}
-            problems={item.type === 'step' ? problems.get(item.step.id) : undefined}
             isSelecting={isSelecting}
             isDragged={item.type === 'step' && item.step === drag?.entry.step}
             dragControls={controls}

@@ -9,11 +9,12 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useTranslate } from '../../../hooks/useTranslate';
 import { formatSentence } from '../../../macro/sentence';
 import { useEditor, useViewState } from '../editor-context';
+import { useStepProblems } from '../ProblemsProvider';
 import { NumberedButton } from './NumberedButton';
 import { StepSummary, type StepSummaryProps } from './StepSummary';
 import type { DragControls } from './useStepDrag';
 
-export interface StepRowProps extends StepSummaryProps {
+export interface StepRowProps extends Omit<StepSummaryProps, 'problems'> {
   hasBlocks: boolean;
   isDragged: boolean;
   dragControls: DragControls;
@@ -25,7 +26,8 @@ export function StepRow({
   dragControls,
   ...summaryProps
 }: StepRowProps): JSX.Element {
-  const { step, problems = [], collapsedCount } = summaryProps;
+  const { step, collapsedCount } = summaryProps;
+  const problems = useStepProblems(step.id) ?? [];
   const translate = useTranslate();
   const { registry, platform } = useRuntime();
   const { commands } = useEditor();
@@ -60,7 +62,7 @@ export function StepRow({
         }}
         className="min-h-[52px] flex-1 flex-row items-center gap-3 py-2 pl-3 active:opacity-70"
       >
-        <StepSummary {...summaryProps} />
+        <StepSummary {...summaryProps} problems={problems} />
         {step.breakpoint && <View className="h-2.5 w-2.5 rounded-full bg-danger" />}
         {isSelecting && (
           <View className="pr-3">
