@@ -127,6 +127,20 @@ module.exports = typescript.config(
     },
   },
   {
+    files: ['App.tsx', 'src/{components,navigation,screens}/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message:
+            'Wrap the string in Text: React Native rejects a bare one, which the preview accepts.',
+        },
+      ],
+    },
+  },
+  {
     files: ['App.tsx', 'src/**'],
     rules: {
       'no-restricted-properties': [

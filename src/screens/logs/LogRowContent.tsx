@@ -58,7 +58,7 @@ function RowFrame({
         className="flex-row gap-3"
         style={{ marginLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH }}
       >
-        <FirstLine>{icon}</FirstLine>{' '}
+        <FirstLine>{icon}</FirstLine>
         <View className="flex-1 gap-0.5">
           {children}
           {isStacked && duration}
