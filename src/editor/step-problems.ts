@@ -126,36 +126,21 @@ const checkConnection: StepCheck = ({ action }, { connections }) => {
   return [{ severity: 'warning', message, fix: { type: 'connection', connectorId, label } }];
 };
 
-/** Checks that depend only on a step's action and parameters. */
-const OWN_CHECKS: StepCheck[] = [checkParams, checkPermissions, checkBackend, checkConnection];
-/** Checks that also depend on the other steps. */
-const POSITION_CHECKS: StepCheck[] = [checkParent, checkVariables];
+/** Each enabled step passes through these, and shows their problems in this order. */
+const STEP_CHECKS: StepCheck[] = [
+  checkParams,
+  checkPermissions,
+  checkBackend,
+  checkConnection,
+  checkParent,
+  checkVariables,
+];
 
-/** Keeps the results of OWN_CHECKS, so that after an edit they run only for the changed steps. */
-export type OwnProblemsCache = WeakMap<StepFacts, StepProblem[]>;
-
-function checkStep(
-  checkedStep: CheckedStep,
-  environment: CheckEnvironment,
-  cache: OwnProblemsCache,
-): StepProblem[] {
-  let problems = cache.get(checkedStep.facts);
-  if (!problems) {
-    problems = OWN_CHECKS.flatMap((check) => check(checkedStep, environment));
-    cache.set(checkedStep.facts, problems);
-  }
-  for (const check of POSITION_CHECKS) {
-    problems = problems.concat(check(checkedStep, environment));
-  }
-  return problems;
-}
-
-/** Returns the problems of the steps that have any, in list order. A cache serves one environment. */
+/** Returns the problems of the steps that have any, in list order. */
 export function findProblems(
   tree: StepTree,
   registry: ActionRegistry,
   environment: CheckEnvironment,
-  cache: OwnProblemsCache = new WeakMap(),
 ): ProblemsByStepId {
   const problemsByStepId = new Map<string, StepProblem[]>();
   const assignedNames = new Set<string>();
@@ -173,9 +158,8 @@ export function findProblems(
       });
     } else if (!entry.isSkipped) {
       const facts = getStepFacts(action, step);
-      problems.push(
-        ...checkStep({ entry, action, facts, assignedNames, registry }, environment, cache),
-      );
+      const checkedStep = { entry, action, facts, assignedNames, registry };
+      STEP_CHECKS.forEach((checkStep) => problems.push(...checkStep(checkedStep, environment)));
       facts.createdNames.forEach((name) => assignedNames.add(name));
     }
     if (problems.length > 0) {

@@ -18,13 +18,11 @@ import {
 import {
   findProblems,
   type CheckEnvironment,
-  type OwnProblemsCache,
   type ProblemsByStepId,
   type StepProblem,
 } from '../../editor/step-problems';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
-import type { StepTree } from '../../macro/step-tree';
 import { logWarning } from '../../runtime/run-alerts';
 import { useEditorState, useViewState } from './editor-context';
 
@@ -78,13 +76,11 @@ export function ProblemsProvider({
     // eslint-disable-next-line react-hooks/exhaustive-deps -- permissionsKey stands for permissions.
   }, [runtime, permissionsKey, isFocused, recheckCount]);
 
-  const findTreeProblems = useMemo(() => {
-    const cache: OwnProblemsCache = new WeakMap();
-    return (checkedTree: StepTree) =>
-      findProblems(checkedTree, runtime.registry, environment, cache);
+  const problems = useMemo(
+    () => findProblems(tree, runtime.registry, environment),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- The messages depend on the language.
-  }, [runtime, environment, translate]);
-  const problems = useMemo(() => findTreeProblems(tree), [findTreeProblems, tree]);
+    [tree, runtime, environment, translate],
+  );
   const [store] = useState(() => createStore(() => problems));
   useEffect(() => store.setState(problems, true), [store, problems]);
   return <ProblemsContext value={store}>{children}</ProblemsContext>;
