@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import { listMacroPermissions } from '../../library/macro-permissions';
 import type { PermissionName } from '../../platform/permissions';
 import type { CoreServices } from '../../runtime/core-services';
@@ -8,10 +9,13 @@ export async function loadPermissionUsage({
   triggerRepository,
   registry,
 }: CoreServices): Promise<Map<PermissionName, string[]>> {
-  const allTriggers = await triggerRepository.listTriggers();
+  const triggersByMacroId = groupBy(
+    await triggerRepository.listTriggers(),
+    ({ macroId }) => macroId,
+  );
   const macroNames = new Map<PermissionName, string[]>();
   for (const macro of await macroRepository.listMacros()) {
-    const triggers = allTriggers.filter(({ macroId }) => macroId === macro.id);
+    const triggers = triggersByMacroId[macro.id] ?? [];
     for (const name of listMacroPermissions({ ...macro, triggers }, registry)) {
       macroNames.set(name, [...(macroNames.get(name) ?? []), macro.name]);
     }
