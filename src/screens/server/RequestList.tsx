@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { JSX } from 'react';
 import { useStore } from 'zustand';
 import { Icon } from '../../components/Icon';
@@ -9,8 +10,6 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTranslate } from '../../hooks/useTranslate';
 import { formatDay, formatTime } from '../../i18n/format';
-
-const DAY_MS = 24 * 3_600_000;
 
 export function RequestList(): JSX.Element | null {
   const translate = useTranslate();
@@ -45,7 +44,7 @@ export function RequestList(): JSX.Element | null {
               }
               value={
                 <Text variant="caption" color="muted">
-                  {nowMs - epochMs < DAY_MS
+                  {nowMs - epochMs < millisecondsInDay
                     ? formatTime(epochMs, { timeZone })
                     : formatDay(epochMs, nowMs, { timeZone })}
                 </Text>
