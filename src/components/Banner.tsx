@@ -7,6 +7,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 
+/** Leaves the header's Back button uncovered, also while the banner slides in. */
+const CONTAINER_STYLE = { left: 52, right: 0, width: 'auto' } as const;
+
 export interface BannerOptions {
   tone: Tone;
   title: string;
@@ -20,6 +23,7 @@ export function showBanner(options: BannerOptions): void {
   Notifier.showNotification({
     Component: Banner,
     componentProps: options,
+    containerStyle: CONTAINER_STYLE,
     duration: options.tone === 'danger' ? 6000 : 3000,
     animationDuration: 200,
     onPress: options.onPress,
@@ -30,7 +34,7 @@ function Banner({ tone, title, message, onPress }: BannerOptions): JSX.Element {
   const insets = useSafeAreaInsets();
   const { color, icon } = TONES[tone];
   return (
-    <View className="w-full max-w-[560px] self-center px-3" style={{ paddingTop: insets.top + 6 }}>
+    <View className="w-full max-w-[560px] self-center pr-3" style={{ paddingTop: insets.top + 6 }}>
       <View
         role="alert"
         style={FLOATING_SHADOW}

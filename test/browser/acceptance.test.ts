@@ -106,6 +106,15 @@ test('acceptance check 5: a dry run logs a simulated tap and touches nothing', a
   expect((await readPhone(page)).gestures).toEqual([]);
 });
 
+test('a press on Back works while the result banner slides in', async () => {
+  const page = await createMacro('Tap once');
+  await addTapPointStep(page);
+  await findButton(page, 'Dry Run').click();
+  await page.getByText('Tap once finished').waitFor();
+  await findButton(page, 'Back').click({ delay: 300 });
+  await page.getByRole('tab', { name: 'Logs' }).waitFor();
+});
+
 test('acceptance check 12: after skipping Setup a screen step has no backend', async () => {
   const page = await createMacro('Tap once', { skipSetup: false });
   await addTapPointStep(page);
